@@ -1,0 +1,8 @@
+export interface DeviceCalendar {
+  id: string;
+  name: string;
+}
+
+export interface DeviceCalendarService {
+  listCalendars: () => Promise<DeviceCalendar[]>;
+}
