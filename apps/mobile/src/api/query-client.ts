@@ -1,0 +1,30 @@
+import { QueryClient } from "@tanstack/react-query";
+
+import { ApiError } from "./api-error";
+
+const STALE_TIME_MS = 30_000;
+const RETRY_LIMIT = 2;
+
+function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 0 || error.status >= 500);
+}
+
+export const queryClient = new QueryClient({
+  defaultOptions: {
+    queries: {
+      staleTime: STALE_TIME_MS,
+      // Unused queries stay available offline; query-persistence.ts limits their age.
+      gcTime: Infinity,
+      retry: (failureCount, error) => failureCount < RETRY_LIMIT && isTransientError(error),
+    },
+    // By default an offline mutation pauses and runs later, when the user no longer expects it.
+    mutations: { networkMode: "always" },
+  },
+});
+
+/** Invalidates every query whose route has one of the OpenAPI `tags`. */
+export async function invalidateTags(...tags: string[]): Promise<void> {
+  await Promise.all(
+    tags.map((tag) => queryClient.invalidateQueries({ queryKey: [{ tags: [tag] }] })),
+  );
+}

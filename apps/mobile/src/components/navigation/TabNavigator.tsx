@@ -1,0 +1,59 @@
+import { Tabs } from "expo-router/js-tabs";
+import CalendarDays from "lucide-react-native/icons/calendar-days";
+import Inbox from "lucide-react-native/icons/inbox";
+import Layers from "lucide-react-native/icons/layers";
+import Repeat from "lucide-react-native/icons/repeat";
+
+import { CaptureSheet } from "~/components/capture/CaptureSheet";
+import { TabBar } from "~/components/ui/TabBar";
+import { useInboxBadgeCount } from "~/hooks/useInboxBadgeCount";
+import {
+  closeCaptureSheet,
+  openCaptureSheet,
+  useCaptureSheetStore,
+} from "~/stores/capture-sheet-store";
+
+const TABS = [
+  { name: "index", label: "Upcoming", icon: CalendarDays },
+  { name: "inbox", label: "Inbox", icon: Inbox },
+  { name: "routines", label: "Routines", icon: Repeat },
+  { name: "calendars", label: "Calendars", icon: Layers },
+];
+
+export function TabNavigator() {
+  const inboxBadgeCount = useInboxBadgeCount();
+  const isCaptureSheetOpen = useCaptureSheetStore((state) => state.isOpen);
+
+  return (
+    <>
+      <Tabs
+        screenOptions={{ headerShown: false }}
+        tabBar={({ state, navigation }) => (
+          <TabBar
+            onCapture={openCaptureSheet}
+            tabs={TABS.map(({ name, label, icon }, index) => ({
+              label,
+              icon,
+              badgeCount: name === "inbox" ? inboxBadgeCount : 0,
+              isSelected: state.index === index,
+              onPress: () => {
+                // `useScrollToTop` listens for this event.
+                navigation.emit({
+                  type: "tabPress",
+                  target: state.routes[index]?.key,
+                  canPreventDefault: true,
+                });
+                navigation.navigate(name);
+              },
+            }))}
+          />
+        )}
+      >
+        {TABS.map(({ name, label }) => (
+          <Tabs.Screen key={name} name={name} options={{ title: label }} />
+        ))}
+      </Tabs>
+      <CaptureSheet isOpen={isCaptureSheetOpen} onClose={closeCaptureSheet} />
+    </>
+  );
+}

@@ -1,0 +1,32 @@
+import { clsx } from "clsx";
+import { Children, Fragment, isValidElement } from "react";
+import { View, type ViewProps } from "react-native";
+
+export function Card({ className, ...viewProps }: ViewProps) {
+  return (
+    <View
+      className={clsx("overflow-hidden rounded-card border border-subtle bg-panel", className)}
+      {...viewProps}
+    />
+  );
+}
+
+export function ListDivider() {
+  return <View className="ml-4 h-px bg-subtle" />;
+}
+
+/** A card that draws a divider between its direct children. */
+export function ListGroup({ children, ...viewProps }: ViewProps) {
+  return (
+    <Card {...viewProps}>
+      {Children.toArray(children)
+        .filter(isValidElement)
+        .map((row, index) => (
+          <Fragment key={row.key}>
+            {index > 0 && <ListDivider />}
+            {row}
+          </Fragment>
+        ))}
+    </Card>
+  );
+}

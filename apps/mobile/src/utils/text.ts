@@ -1,0 +1,23 @@
+/** `formatCount(2, "event")` is `2 events`. */
+export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
+  return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
+}
+
+/** `A, B and C`. Hermes has no `Intl.ListFormat`. */
+export function formatList(items: readonly string[]): string {
+  if (items.length <= 1) return items.join("");
+  return `${items.slice(0, -1).join(", ")} and ${items.at(-1)}`;
+}
+
+/** Returns the first letters of the first and last word of `name`. */
+export function getInitials(name: string): string {
+  const letters = name
+    .trim()
+    .split(/\s+/)
+    .map((word) => Array.from(word)[0] ?? "");
+  return (letters.length > 2 ? [letters[0], letters.at(-1)] : letters).join("").toUpperCase();
+}
+
+export function getFirstName(name: string): string {
+  return name.trim().split(/\s+/)[0] ?? "";
+}

@@ -1,0 +1,16 @@
+export default {
+  printWidth: 100,
+  plugins: ["@ianvs/prettier-plugin-sort-imports", "prettier-plugin-tailwindcss"],
+  importOrder: [
+    "<BUILTIN_MODULES>",
+    "<THIRD_PARTY_MODULES>",
+    "",
+    "^@daycatch/",
+    "^~/",
+    "^[.][.]",
+    "^[.]",
+  ],
+  importOrderTypeScriptVersion: "6.0.0",
+  tailwindConfig: "./apps/mobile/tailwind.config.js",
+  tailwindFunctions: ["clsx"],
+};
