@@ -29,7 +29,7 @@ export interface LocaleSettings {
   uses24HourClock: boolean;
 }
 
-export const MAX_IMAGE_EDGE_PX = 2048;
+export const DOCUMENT_MIME_TYPES = ["application/pdf", "text/calendar"];
 export const MAX_RECORDING_MS = 120_000;
 
 export interface Recording {
@@ -91,7 +91,7 @@ export interface DateTimePickerProps {
 export interface PayloadStore {
   saveFile: (key: string, file: LocalFile) => Promise<void>;
   /** Store `key`, never the URI: the iOS container path changes when the app is updated. */
-  getUri: (key: string) => Promise<string>;
+  getUri: (key: string) => Promise<string | null>;
   /** Resolves to a value for `FormData.append`, or to null if no file is stored under `key`. */
   getFormPart: (key: string) => Promise<Blob | null>;
   deleteFile: (key: string) => Promise<void>;
@@ -101,6 +101,7 @@ export interface PayloadStore {
 export interface DeviceServices {
   /** Has no trailing slash. */
   apiBaseUrl: string;
+  platform: "ios" | "android";
   createUuid: () => string;
   /** Identifies this phone. Stable across launches and accounts. */
   getInstallationId: () => Promise<string>;
@@ -139,7 +140,7 @@ export interface DeviceServices {
     pickPhoto: () => Promise<LocalFile | null>;
     /** Offers PDF and iCalendar files. */
     pickDocument: () => Promise<LocalFile | null>;
-    /** Converts `image` to a JPEG whose long edge is at most `MAX_IMAGE_EDGE_PX`. */
+    /** Converts `image` to a JPEG whose long edge is at most 2048 px. */
     resizeImage: (image: LocalFile) => Promise<LocalFile>;
   };
 

@@ -1,6 +1,7 @@
 import { Pressable, Text } from "react-native";
 
 import type { DateTimePickerProps, DeviceServices, LocalFile } from "../device-services";
+import { createFakeCalendarService } from "./fake-calendar-service";
 
 /** Tests choose a value with `fireEvent(screen.getByLabelText(label), "change", date)`. */
 function FakeDateTimePicker({ accessibilityLabel, valueText }: DateTimePickerProps) {
@@ -19,6 +20,7 @@ export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}
 
   return {
     apiBaseUrl: "http://api.test",
+    platform: "ios",
     createUuid: () => `00000000-0000-4000-8000-${String(++uuidCount).padStart(12, "0")}`,
     getInstallationId: () => Promise.resolve("installation-1"),
     getLocaleSettings: () => ({
@@ -86,7 +88,7 @@ export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}
       addTapListener: jest.fn(() => jest.fn()),
     },
     registerBackgroundTask: jest.fn(),
-    calendars: { listCalendars: jest.fn(() => Promise.resolve([])) },
+    calendars: createFakeCalendarService(),
     DateTimePicker: FakeDateTimePicker,
     ...overrides,
   };

@@ -1,0 +1,8 @@
+export const METER_INTERVAL_MS = 100;
+
+const SILENCE_DBFS = -55;
+
+/** Maps a level in dBFS to the range from 0 (silence) to 1 (full scale). */
+export function normalizeDecibels(decibels: number): number {
+  return Math.min(1, Math.max(0, 1 - decibels / SILENCE_DBFS));
+}
