@@ -1,25 +1,29 @@
 """Chooses the reader for a file."""
 
+from daycatch.core.limits import MAX_SOURCE_TEXT_LENGTH
 from daycatch.extraction.document import ExtractionContext, SourceDocument
 from daycatch.readers.audio.reader import read_audio
+from daycatch.readers.errors import ReaderError, ReaderErrorCode
+from daycatch.readers.icalendar.reader import read_icalendar
 from daycatch.readers.media_types import (
     CALENDAR_MEDIA_TYPE,
     HTML_MEDIA_TYPE,
     PDF_MEDIA_TYPE,
     detect_media_type,
 )
-from daycatch.readers.text import decode_text, validate_text_length
+from daycatch.readers.text import decode_text
+from daycatch.readers.web.page import read_html
 
 
 def read_file(data: bytes, context: ExtractionContext) -> SourceDocument:
     """Read a file of any supported type, or raise `ReaderError`."""
-    document = _dispatch_reader(data, detect_media_type(data), context)
-    validate_text_length(document)
-    return document
+    return read_content(data, context, media_type=detect_media_type(data))
 
 
-def _dispatch_reader(data: bytes, media_type: str, context: ExtractionContext) -> SourceDocument:
-    # The API process imports this module through the tasks, and must not load these libraries.
+def read_content(
+    data: bytes, context: ExtractionContext, *, media_type: str, charset: str | None = None
+) -> SourceDocument:
+    # The API process imports this module through the tasks, and must not load the OCR libraries.
     if media_type.startswith("image/"):
         from daycatch.readers.image.reader import read_images
 
@@ -30,12 +34,21 @@ def _dispatch_reader(data: bytes, media_type: str, context: ExtractionContext) -
         return read_pdf(data)
     if media_type.startswith("audio/"):
         return read_audio(data)
+
+    text = decode_text(data, charset)
     if media_type == CALENDAR_MEDIA_TYPE:
-        from daycatch.readers.icalendar.reader import read_icalendar
+        return read_icalendar(text, context)
+    is_html = media_type == HTML_MEDIA_TYPE
+    document = read_html(text, context) if is_html else SourceDocument.from_text(text)
+    _validate_text_length(document.text)
+    return document
 
-        return read_icalendar(decode_text(data), context)
-    if media_type == HTML_MEDIA_TYPE:
-        from daycatch.readers.web.page import read_html
 
-        return read_html(data, context)
-    return SourceDocument.from_text(decode_text(data))
+def _validate_text_length(text: str) -> None:
+    if not text.strip():
+        raise ReaderError(ReaderErrorCode.NO_READABLE_TEXT, "text is blank")
+    if len(text) > MAX_SOURCE_TEXT_LENGTH:
+        raise ReaderError(
+            ReaderErrorCode.TEXT_TOO_LONG,
+            f"text length is {len(text)}, limit is {MAX_SOURCE_TEXT_LENGTH}",
+        )

@@ -1,10 +1,15 @@
-"""Decoding and limits for the readers of text formats."""
+"""Text conversions that several readers need."""
+
+import html
+import re
 
 from bs4.dammit import UnicodeDammit
 
-from daycatch.core.limits import MAX_SOURCE_TEXT_LENGTH
-from daycatch.extraction.document import SourceDocument
-from daycatch.readers.errors import ReaderError, ReaderErrorCode
+# `html.unescape` alone also converts names without a semicolon, such as a URL's "&region=".
+_ENTITY_PATTERN = re.compile(r"&#?\w+;")
+_LINE_BREAK_TAG_PATTERN = re.compile(r"<(?:br ?/?|/p|/div|/li|/h\d)>", re.IGNORECASE)
+# An address in angle brackets, such as <https://example.com> or <ann@example.com>, is not a tag.
+_TAG_PATTERN = re.compile(r"</?[a-z][a-z0-9-]*(?:\s[^<>]*)?/?>", re.IGNORECASE)
 
 
 def decode_text(data: bytes, charset: str | None = None) -> str:
@@ -13,11 +18,11 @@ def decode_text(data: bytes, charset: str | None = None) -> str:
     return UnicodeDammit(data, user_encodings=encodings).unicode_markup or ""
 
 
-def validate_text_length(document: SourceDocument) -> None:
-    if not document.text.strip():
-        raise ReaderError(ReaderErrorCode.NO_READABLE_TEXT, "document text is blank")
-    if len(document.text) > MAX_SOURCE_TEXT_LENGTH:
-        raise ReaderError(
-            ReaderErrorCode.TEXT_TOO_LONG,
-            f"text length is {len(document.text)}, limit is {MAX_SOURCE_TEXT_LENGTH}",
-        )
+def collapse_whitespace(text: str) -> str:
+    return " ".join(text.split())
+
+
+def strip_markup(text: str) -> str:
+    """Clean a plain-text field that its publisher may have filled with HTML, escaped or not."""
+    unescaped = _ENTITY_PATTERN.sub(lambda match: html.unescape(match[0]), text)
+    return _TAG_PATTERN.sub("", _LINE_BREAK_TAG_PATTERN.sub("\n", unescaped)).strip()

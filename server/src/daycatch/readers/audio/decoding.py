@@ -33,9 +33,7 @@ def decode_audio(data: bytes) -> bytes:
 
 
 def _iterate_pcm_chunks(data: bytes) -> Iterator[bytes]:
-    with av.open(
-        BytesIO(data), "r", container_options=_CONTAINER_OPTIONS, metadata_errors="ignore"
-    ) as container:
+    with av.open(BytesIO(data), "r", container_options=_CONTAINER_OPTIONS) as container:
         if not container.streams.audio:
             raise ReaderError(ReaderErrorCode.UNSUPPORTED_FILE, "container has no audio stream")
         resampler = av.AudioResampler(format="s16", layout="mono", rate=SAMPLE_RATE)
