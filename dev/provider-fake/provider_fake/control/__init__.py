@@ -1,0 +1,1 @@
+"""The API through which tests and benchmarks arrange and inspect the fake."""
