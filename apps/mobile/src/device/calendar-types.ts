@@ -20,7 +20,7 @@ export interface Span {
 /** One occurrence. The occurrences of a series share an `id`. */
 export interface DeviceEvent extends Span {
   id: string;
-  title: string;
+  title: string | null;
   location: string | null;
   allDay: boolean;
   isBusy: boolean;

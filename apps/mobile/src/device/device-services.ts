@@ -71,9 +71,8 @@ export interface ShareIntent {
 }
 
 export interface PushRegistration {
-  platform: "ios" | "android";
+  service: "apns" | "apns_sandbox" | "fcm";
   token: string;
-  apnsEnvironment: "sandbox" | "production" | null;
 }
 
 export interface DateTimePickerProps {

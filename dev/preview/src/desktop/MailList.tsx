@@ -3,7 +3,7 @@ import { z } from "zod";
 import { PanelSection } from "./PanelSection";
 import { useFakesList } from "./useFakesList";
 
-const mailSchema = z.object({ to: z.string(), subject: z.string(), text: z.string() });
+const mailSchema = z.object({ to: z.string(), code: z.string().nullable() });
 
 export function MailList() {
   const { items, message } = useFakesList("/mail/messages", mailSchema, "No code sent yet.");
@@ -14,9 +14,7 @@ export function MailList() {
       {latestMail && (
         <p className="flex items-baseline justify-between gap-3">
           <span className="truncate text-secondary">{latestMail.to}</span>
-          <span className="select-all text-xl tracking-widest">
-            {/\b\d{6}\b/.exec(latestMail.text)?.[0]}
-          </span>
+          <span className="select-all text-xl tracking-widest">{latestMail.code}</span>
         </p>
       )}
     </PanelSection>

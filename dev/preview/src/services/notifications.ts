@@ -18,8 +18,7 @@ export function setLaunchNotification(data: unknown): void {
 }
 
 export const notifications: DeviceServices["notifications"] = {
-  registerDevice: () =>
-    Promise.resolve({ platform: "ios", token: getPushToken(), apnsEnvironment: "sandbox" }),
+  registerDevice: () => Promise.resolve({ service: "apns_sandbox", token: getPushToken() }),
   addTokenListener: () => () => undefined,
   addTapListener: (listener) => {
     const launchData = localStorage.getItem(LAUNCH_NOTIFICATION_KEY);

@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 
-import { METER_INTERVAL_MS, normalizeDecibels } from "~/device/audio-level";
+import { METER_INTERVAL_MS, normalizeDecibels } from "~/device/audio";
 import { MAX_RECORDING_MS, type Recorder, type Recording } from "~/device/device-services";
 import { createLocalFile } from "./files";
 

@@ -59,8 +59,7 @@ async function readEvent(event: ExpoCalendarEvent, calendar: ExpoCalendar): Prom
   return {
     ...(event.allDay ? platform.readAllDaySpan(event) : readSpan(event)),
     id: event.id,
-    // Both native modules return null for an untitled event, although the type is string.
-    title: event.title || "",
+    title: event.title,
     location: event.location,
     allDay: event.allDay,
     isBusy: !isFree,

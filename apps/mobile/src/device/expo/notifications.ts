@@ -30,12 +30,11 @@ async function buildRegistration(
   pushToken: Notifications.DevicePushToken,
 ): Promise<PushRegistration> {
   const token = String(pushToken.data);
-  if (Platform.OS === "android") return { platform: "android", token, apnsEnvironment: null };
+  if (Platform.OS === "android") return { service: "fcm", token };
 
   // An App Store build has no provisioning profile to read, and reports null.
   const environment = await getIosPushNotificationServiceEnvironmentAsync();
-  const apnsEnvironment = environment === "development" ? "sandbox" : "production";
-  return { platform: "ios", token, apnsEnvironment };
+  return { service: environment === "development" ? "apns_sandbox" : "apns", token };
 }
 
 export const notifications: DeviceServices["notifications"] = {

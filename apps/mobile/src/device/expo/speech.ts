@@ -1,10 +1,8 @@
 import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 
+import { SAMPLE_RATE_HZ } from "../audio";
 import type { Recording } from "../device-services";
-
-/** Android's recognizer reads mono audio at this rate. */
-export const SAMPLE_RATE_HZ = 16_000;
 
 const BASE_TIMEOUT_MS = 4000;
 const TIMEOUT_PER_RECORDED_MS = 0.1;

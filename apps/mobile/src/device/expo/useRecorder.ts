@@ -3,9 +3,8 @@ import { useKeepAwake } from "expo-keep-awake";
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { AppState } from "react-native";
 
-import { METER_INTERVAL_MS, normalizeDecibels } from "../audio-level";
+import { METER_INTERVAL_MS, normalizeDecibels, SAMPLE_RATE_HZ } from "../audio";
 import { MAX_RECORDING_MS, type Recorder, type Recording } from "../device-services";
-import { SAMPLE_RATE_HZ } from "./speech";
 
 const RECORDING_OPTIONS = {
   ...RecordingPresets.HIGH_QUALITY,

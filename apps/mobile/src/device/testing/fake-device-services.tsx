@@ -82,7 +82,7 @@ export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}
     returnToSendingApp: jest.fn(),
     notifications: {
       registerDevice: jest.fn(() =>
-        Promise.resolve({ platform: "ios", token: "push-token", apnsEnvironment: "sandbox" }),
+        Promise.resolve({ service: "apns_sandbox", token: "push-token" }),
       ),
       addTokenListener: jest.fn(() => jest.fn()),
       addTapListener: jest.fn(() => jest.fn()),

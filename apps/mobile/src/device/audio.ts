@@ -1,3 +1,6 @@
+/** Android's speech recognizer reads mono audio at this rate. */
+export const SAMPLE_RATE_HZ = 16_000;
+
 export const METER_INTERVAL_MS = 100;
 
 const SILENCE_DBFS = -55;
