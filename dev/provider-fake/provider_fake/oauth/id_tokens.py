@@ -59,8 +59,8 @@ class IdTokenIssuer:
             claims |= {"iss": issuer, "sub": f"pairwise-{account.id}", "tid": account.tenant_id}
             if "profile" in scopes:
                 claims["oid"] = account.object_id
-        headers = {"kid": self._key.id}
-        return jwt.encode(claims | extra_claims, self._key.private_key, "RS256", headers)
+        key = jwt.Key.load(self._key.private_key, "RS256")
+        return jwt.encode(claims | extra_claims, key, "RS256", headers={"kid": self._key.id})
 
     def _format_microsoft_issuer(self, tenant_id: str) -> str:
         return f"{self._base_url}/microsoft/{tenant_id}/v2.0"

@@ -12,7 +12,7 @@ from provider_fake.schemas import Provider
 from provider_fake.store import Account, Store
 
 ACCESS_TOKEN_SECONDS = 3599
-SIGNING_SECRET = "provider-fake-token-signing-secret"
+SIGNING_KEY = jwt.Key.load("provider-fake-token-signing-secret", "HS256")
 
 GOOGLE_EVENTS_SCOPE = "https://www.googleapis.com/auth/calendar.events"
 GOOGLE_CALENDAR_LIST_SCOPE = "https://www.googleapis.com/auth/calendar.calendarlist.readonly"
@@ -42,13 +42,13 @@ def issue_token(account: Account, scopes: Sequence[str], kind: TokenKind) -> str
         "issued_at": int(time.time()),
         "versions": _get_versions(account, kind),
     }
-    return jwt.encode(claims, SIGNING_SECRET, "HS256")
+    return jwt.encode(claims, SIGNING_KEY, "HS256")
 
 
 def read_token(store: Store, provider: Provider, encoded: str, kind: TokenKind) -> Token | None:
     """Return `None` unless `provider` issued the token. It may still be expired or revoked."""
     try:
-        claims = jwt.decode(encoded, SIGNING_SECRET, ["HS256"])
+        claims = jwt.decode(encoded, SIGNING_KEY, ["HS256"])
     except jwt.PyJWTError:
         return None
     account = store.accounts.get(claims["sub"])

@@ -40,9 +40,7 @@ class ApnsPushSender:
     def __init__(self, settings: ApnsSettings, get_time: Callable[[], float] = time.time) -> None:
         self._settings = settings
         self._get_time = get_time
-        self._signing_key = jwt.get_algorithm_by_name("ES256").prepare_key(
-            settings.key_file.read_text()
-        )
+        self._signing_key = jwt.Key.load(settings.key_file.read_text(), "ES256")
         self._client = ProcessLocal(_create_client)
         self._token_lock = Lock()
         self._provider_token = ""

@@ -61,9 +61,9 @@ def classify_error(response: httpx2.Response) -> ProviderError:
             return ResourceNotFoundError(message)
         case 409 if "duplicate" in reasons:
             return DuplicateEventIdError(message)
-        case 410:
+        case 410 if reasons:
             return EventDeletedError(message)
-        case 403 | 404 | 409 | 412:
+        case 403 | 404 | 409 | 410 | 412:
             # A gateway's error page, or a conflict with a concurrent write.
             return ProviderUnavailableError(message)
         case _:

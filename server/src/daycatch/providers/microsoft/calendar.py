@@ -1,7 +1,6 @@
 """`CalendarProvider` for Outlook calendars, through Microsoft Graph v1.0."""
 
 from collections.abc import Iterator
-from contextlib import suppress
 
 import httpx2
 
@@ -15,7 +14,11 @@ from daycatch.providers.errors import (
 )
 from daycatch.providers.microsoft import bodies, resources
 from daycatch.providers.microsoft.concurrency import MailboxLimit
-from daycatch.providers.microsoft.errors import DuplicateTransactionError, classify_error
+from daycatch.providers.microsoft.errors import (
+    DeletionRefusedError,
+    DuplicateTransactionError,
+    classify_error,
+)
 from daycatch.providers.microsoft.resources import Calendar, Entity, Event, ItemT, Page
 from daycatch.providers.protocol import (
     EventContent,
@@ -113,8 +116,13 @@ class MicrosoftCalendarProvider:
         self._delete_excluded_occurrences(calendar_id, event_id, content.schedule)
 
     def delete_event(self, calendar_id: str, event_id: str) -> None:
-        with suppress(http.ResourceNotFoundError):
+        try:
             self._api.send_request("DELETE", self._build_url(calendar_id, "events", event_id))
+        except http.ResourceNotFoundError:
+            return
+        except DeletionRefusedError:
+            if not self._fetch_calendar(calendar_id).can_edit:
+                raise
 
     def _post_event(self, calendar_id: str, idempotency_key: str, content: EventContent) -> str:
         """Search for the event before each repeated POST, since a failed one may have created it.
@@ -143,14 +151,16 @@ class MicrosoftCalendarProvider:
         try:
             event = self._api.fetch_model(url, Event)
         except http.ResourceNotFoundError as error:
-            self._require_readable_calendar(calendar_id)
+            # Raises CalendarAccessError if the calendar is what Graph did not find.
+            self._fetch_calendar(calendar_id)
             raise EventDeletedError(f"event_id={event_id} does not exist") from error
         if event.is_cancelled:
             raise EventDeletedError(f"event_id={event_id} has isCancelled=true")
         return event
 
-    def _require_readable_calendar(self, calendar_id: str) -> None:
-        self._api.fetch_model(self._build_url(calendar_id, query={"$select": "id"}), Entity)
+    def _fetch_calendar(self, calendar_id: str) -> Calendar:
+        url = self._build_url(calendar_id, query={"$select": resources.CALENDAR_FIELDS})
+        return self._api.fetch_model(url, Calendar)
 
     def _list_instances(
         self, calendar_id: str, event_id: str, window: Span, series: Schedule

@@ -21,6 +21,10 @@ class DuplicateTransactionError(RequestRejectedError):
         self.existing_event_id = existing_event_id
 
 
+class DeletionRefusedError(CalendarAccessError):
+    """The calendar is read-only, or an immutable id names an item that is already deleted."""
+
+
 class ErrorBody(http.ApiModel):
     code: str = ""
     existing_event_id: str | None = Field(default=None, alias="@event.existingEventId")
@@ -42,11 +46,13 @@ def classify_error(response: httpx2.Response) -> ProviderError:
     match response.status_code:
         case 401:
             return http.TokenRejectedError(message)
+        case 403 if error.code == "ErrorCannotDeleteObject":
+            return DeletionRefusedError(message)
         case 403 if error.code:
             return CalendarAccessError(message)
         case 404 if error.code:
             return http.ResourceNotFoundError(message)
-        case 403 | 404 | 409 | 412 | 423:
+        case 403 | 404 | 409 | 410 | 412 | 423:
             # A gateway's error page, or a conflict with a concurrent write.
             return ProviderUnavailableError(message)
         case _:
