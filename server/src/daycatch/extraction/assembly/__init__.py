@@ -1,0 +1,1 @@
+"""The assemble stage: parsed lines become event candidates that hold only stated fields."""

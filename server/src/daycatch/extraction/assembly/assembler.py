@@ -1,0 +1,91 @@
+"""Runs the passes of the assemble stage in order."""
+
+from dataclasses import dataclass
+from itertools import pairwise
+
+from daycatch.extraction.assembly import locations
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.defaults import apply_defaults, find_defaults, find_document_zone
+from daycatch.extraction.assembly.distractors import find_opening_hours
+from daycatch.extraction.assembly.linking import link_mentions
+from daycatch.extraction.assembly.mentions import Mention, list_mentions
+from daycatch.extraction.assembly.naming import assign_titles
+from daycatch.extraction.assembly.notes import collect_notes
+from daycatch.extraction.assembly.plausibility import is_plausible
+from daycatch.extraction.assembly.qualifiers import qualify_titles
+from daycatch.extraction.assembly.series import apply_periods
+from daycatch.extraction.assembly.surroundings import (
+    Surroundings,
+    list_document_headings,
+    list_surroundings,
+)
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.segmentation.line import Line
+from daycatch.extraction.tokens import join_text
+
+MAX_CONTEXT_MENTION_COUNT = 3
+
+
+@dataclass(frozen=True)
+class Assembly:
+    """`rejected` are the candidates whose dates or times describe no plausible event."""
+
+    candidates: list[Candidate]
+    rejected: list[Candidate]
+    title: str | None
+
+
+def assemble_candidates(lines: list[Line]) -> Assembly:
+    mentions = list_mentions(lines)
+    opening_hours = find_opening_hours(mentions)
+    defaults = [mention for mention in find_defaults(mentions) if mention not in opening_hours]
+    skipped = opening_hours.union(defaults)
+    linked = apply_periods(link_mentions([item for item in mentions if item not in skipped]))
+
+    token_count = sum(len(line.tokens) for line in lines)
+    candidates: list[Candidate] = []
+    rejected: list[Candidate] = []
+    for candidate in linked:
+        is_event = is_plausible(candidate, document_token_count=token_count)
+        (candidates if is_event else rejected).append(candidate)
+    apply_defaults(candidates, defaults)
+
+    zone = find_document_zone(mentions)
+    blocks = list(list_surroundings(candidates, mentions))
+    for block in blocks:
+        block.candidate.timing = block.candidate.timing._replace(zone=zone)
+        block.candidate.context += block.section[-MAX_CONTEXT_MENTION_COUNT:]
+    headings = list_document_headings(mentions, candidates[0].first.index if candidates else 0)
+    _describe_candidates(blocks, headings, defaults)
+    return Assembly(candidates, rejected, join_text(headings[0].tokens) if headings else None)
+
+
+def _describe_candidates(
+    blocks: list[Surroundings], headings: list[Mention], defaults: list[Mention]
+) -> None:
+    """Set titles, locations and notes. Letter case may affect these, but never a schedule."""
+    title_sources = assign_titles(blocks, headings)
+    for block in blocks:
+        block.candidate.location = locations.find_own_location(block.candidate)
+    qualify_titles(blocks, headings)
+    is_only_event = (
+        sum(
+            Cue.DEADLINE not in block.candidate.cues and not block.candidate.is_cancelled
+            for block in blocks
+        )
+        == 1
+    )
+    for block in blocks:
+        block.candidate.notes = collect_notes(block, is_only_event=is_only_event)
+        block.candidate.location = (
+            block.candidate.location
+            or locations.find_nearby_location(block, title_sources, is_only_event=is_only_event)
+            or locations.find_shared_location(block, defaults)
+        )
+    candidates = [block.candidate for block in blocks]
+    for source, target in [*pairwise(candidates), *pairwise(reversed(candidates))]:
+        is_in_same_paragraph = (
+            source.first.line.paragraph_index == target.first.line.paragraph_index
+        )
+        if source.title == target.title and is_in_same_paragraph:
+            target.location = target.location or source.location

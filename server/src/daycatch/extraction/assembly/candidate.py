@@ -1,0 +1,72 @@
+"""An event as far as the text states it."""
+
+from dataclasses import dataclass, field
+
+from daycatch.extraction.assembly.mentions import Mention
+from daycatch.extraction.assembly.timing import Timing
+from daycatch.extraction.assumptions import Assumption
+from daycatch.extraction.document import TextRange
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
+
+
+@dataclass(eq=False)
+class Candidate:
+    """The assemble stage fills a candidate in several passes; later stages only read it.
+
+    `topic`, `event_nouns` and `cues` are the unions over `mentions`. `context` holds the undated
+    mentions that introduce the event, nearest last.
+    """
+
+    timing: Timing
+    mentions: list[Mention] = field(default_factory=list)
+    topic: set[str] = field(default_factory=set)
+    event_nouns: set[str] = field(default_factory=set)
+    cues: set[Cue] = field(default_factory=set)
+    assumptions: set[Assumption] = field(default_factory=set)
+    context: list[Mention] = field(default_factory=list)
+    names_event: bool = False
+    is_cancelled: bool = False
+    title: str = ""
+    location: str | None = None
+    notes: list[str] = field(default_factory=list)
+
+    @classmethod
+    def from_mention(cls, mention: Mention) -> "Candidate":
+        candidate = cls(mention.timing, is_cancelled=mention.is_cancellation)
+        candidate.add_mention(mention)
+        return candidate
+
+    @property
+    def first(self) -> Mention:
+        return self.mentions[0]
+
+    @property
+    def last(self) -> Mention:
+        return self.mentions[-1]
+
+    @property
+    def specific_nouns(self) -> set[str]:
+        return self.event_nouns - GENERIC_EVENT_NOUNS
+
+    @property
+    def source_range(self) -> TextRange:
+        """The text from the first word of the candidate's mentions to the last."""
+        tokens = [token for mention in self.mentions for token in mention.tokens]
+        start = min(token.start for token in tokens if not token.is_punctuation)
+        return TextRange(start, max(token.end for token in tokens))
+
+    @property
+    def date_ranges(self) -> tuple[TextRange, ...]:
+        tokens = [
+            item.tokens[anchor.token_index] for item in self.mentions for anchor in item.anchors
+        ]
+        return tuple(dict.fromkeys(TextRange(token.start, token.end) for token in tokens))
+
+    def add_mention(self, mention: Mention) -> None:
+        description = mention.description
+        self.mentions.append(mention)
+        self.topic |= description.topic
+        self.event_nouns |= description.event_nouns
+        self.cues |= mention.cues
+        self.names_event = self.names_event or description.names_event

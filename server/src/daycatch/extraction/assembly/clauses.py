@@ -1,0 +1,160 @@
+"""Splits a sentence into clauses that each describe at most one event."""
+
+from collections.abc import Iterator
+
+from daycatch.extraction.assembly.anchors import Anchor, Role
+from daycatch.extraction.assembly.cues import CueMatch
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
+from daycatch.extraction.lexicon.grammar import LINKING_WORDS
+from daycatch.extraction.nodes import DateList, Delay, Repeat, TimeSpan
+from daycatch.extraction.tokens import CELL_BREAK, Tokens, is_inside_word
+from daycatch.extraction.words import find_event_nouns, is_topic_word
+
+# These always start a clause.
+HARD_SEPARATORS = frozenset({";", "but", "so", "because", "however", "although"})
+# These start a clause between two dates or two times; an earlier group takes precedence.
+SOFT_SEPARATOR_GROUPS = (
+    frozenset({"then", "also", "plus", "followed", "or"}),
+    frozenset({",", "•", "·"}),
+    frozenset({"and", "&", "+", "/"}),
+    frozenset({"(", ")", "-", CELL_BREAK}),
+)
+SOFT_SEPARATORS = frozenset().union(*SOFT_SEPARATOR_GROUPS)
+CONJUNCTION_SEPARATORS = SOFT_SEPARATOR_GROUPS[0] | SOFT_SEPARATOR_GROUPS[2]
+STATUS_CUES = (Cue.CANCEL, Cue.NO_EVENT, Cue.DECLINE)
+
+
+def find_clause_starts(tokens: Tokens, anchors: list[Anchor], cues: list[CueMatch]) -> list[int]:
+    """Return the ascending token indexes at which clauses start; the first is 0."""
+    if not anchors:
+        return [0]
+    starts = {0, *(index for index, token in enumerate(tokens) if token.word in HARD_SEPARATORS)}
+    starts.update(_find_status_ends(tokens, anchors, cues))
+    correction_starts = {match.start for match in cues if match.cue is Cue.CORRECTION}
+    clause: list[Anchor] = []
+    clause_start = 0
+    for anchor in filter(_get_slot, anchors):
+        gap = range(clause[-1].token_index + 1 if clause else 0, anchor.token_index + 1)
+        if hard_starts := starts.intersection(gap):
+            clause, clause_start = [], max(hard_starts)
+        elif rivals := _list_anchors_from_conflict(tokens, clause, anchor):
+            is_title_first = any(map(is_topic_word, tokens[clause_start : clause[0].token_index]))
+            split_gap = _choose_gap(tokens, [*rivals, anchor])
+            clause_start = _choose_split(tokens, split_gap, correction_starts, is_title_first)
+            starts.add(clause_start)
+            clause = [item for item in clause if item.token_index >= clause_start]
+        clause.append(anchor)
+    return sorted(starts)
+
+
+def _get_slot(anchor: Anchor) -> tuple[type, Role] | None:
+    """A clause holds one anchor per slot. Return None for an anchor that can recur."""
+    node, role = anchor.node, anchor.role
+    if role not in (Role.MAIN, Role.START, Role.END, Role.FORMER):
+        return None
+    if isinstance(node, TimeSpan) and node.is_bare and node.end is None:
+        return None
+    if isinstance(node, Repeat) and not node.weekdays:
+        return None
+    return (type(node), role) if isinstance(node, DateList | TimeSpan | Repeat | Delay) else None
+
+
+def _list_anchors_from_conflict(
+    tokens: Tokens, clause: list[Anchor], anchor: Anchor
+) -> list[Anchor]:
+    """Return the anchors of `clause` from the last one that excludes `anchor`."""
+    for index in reversed(range(len(clause))):
+        if _is_conflict(tokens, clause[index], anchor):
+            return clause[index:]
+    return []
+
+
+def _is_conflict(tokens: Tokens, earlier: Anchor, later: Anchor) -> bool:
+    between = [
+        token for token in tokens[earlier.token_index + 1 : later.token_index] if not token.node
+    ]
+    if _get_slot(earlier) == _get_slot(later):
+        return not _is_weekday_of_date(earlier.node, later.node, between)
+    are_days = all(isinstance(anchor.node, DateList | Repeat) for anchor in (earlier, later))
+    return are_days and earlier.role is not Role.FORMER and _names_other_event(between)
+
+
+def _is_weekday_of_date(earlier: object, later: object, between: Tokens) -> bool:
+    """Accept "Saturday at 10, March 6" and "Sunday lunch on March 7" as one day."""
+    if not isinstance(earlier, DateList) or not isinstance(later, DateList):
+        return False
+    if not earlier.spans[0].first.is_weekday_only or later.spans[0].first.day is None:
+        return False
+    words = {token.word for token in between}
+    has_topic = any(map(is_topic_word, between))
+    if later.spans[0].first.weekday not in (None, earlier.spans[0].first.weekday):
+        return False
+    return not words & (SOFT_SEPARATORS if has_topic else CONJUNCTION_SEPARATORS) and (
+        not has_topic or between[-1].word in LINKING_WORDS
+    )
+
+
+def _names_other_event(between: Tokens) -> bool:
+    start = next((i for i, token in enumerate(between) if token.word in SOFT_SEPARATORS), None)
+    if start is None or any(token.word in ("first", "last", "final") for token in between):
+        return False
+    return bool(set(find_event_nouns(between[start:]).values()) - GENERIC_EVENT_NOUNS)
+
+
+def _choose_gap(tokens: Tokens, anchors: list[Anchor]) -> range:
+    """Return the last gap between `anchors` that has a separator and a word, or either."""
+    indexes = [anchor.token_index for anchor in anchors]
+    gaps = [range(start + 1, end) for start, end in zip(indexes, indexes[1:], strict=False)]
+
+    def rank_gap(gap: range) -> tuple[int, int]:
+        words = {tokens[index].word for index in gap}
+        has_topic = any(is_topic_word(tokens[index]) for index in gap)
+        has_conjunction = bool(words & CONJUNCTION_SEPARATORS)
+        return 2 * has_conjunction + 2 * has_topic + bool(words & SOFT_SEPARATORS), gap.start
+
+    return max(gaps, key=rank_gap)
+
+
+def _choose_split(
+    tokens: Tokens, gap: range, correction_starts: set[int], is_title_first: bool
+) -> int:
+    corrections = [i for i in gap if i in correction_starts or tokens[i].word == "no"]
+    if corrections:
+        return corrections[0]
+    for separators in SOFT_SEPARATOR_GROUPS:
+        indexes = [i for i in gap if tokens[i].word in separators and not _is_hyphen(tokens, i)]
+        if indexes:
+            return _choose_separator(tokens, indexes, gap.stop, is_title_first)
+    if not is_title_first:
+        return gap.stop
+    nouns = find_event_nouns(tokens[gap.start : gap.stop])
+    has_location = bool(gap) and tokens[gap.start].word in ("at", "in", "@", "with")
+    return gap.start + (min(nouns, default=len(gap)) if has_location else 0)
+
+
+def _choose_separator(
+    tokens: Tokens, indexes: list[int], gap_end: int, is_title_first: bool
+) -> int:
+    """When titles precede their dates, the next clause needs the last words of the gap."""
+    if is_title_first:
+        topic_indexes = [i for i in range(indexes[0], gap_end) if is_topic_word(tokens[i])]
+        indexes = [i for i in indexes if topic_indexes and i < topic_indexes[-1]] or indexes
+        return indexes[-1] if tokens[indexes[0]].word == "," else indexes[0]
+    return indexes[-1]
+
+
+def _is_hyphen(tokens: Tokens, index: int) -> bool:
+    return tokens[index].word in ("-", "/", "&") and is_inside_word(tokens, index)
+
+
+def _find_status_ends(tokens: Tokens, anchors: list[Anchor], cues: list[CueMatch]) -> Iterator[int]:
+    """End the clause of "practice is cancelled, see you Friday" at its comma."""
+    cue_ends = {match.end for match in cues if match.cue in STATUS_CUES}
+    is_after_cue = False
+    for index in range(min(cue_ends, default=len(tokens)), anchors[-1].token_index):
+        is_after_cue = is_after_cue or index in cue_ends
+        is_separator = tokens[index].word in (",", "-", "and") and not _is_hyphen(tokens, index)
+        if is_after_cue and is_separator and tokens[index + 1].node is None:
+            is_after_cue = False
+            yield index

@@ -1,0 +1,116 @@
+"""What a clause says besides its dates and times."""
+
+from collections.abc import Container
+from dataclasses import dataclass
+
+from daycatch.extraction.assembly.phrases import Phrase, PhraseKind, split_phrases
+from daycatch.extraction.assembly.titles import Title, choose_title
+from daycatch.extraction.assembly.venues import format_venue, is_address, is_venue_name
+from daycatch.extraction.lexicon.events import NON_VENUES, VERSUS_WORDS
+from daycatch.extraction.nodes import Holiday
+from daycatch.extraction.tokens import Tokens, get_token, join_text
+from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word, to_singular
+
+MAX_UNMARKED_VENUE_TOKEN_COUNT = 5
+
+
+@dataclass(frozen=True)
+class Description:
+    """`topic` and `event_nouns` ignore letter case, so schedules may depend on them.
+
+    `spare_name` is a proper name that is the location if neighboring rows have one.
+    """
+
+    topic: frozenset[str]
+    event_nouns: frozenset[str]
+    is_sentence: bool
+    title: Title | None
+    location: str | None
+    spare_name: str | None
+    notes: tuple[str, ...]
+
+    @property
+    def names_event(self) -> bool:
+        return bool(self.event_nouns or (self.topic and not self.is_sentence))
+
+
+def describe_clause(tokens: Tokens, anchor_indexes: Container[int]) -> Description:
+    phrases = split_phrases(tokens, anchor_indexes)
+    texts = [phrase for phrase in phrases if phrase.kind is PhraseKind.TEXT]
+    title = choose_title(tokens, phrases)
+    title_offsets = {token.start for token in title.tokens} if title else set()
+    others = [
+        item for item in texts if title_offsets.isdisjoint(token.start for token in item.tokens)
+    ]
+    is_in_sentence = is_sentence(tokens)
+    return Description(
+        topic=frozenset(word for phrase in texts for word in _list_topic_words(phrase.tokens)),
+        event_nouns=frozenset(noun for phrase in texts for noun in _list_nouns(phrase.tokens)),
+        is_sentence=is_in_sentence,
+        title=title,
+        location=_find_location(tokens, phrases, others, is_in_sentence=is_in_sentence),
+        spare_name=None if is_in_sentence else _find_spare_name(others),
+        notes=tuple(_list_notes(tokens, phrases, title_offsets)),
+    )
+
+
+def _list_topic_words(tokens: Tokens) -> list[str]:
+    words = [token.word for token in tokens if token.node is None and is_topic_word(token)]
+    return [to_singular(word) for word in words if word not in ("no", "last", "one")]
+
+
+def _list_nouns(tokens: Tokens) -> list[str]:
+    """List event nouns. "Day" and "night" count only after a modifier, as in "quiz night"."""
+    nouns = [
+        noun
+        for index, noun in find_event_nouns(tokens).items()
+        if tokens[index].node is None or is_topic_word(get_token(tokens, index - 1))
+    ]
+    marks = [token.word for token in tokens if token.key is Holiday or token.word in VERSUS_WORDS]
+    return nouns + marks
+
+
+def _find_location(
+    tokens: Tokens, phrases: list[Phrase], others: list[Phrase], *, is_in_sentence: bool
+) -> str | None:
+    """Prefer "at X" to a phrase that only looks like a venue. Append the address after either."""
+    unmarked = {
+        item.start: item
+        for item in others
+        if is_venue_name(item.tokens) and len(find_event_nouns(item.tokens[-3:])) < 2
+    }
+    marked = [
+        (phrase, format_venue(phrase.tokens, is_in_sentence=is_in_sentence))
+        for phrase in phrases
+        if phrase.kind is PhraseKind.VENUE
+    ]
+    for phrase, name in [*marked, *((item, join_text(item.tokens)) for item in unmarked.values())]:
+        if name:
+            detail = unmarked.get(phrase.end + 1)
+            is_adjacent = detail and (tokens[phrase.end].word in ",(-" or is_address(detail.tokens))
+            return f"{name}, {join_text(detail.tokens)}" if detail and is_adjacent else name
+    return None
+
+
+def _find_spare_name(others: list[Phrase]) -> str | None:
+    for phrase in reversed(others):
+        first, last = phrase.tokens[0], phrase.tokens[-1]
+        is_proper_name = first.text[0].isupper() and not last.text[0].islower()
+        is_short = len(phrase.tokens) <= MAX_UNMARKED_VENUE_TOKEN_COUNT
+        if is_proper_name and is_short and first.word not in NON_VENUES and first.node is None:
+            return join_text(phrase.tokens)
+    return None
+
+
+def _list_notes(tokens: Tokens, phrases: list[Phrase], title_offsets: set[int]) -> list[str]:
+    """A note runs to the next punctuation mark, so that "arrive by 9:45" keeps its time."""
+    notes = []
+    end = 0
+    for phrase in phrases:
+        is_note = phrase.kind is PhraseKind.NOTE and phrase.tokens[0].start not in title_offsets
+        if is_note and phrase.start >= end:
+            end = phrase.end
+            while not get_token(tokens, end).is_punctuation:
+                end += 1
+            notes.append(join_text(tokens[phrase.start : end]))
+    return notes

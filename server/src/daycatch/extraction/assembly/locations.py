@@ -1,0 +1,145 @@
+"""Finds a candidate's location in the text around it."""
+
+from collections.abc import Container
+
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.defaults import list_covering_defaults
+from daycatch.extraction.assembly.mentions import Mention
+from daycatch.extraction.assembly.phrases import split_phrases
+from daycatch.extraction.assembly.surroundings import Surroundings
+from daycatch.extraction.assembly.venues import is_address, is_venue_name
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, NON_VENUES
+from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.nodes import Link
+from daycatch.extraction.tokens import join_text
+
+MAX_VENUE_LINE_DISTANCE = 3
+MAX_VENUE_LINE_TOKEN_COUNT = 16
+MAX_LOCATION_PHRASE_COUNT = 3
+
+
+def find_own_location(candidate: Candidate) -> str | None:
+    for mention in candidate.mentions:
+        description = mention.description
+        if location := mention.line.location or description.location:
+            return location
+        title = description.title
+        is_venue = title and title.score < 0 and is_venue_name(title.tokens)
+        if title and is_venue and not description.is_sentence:
+            text = join_text(title.tokens)
+            if text.lower() != candidate.title.lower():
+                return text
+    return None
+
+
+def find_nearby_location(
+    block: Surroundings, title_sources: Container[Mention], *, is_only_event: bool
+) -> str | None:
+    candidate = block.candidate
+    if candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}:
+        return None
+    return (
+        _find_labelled_location(block, is_only_event=is_only_event)
+        or _find_venue_line(block, title_sources)
+        or _find_location_in_prose(block, is_only_event=is_only_event)
+        or _find_venue_above(block, title_sources)
+    )
+
+
+def find_shared_location(block: Surroundings, defaults: list[Mention]) -> str | None:
+    """Return the venue that a schedule states once for all its rows."""
+    candidate = block.candidate
+    section = [] if candidate.first.description.is_sentence else block.section
+    for mention in list_covering_defaults(candidate, [*defaults, *section]):
+        if mention.line.label is Label.LOCATION and len(section) > len(block.above):
+            return _format_location_line(mention)
+        if mention.description.location and (
+            mention.description.event_nouns or mention in defaults
+        ):
+            return mention.description.location
+    return None
+
+
+def _find_labelled_location(block: Surroundings, *, is_only_event: bool) -> str | None:
+    paragraph_index = block.candidate.first.line.paragraph_index
+    labelled = [item for item in block.below + block.above if item.line.label is Label.LOCATION]
+    in_paragraph = [item for item in labelled if item.line.paragraph_index == paragraph_index]
+    elsewhere = [
+        item for item in labelled if is_only_event or item.index > block.candidate.first.index
+    ]
+    return next(map(_format_location_line, in_paragraph or elsewhere), None)
+
+
+def _format_location_line(mention: Mention) -> str | None:
+    tokens = mention.tokens
+    phrases = split_phrases(tokens, ())[:MAX_LOCATION_PHRASE_COUNT]
+    if (
+        not phrases
+        or tokens[0].key is Link
+        or (tokens[0].word in NON_VENUES and not is_venue_name(phrases[0].tokens))
+    ):
+        return None
+    end = next(
+        (i for i, token in enumerate(tokens) if i and token.word in ("(", "|", "·")), len(tokens)
+    )
+    return join_text(tokens[phrases[0].start : min(end, phrases[-1].end)]) or None
+
+
+def _is_venue_line(mention: Mention) -> bool:
+    tokens = mention.tokens
+    if len(tokens) > MAX_VENUE_LINE_TOKEN_COUNT or mention.line.label or mention.anchors:
+        return False
+    phrases = split_phrases(tokens, ())[:2]
+    return not mention.description.is_sentence and any(
+        is_venue_name(item.tokens) for item in phrases
+    )
+
+
+def _find_venue_line(block: Surroundings, title_sources: Container[Mention]) -> str | None:
+    """Read the line under a flyer's date: a venue, an address, or a name above an address."""
+    last = block.candidate.last
+    is_block = not last.description.is_sentence
+    lines = [
+        mention
+        for mention in block.below
+        if mention not in title_sources
+        and mention.line_index - last.line_index <= MAX_VENUE_LINE_DISTANCE
+        and (is_block or mention.line.paragraph_index == last.line.paragraph_index)
+    ]
+    for index, mention in enumerate(lines):
+        following = lines[index + 1] if index + 1 < len(lines) else None
+        is_name = (
+            not (mention.description.is_sentence or mention.line.label) and len(mention.tokens) <= 6
+        )
+        if following and is_name and is_address(following.tokens):
+            return f"{_format_location_line(mention)}, {_format_location_line(following)}"
+        if _is_venue_line(mention):
+            return _format_location_line(mention)
+    return None
+
+
+def _find_location_in_prose(block: Surroundings, *, is_only_event: bool) -> str | None:
+    """Read "We'll be at the playground" in a sentence that names no other event."""
+    candidate = block.candidate
+    paragraph_indexes = {candidate.first.line.paragraph_index, candidate.last.line.paragraph_index}
+    for mention in block.below[:4] + block.above[:-4:-1]:
+        if is_only_event or mention.line.paragraph_index in paragraph_indexes:
+            description = mention.description
+            title_words = set(candidate.title.lower().split())
+            other_words = description.topic - candidate.topic - title_words - GENERIC_EVENT_NOUNS
+            is_same_event = description.event_nouns & (candidate.event_nouns | title_words)
+            if (
+                description.location
+                and (not other_words or is_same_event)
+                and not mention.line.label
+            ):
+                return description.location
+    return None
+
+
+def _find_venue_above(block: Surroundings, title_sources: Container[Mention]) -> str | None:
+    """Read a venue between the title line and the date line."""
+    if len(block.above) < 2 or block.above[-2] not in title_sources:
+        return None
+    return _format_location_line(block.above[-1]) if _is_venue_line(block.above[-1]) else None

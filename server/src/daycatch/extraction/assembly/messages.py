@@ -1,0 +1,100 @@
+"""Removes what a chat adds around its messages, and records when each was sent."""
+
+from collections import Counter
+from dataclasses import replace
+
+from daycatch.extraction.assembly import timestamps
+from daycatch.extraction.assembly.timestamps import Stamp, find_first_date, split_speaker
+from daycatch.extraction.lexicon.grammar import TIME_PREPOSITIONS
+from daycatch.extraction.resolution.dates import DateContext, resolve_past_date
+from daycatch.extraction.segmentation.line import Line
+from daycatch.extraction.tokens import Tokens, get_token, join_words
+from daycatch.extraction.words import find_event_nouns, is_sentence
+
+MIN_TRAILING_STAMP_COUNT = 3
+
+
+def read_messages(lines: list[Line], context: DateContext) -> list[Line]:
+    output: list[Line] = []
+    sent_date, is_in_chat = None, False
+    for index, line in enumerate(lines):
+        stamp = None if line.label else _read_stamp(lines, index, context, is_in_chat=is_in_chat)
+        if stamp:
+            is_in_chat = True
+            sent_date = resolve_past_date(stamp.date, context) if stamp.date else sent_date
+        tokens = stamp.body if stamp else line.tokens
+        if is_in_chat and tokens:
+            line_date = sent_date or line.sent_date
+            output.append(replace(line, tokens=tokens, is_message=True, sent_date=line_date))
+        elif tokens:
+            output.append(line)
+    return _remove_speakers(_remove_trailing_stamps(output))
+
+
+def _read_stamp(
+    lines: list[Line], index: int, context: DateContext, *, is_in_chat: bool
+) -> Stamp | None:
+    tokens = lines[index].tokens
+    if prefix := timestamps.read_message_prefix(tokens):
+        return prefix
+    if index > 0 and timestamps.is_receipt(tokens):
+        return Stamp(None, ())
+    is_lone_stamp = timestamps.is_lone_stamp(tokens)
+    if index + 1 == len(lines) or not (is_lone_stamp or timestamps.is_byline(tokens)):
+        return None
+    date, message = find_first_date(tokens), lines[index + 1].tokens
+    if date and resolve_past_date(date, context) is None:
+        return None
+    is_status_bar = is_lone_stamp and index == 0 and date is None
+    is_day_divider = is_lone_stamp and date is not None and date.day_offset is not None
+    follows_title = any(find_event_nouns(line.tokens) for line in lines[max(index - 2, 0) : index])
+    precedes_message = _is_conversational(message)
+    if is_status_bar or (
+        (is_day_divider or precedes_message) and (is_in_chat or not follows_title)
+    ):
+        return Stamp(date, ())
+    return Stamp(date, ()) if is_day_divider and precedes_message else None
+
+
+def _is_conversational(tokens: Tokens) -> bool:
+    return is_sentence(tokens) or any(token.word == "?" for token in tokens)
+
+
+def _has_trailing_stamp(line: Line) -> bool:
+    previous = get_token(line.tokens, len(line.tokens) - 2)
+    return timestamps.is_clock_reading(line.tokens[-1]) and previous.word not in TIME_PREPOSITIONS
+
+
+def _remove_trailing_stamps(lines: list[Line]) -> list[Line]:
+    """Remove the time at the end of each chat bubble. Event times are multiples of 5 minutes."""
+    times = [line.tokens[-1].word for line in lines if _has_trailing_stamp(line)]
+    uneven_count = sum(time.split()[0][-1] not in "05" for time in times)
+    if len(times) < MIN_TRAILING_STAMP_COUNT or uneven_count * 2 < len(times):
+        return lines
+    if not any(_has_trailing_stamp(line) and _is_conversational(line.tokens) for line in lines):
+        return lines
+    bodies = [line.tokens[:-1] if _has_trailing_stamp(line) else line.tokens for line in lines]
+    return [
+        replace(line, tokens=body, is_message=True)
+        for line, body in zip(lines, bodies, strict=True)
+        if body
+    ]
+
+
+def _remove_speakers(lines: list[Line]) -> list[Line]:
+    """Treat "Name:" as a speaker if a name recurs or most such lines read as conversation."""
+    splits = [None if line.is_row else split_speaker(line.tokens) for line in lines]
+    messages = [split for split in splits if split and split[1]]
+    name_counts = Counter(join_words(name) for name, _ in messages)
+    conversational_count = sum(_is_conversational(body) for _, body in messages)
+    is_chat = conversational_count * 2 >= len(messages) or len(name_counts) < len(messages)
+    if (
+        len(name_counts) < 2
+        or len(messages) * 2 < len(lines)
+        or not (is_chat and conversational_count)
+    ):
+        return lines
+    return [
+        replace(line, tokens=split[1], is_message=True) if split and split[1] else line
+        for line, split in zip(lines, splits, strict=True)
+    ]

@@ -1,0 +1,113 @@
+"""Recognizes the timestamps and speaker names that messaging apps add to a conversation."""
+
+from typing import NamedTuple
+
+from daycatch.extraction.lexicon.events import PERSON_NOUNS
+from daycatch.extraction.lexicon.labels import RECEIPT_WORDS
+from daycatch.extraction.nodes import DateList, PartialDate, Repeat, TimeSpan
+from daycatch.extraction.tokens import Token, Tokens, get_token
+from daycatch.extraction.words import find_event_nouns, is_sentence
+
+MAX_NAME_TOKEN_COUNT = 6
+MAX_STAMP_TOKEN_COUNT = 3
+
+
+class Stamp(NamedTuple):
+    """`body` is the rest of the line, which is empty for a timestamp on a line of its own."""
+
+    date: PartialDate | None
+    body: Tokens
+
+
+def find_first_date(tokens: Tokens) -> PartialDate | None:
+    nodes = (token.node for token in tokens)
+    return next((node.spans[0].first for node in nodes if isinstance(node, DateList)), None)
+
+
+def read_prefix(tokens: Tokens) -> Tokens:
+    """Return the few undated words before a colon at the start of a line, if there are any."""
+    for index, token in enumerate(tokens[: MAX_NAME_TOKEN_COUNT + 1]):
+        if token.key in (DateList, TimeSpan, Repeat):
+            break
+        if token.word == ":":
+            return tokens[:index]
+    return ()
+
+
+def split_speaker(tokens: Tokens) -> tuple[Tokens, Tokens] | None:
+    """Split "Dana: see you then" into the name and the message."""
+    name = read_prefix(tokens)
+    return (name, tokens[len(name) + 1 :]) if _is_name(name) else None
+
+
+def read_message_prefix(tokens: Tokens) -> Stamp | None:
+    """Read "[3:02 PM] Dana:", "6/7/27, 10:12 - Dana:" and "Dana (3:02 PM):"."""
+    for start, token in enumerate(tokens[: MAX_NAME_TOKEN_COUNT + 1]):
+        if token.key in (DateList, TimeSpan):
+            end = start + _get_stamp_length(tokens[start : start + MAX_STAMP_TOKEN_COUNT])
+            return _read_stamp_at(tokens, start, end) if end > start else None
+    return None
+
+
+def is_lone_stamp(tokens: Tokens) -> bool:
+    """Whether the line has the form of "Today 3:32 PM"."""
+    return _get_stamp_length(tokens[:MAX_STAMP_TOKEN_COUNT]) == len(tokens)
+
+
+def is_receipt(tokens: Tokens) -> bool:
+    """Whether the line has the form of "Read 3:38 PM"."""
+    rest = [token for token in tokens[1:] if not token.is_punctuation and token.word != "at"]
+    return tokens[0].word in RECEIPT_WORDS and all(token.node for token in rest)
+
+
+def is_byline(tokens: Tokens) -> bool:
+    """Whether the line has the form of "Dana Lee 3:02 PM" or "Dana - Today at 3:02 PM"."""
+    if len(tokens) > MAX_NAME_TOKEN_COUNT + MAX_STAMP_TOKEN_COUNT:
+        return False
+    words = [token for token in tokens if not token.is_punctuation]
+    start = next((i for i, token in enumerate(words) if token.key in (DateList, TimeSpan)), 0)
+    return (
+        _is_name(words[:start]) and words[start - 1].word != "at" and is_lone_stamp(words[start:])
+    )
+
+
+def is_clock_reading(token: Token) -> bool:
+    return isinstance(token.node, TimeSpan) and token.node.end is None and ":" in token.word
+
+
+def _read_stamp_at(tokens: Tokens, start: int, end: int) -> Stamp | None:
+    opening, closing = get_token(tokens, start - 1).word, get_token(tokens, end).word
+    date, rest = find_first_date(tokens[start:end]), tokens[end + 1 :]
+    is_bracketed = (opening, closing) in (("[", "]"), ("(", ")"))
+    if is_bracketed and start > 1:
+        has_colon = get_token(rest, 0).word == ":"
+        is_stamp = _is_name(tokens[: start - 1]) and (has_colon or opening == "[")
+        return Stamp(date, rest[has_colon:]) if is_stamp else None
+    if is_bracketed:
+        speaker = split_speaker(rest)
+        return Stamp(date, speaker[1] if speaker else rest) if speaker or opening == "[" else None
+    speaker = split_speaker(rest if closing == "-" else tokens[end:]) if start == 0 else None
+    if speaker and ((date and date.year) or is_sentence(speaker[1]) or find_first_date(speaker[1])):
+        return Stamp(date, speaker[1])
+    return None
+
+
+def _get_stamp_length(tokens: Tokens) -> int:
+    """Return how many leading tokens are a clock reading with an optional date, or 0."""
+    length, has_time = 0, False
+    for index, token in enumerate(tokens):
+        if token.key is DateList or (is_clock_reading(token) and not has_time):
+            length, has_time = index + 1, has_time or token.key is TimeSpan
+        elif token.word not in (",", "at", "·", "•") or index == 0:
+            break
+    return length if has_time else 0
+
+
+def _is_name(tokens: Tokens) -> bool:
+    if not tokens or any(token.key in (DateList, TimeSpan) for token in tokens):
+        return False
+    return (
+        len(tokens) <= MAX_NAME_TOKEN_COUNT
+        and not is_sentence(tokens[1:])
+        and not (set(find_event_nouns(tokens).values()) - PERSON_NOUNS)
+    )

@@ -1,0 +1,158 @@
+"""What a clause states about when its event happens."""
+
+from dataclasses import replace
+from typing import Any, NamedTuple
+
+from daycatch.extraction.assembly.anchors import Anchor, Role
+from daycatch.extraction.nodes import (
+    DateList,
+    DateSpan,
+    Delay,
+    Duration,
+    PartialDate,
+    Reminder,
+    Repeat,
+    SessionCount,
+    TimeSpan,
+    Unit,
+    Week,
+)
+
+
+class Timing(NamedTuple):
+    """A field is None or empty unless the text states it. Dates and times are unresolved."""
+
+    dates: tuple[DateSpan, ...] = ()
+    time: TimeSpan | None = None
+    repeat: Repeat | None = None
+    delay: Delay | None = None
+    first_date: PartialDate | None = None
+    last_date: PartialDate | None = None
+    end_time: TimeSpan | None = None
+    secondary_time: TimeSpan | None = None
+    duration: Duration | None = None
+    period: Duration | None = None
+    session_count: int | None = None
+    week: Week | None = None
+    week_of: PartialDate | None = None
+    excluded_dates: tuple[DateSpan, ...] = ()
+    former_dates: tuple[DateSpan, ...] = ()
+    former_time: TimeSpan | None = None
+    reminder_minutes: tuple[int, ...] = ()
+    zone: str | None = None
+
+    @property
+    def has_date(self) -> bool:
+        return bool(self.dates or self.first_date or self.delay)
+
+    @property
+    def has_day(self) -> bool:
+        """Whether the timing says on which days the event happens."""
+        repeat = self.repeat
+        return self.has_date or bool(repeat and (repeat.weekdays or repeat.month_days))
+
+    @property
+    def has_calendar_date(self) -> bool:
+        dates = [self.first_date, self.last_date, *(span.first for span in self.dates)]
+        return any(date and (date.day or date.month) for date in dates)
+
+    @property
+    def has_time(self) -> bool:
+        return bool(self.time or self.secondary_time or self.end_time or self.delay)
+
+    def fill_from(self, other: "Timing") -> "Timing":
+        """Return this timing with each unstated field taken from `other`."""
+        merged = Timing._make(own or fallback for own, fallback in zip(self, other, strict=True))
+        return merged._replace(repeat=_merge_repeats(self.repeat, other.repeat))
+
+
+EMPTY_TIMING = Timing()
+
+_TIME_FIELDS = {
+    Role.MAIN: "time",
+    Role.END: "end_time",
+    Role.SECONDARY: "secondary_time",
+    Role.FORMER: "former_time",
+}
+
+
+def build_timing(anchors: list[Anchor]) -> Timing:
+    timing = EMPTY_TIMING
+    excluded_dates: list[DateSpan] = []
+    reminder_minutes: list[int] = []
+    # A number that only may be a time comes last, so that any definite time precedes it.
+    for anchor in sorted(anchors, key=is_bare_time):
+        if anchor.role is not Role.METADATA:
+            stated = Timing(**_read_fields(anchor))
+            timing = timing.fill_from(stated)
+            excluded_dates += stated.excluded_dates
+            reminder_minutes += stated.reminder_minutes
+    return timing._replace(
+        excluded_dates=tuple(excluded_dates), reminder_minutes=tuple(reminder_minutes)
+    )
+
+
+def is_bare_time(anchor: Anchor) -> bool:
+    return isinstance(anchor.node, TimeSpan) and anchor.node.is_bare
+
+
+def _read_fields(anchor: Anchor) -> dict[str, Any]:
+    match anchor.node:
+        case DateList(spans):
+            return _read_date_fields(anchor, spans)
+        case TimeSpan():
+            return {_TIME_FIELDS[anchor.role]: anchor.node}
+        case Repeat(weekdays=weekdays) if anchor.role is Role.EXCLUDED:
+            return {"excluded_dates": tuple(DateSpan(PartialDate(weekday=day)) for day in weekdays)}
+        case Repeat() if anchor.role is Role.MAIN:
+            return {"repeat": anchor.node}
+        case Week(offset) if anchor.role is Role.EXCLUDED:
+            return {"excluded_dates": (to_week_span(PartialDate(weekday=0, week_offset=offset)),)}
+        case Week():
+            return {"week": anchor.node}
+        case Duration(unit=unit):
+            return {"duration" if unit < Unit.DAY else "period": anchor.node}
+        case Delay():
+            return {"delay": anchor.node}
+        case SessionCount(value):
+            return {"session_count": value}
+        case Reminder(offsets_minutes):
+            return {"reminder_minutes": offsets_minutes}
+    return {}
+
+
+def _read_date_fields(anchor: Anchor, spans: tuple[DateSpan, ...]) -> dict[str, Any]:
+    is_single_day = len(spans) == 1 and spans[0].last is None
+    if anchor.role is Role.EXCLUDED:
+        weeks = tuple(to_week_span(span.first) for span in spans)
+        return {"excluded_dates": weeks if anchor.is_whole_week else spans}
+    if anchor.role is Role.FORMER:
+        return {"former_dates": spans}
+    if anchor.role is Role.START and is_single_day:
+        return {"first_date": spans[0].first}
+    if anchor.role is Role.END and is_single_day:
+        return {"last_date": spans[0].first}
+    if anchor.is_whole_week:
+        return {"week_of": spans[0].first, "dates": spans}
+    return {"dates": spans}
+
+
+def to_week_span(first: PartialDate, day_count: int = 7) -> DateSpan:
+    return DateSpan(first, replace(first, added_days=day_count - 1))
+
+
+def _merge_repeats(first: Repeat | None, second: Repeat | None) -> Repeat | None:
+    """Combine "every other week" with "Tuesdays"."""
+    if first is None or second is None:
+        return first or second
+    days, period = (first, second) if first.weekdays or first.month_days else (second, first)
+    interval = period.interval if period.frequency is days.frequency else 1
+    return replace(days, interval=max(days.interval, interval), is_implied=False)
+
+
+def to_end_timing(timing: Timing) -> Timing:
+    """Read the date and time of `timing` as the end of an event."""
+    last_date = timing.dates[0].first if timing.dates else timing.last_date
+    return Timing(
+        last_date=last_date, end_time=timing.time or timing.secondary_time or timing.end_time
+    )

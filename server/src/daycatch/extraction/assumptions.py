@@ -1,0 +1,28 @@
+"""The named reasons for which a draft may be wrong."""
+
+from enum import StrEnum, auto
+
+
+class Assumption(StrEnum):
+    MERIDIEM_BY_HOUR = auto()
+    MERIDIEM_GUESSED = auto()
+    DATE_ORDER_BY_LOCALE = auto()
+    DATE_ORDER_GUESSED = auto()
+    WEEK_GUESSED = auto()
+    WEEKDAY_MISMATCH = auto()
+    DISTANT_YEAR = auto()
+    BARE_NUMBER_AS_TIME = auto()
+    UNUSUAL_TIME = auto()
+    DATE_MISSING = auto()
+    DATE_INHERITED = auto()
+    TIME_FROM_OTHER_SENTENCE = auto()
+    REVISED = auto()
+    TENTATIVE = auto()
+    PAST_TENSE = auto()
+    TITLE_UNCERTAIN = auto()
+    RECURRENCE_GUESSED = auto()
+    RECURRENCE_UNSUPPORTED = auto()
+    CONFLICTING_MENTIONS = auto()
+    UNPARSED_DATE_TEXT = auto()
+    NOT_ENGLISH = auto()
+    LOW_RECOGNITION_SCORE = auto()

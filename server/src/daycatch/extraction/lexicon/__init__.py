@@ -1,0 +1,1 @@
+"""Vocabulary as data. Every entry is lower case, with ASCII quotes and dashes."""

@@ -1,0 +1,114 @@
+"""Phrases that change what a nearby date or time means."""
+
+from enum import Enum, auto
+
+from daycatch.extraction.lexicon.entries import split_words
+
+
+class Cue(Enum):
+    # These apply to the date or time that follows them.
+    START = auto()
+    END = auto()
+    PICKUP = auto()
+    EXCEPT = auto()
+    FORMER = auto()
+    SECONDARY = auto()
+    METADATA = auto()
+    WEEK_OF = auto()
+    # These apply to their whole clause.
+    MOVE = auto()
+    NOW = auto()
+    CORRECTION = auto()
+    CANCEL = auto()
+    NO_EVENT = auto()
+    DECLINE = auto()
+    CLOSURE = auto()
+    DEADLINE = auto()
+    PAST = auto()
+    FUTURE = auto()
+    OPENING_HOURS = auto()
+    DEFAULT = auto()
+    PROPOSAL = auto()
+    TENTATIVE = auto()
+    CONDITION = auto()
+    NO_TIME = auto()
+    SAME_TIME = auto()
+    LENGTH = auto()
+    DEPARTURE = auto()
+    ARRIVAL = auto()
+
+
+CUE_PHRASES = {
+    Cue.START: """start, starts, starting, begin, begins, beginning, commencing, commences, from,
+        first one, first class, first session, first lesson, first practice, first meeting,
+        resumes, resuming, restarts, kicks off, effective, starts back""",
+    Cue.END: """until, untill, til, till, thru, through, end, ends, ending, finish, finishes,
+        finishing, finished, last one, last class, last session, last lesson, last practice,
+        final session, final class, up to, wraps up, wrap up, concludes, done by, over by,
+        return, returning, check out, check-out, checkout""",
+    Cue.PICKUP: """back, back at school, back to school by, home by, return to school,
+        returning to school, pick up, pick-up, pickup, collect, collection, collected""",
+    Cue.EXCEPT: """except, excluding, excl, skip, skipping, skips, not, apart from, other than,
+        minus, none, break for""",
+    Cue.FORMER: """instead of, rather than, originally, previously, formerly, was going to be,
+        was supposed to be, was scheduled, was planned, originally planned, originally scheduled,
+        originally set, old time, old date, original date, original time, previous time, usual,
+        usually, normally, (was""",
+    Cue.SECONDARY: """doors, door, gates, gate opens, house opens, arrive, arrives, arrival, arriving,
+        be there, get there, be here, check in, check-in, checkin, sign in, sign-in, warm up,
+        warm-up, warm-ups, warm ups, warmup, warmups, call time, line up, report, boarding, boards,
+        set up, setup, set-up, seating, registration, drop off, drop-off, dropoff, meet""",
+    Cue.METADATA: """updated on, last updated, as of, issued, printed, posted, published, revised,
+        generated, sent, booked on, ordered, placed, purchased, order date, purchase date,
+        booking date, invoice date, statement date, issue date, paid on, received on, dob, born,
+        date of birth, since, dated, rain date, no calls""",
+    Cue.WEEK_OF: "week of, wk of, week beginning, week commencing, week starting, w/c",
+    Cue.MOVE: """moved, move, moves, moving, rescheduled, reschedule, rescheduling, pushed, push,
+        pushing, bumped, changed, changing, changes, switched, switching, shifted, postponed,
+        rearranged, rebooked, brought forward, delayed, swapped, put back""",
+    Cue.NOW: "now, new date, new time, new day, new start time",
+    Cue.CORRECTION: """actually, make that, make it, no wait, wait no, i mean, i meant, meant,
+        correction, scratch that, sorry, oops, whoops, typo, my bad, my mistake, instead, rather,
+        change that, change of plan, change of plans""",
+    Cue.CANCEL: """cancelled, canceled, cancelling, canceling, called off, is off, are off, it's off,
+        postponed, rained out, rained off, rainout, washed out, snowed out, scrapped, bye,
+        not happening, not going ahead, no longer, will not meet, won't meet, not meeting,
+        will not run, won't run, not running, will not be held, will not take place, isn't happening,
+        won't be going ahead, will not go ahead, does not meet, never mind, nevermind""",
+    Cue.DECLINE: """can't do, cant do, can't make, cant make, cannot make, can't come, cant come,
+        won't work, wont work, doesn't work, doesnt work, does not work, no good, is out, is bad,
+        not free, busy, is full, fully booked, is tricky, is tough, won't make, won't be able,
+        doesn't suit, unavailable""",
+    Cue.CLOSURE: """no school, no classes, closed, closure, no preschool, no daycare, no nursery,
+        no kindergarten, no kinder, no childcare, no aftercare, no students""",
+    Cue.DEADLINE: "due, deadline, rsvp, no later than, closes, expires, last day to, cutoff",
+    Cue.PAST: """was, were, had, did, went, came, won, lost, beat, drew, scored, raised, took, saw,
+        enjoyed, loved, visited, attended, joined, played, helped, travelled, traveled, celebrated,
+        collected, performed, competed, hosted, started, began, ended, opened, arrived, turned,
+        finished, completed, delivered, shipped, happened, missed, earned, spent, learned, ran,
+        thank you to, thanks to, thank you for, thanks for, congratulations, congrats, well done,
+        ago, last year, past visits, results, recap""",
+    Cue.FUTURE: """will, we'll, i'll, is, are, it's, going to, upcoming, coming, next, booked,
+        scheduled, confirmed, see you, due, wondering, thinking, hoping, booking, registering,
+        signing up, tomorrow""",
+    Cue.OPENING_HOURS: """hours, opening times, is open, are open, we're open, now open, lines open,
+        open daily, open from, office open, shop open, staffed, in the office, call us,
+        reach us, contact us, customer service, helpline""",
+    Cue.DEFAULT: "all, each, every, both, unless, always",
+    Cue.PROPOSAL: """how about, what about, how's, hows, could do, can do, can we do, could we do,
+        works, suits, let's do, lets do, let's say, it is, see you, deal""",
+    Cue.TENTATIVE: "maybe, might, possibly, probably, tentative, tentatively, perhaps, or, sometime",
+    Cue.CONDITION: """if it rains, in case of, in the event of, if cancelled, if canceled, backup date,
+        to cancel, cancellation, cancellations, if you need to, if you can't, if you cannot,
+        if unable, must be cancelled, must be canceled""",
+    Cue.NO_TIME: "all day, all-day, whole day, tbd, tba, tbc",
+    Cue.SAME_TIME: "same time, same times",
+    Cue.LENGTH: "lasts, last, takes, take, runs, run, duration, length, long, allow, be about",
+    Cue.DEPARTURE: "depart, departs, departing, departure, dep, leaves, leave, leaving, flight",
+    Cue.ARRIVAL: "arrive, arrives, arriving, arrival, arr, lands, landing, gets in",
+}
+
+# "No" before an event noun cancels nothing when one of these is near: "no booking required".
+NON_CANCELLING_WORDS = split_words(
+    "required needed necessary experience day fee fees payment deposit call calls photos"
+)

@@ -1,0 +1,24 @@
+"""Compact notations for word lists and phrase tables."""
+
+from collections.abc import Mapping
+from typing import TypeVar
+
+Value = TypeVar("Value")
+
+
+def split_words(text: str) -> frozenset[str]:
+    return frozenset(text.split())
+
+
+def split_phrases(text: str) -> frozenset[str]:
+    """Split comma-separated phrases."""
+    return frozenset(" ".join(phrase.split()) for phrase in text.split(","))
+
+
+def index_phrases(phrases_by_value: Mapping[Value, str]) -> dict[str, Value]:
+    """Map each comma-separated phrase to the value that it is listed under."""
+    return {
+        phrase: value
+        for value, phrases in phrases_by_value.items()
+        for phrase in sorted(split_phrases(phrases))
+    }

@@ -1,0 +1,137 @@
+"""Nouns that name events and venues. Plurals are derived."""
+
+from daycatch.extraction.lexicon.entries import split_words
+
+# These name an event but need a qualifier to make a title: "Dental appointment".
+GENERIC_EVENT_NOUNS = split_words(
+    """appointment appt apt booking reservation visit session event class lesson meeting day night
+    evening morning afternoon week weekend round slot table rsvp deadline register registration
+    program programme course activity"""
+)
+
+ACTIVITY_NOUNS = split_words(
+    """soccer football footy basketball bball baseball softball tball volleyball netball hockey
+    lacrosse rugby cricket tennis golf swim swimming diving gymnastics tumbling cheer wrestling
+    track athletics karate judo taekwondo jitsu boxing fencing skating skate skiing ski climbing
+    riding rowing sailing bowling camogie hurling gaa yoga pilates zumba spin ballet dance tap jazz
+    piano violin cello guitar drums flute clarinet trumpet choir chorus band orchestra drama art
+    pottery chess coding robotics lego debate scouts cubs beavers brownies guides rainbows tutor
+    tutoring kumon daycare playgroup storytime pickleball badminton nippers auskick"""
+)
+
+EVENT_NOUNS = (
+    GENERIC_EVENT_NOUNS
+    | ACTIVITY_NOUNS
+    | split_words(
+        """practice practise prac training game match fixture scrimmage tournament tourney tryout
+        trial playoff final semifinal championship invitational classic cup race relay marathon
+        regatta gala jamboree derby clinic camp campout camping workshop seminar webinar conference
+        interview orientation induction tour assembly ceremony graduation commencement promotion
+        concert recital rehearsal audition performance show showcase play musical production
+        matinee nativity pantomime panto pageant parade festival fest fair fayre fete carnival
+        bazaar market sale auction raffle fundraiser drive thon exhibition expo presentation
+        competition contest bee olympiad quiz trivia bingo party birthday bday anniversary wedding
+        shower reception reunion funeral memorial baptism christening communion mitzvah mass service
+        celebration social mixer gathering meetup playdate sleepover disco prom homecoming
+        breakfast brunch lunch luncheon dinner supper tea coffee drinks picnic potluck bbq barbecue
+        cookout feast banquet sizzle trip excursion incursion outing residential retreat hike walk
+        vacation holiday break recess flight train ferry cruise movie film screening fireworks
+        campfire bonfire hunt dentist dental doctor gp pediatrician paediatrician ortho orthodontist
+        optometrist optician dermatologist vet physio therapy therapist counseling checkup physical
+        exam test assessment evaluation eval consult consultation review cleaning filling scan
+        ultrasound mri bloodwork vaccine vaccination immunisation immunization shot jab haircut
+        grooming groomer massage fitting photo picture pics portrait retake pickup dropoff carpool
+        dismissal release closure closed inset delivery installation install inspection repair
+        plumber electrician cleaner sitter babysitter babysit babysitting nanny call facetime
+        club council committee pta pto agm volunteering duty shift cleanup kickoff launch opening
+        rally roundup swap wash booth payment fee deposit balance tuition dues subs rent bill form
+        slip application order enrollment enrolment signup homework project essay report
+        assignment renewal viewing talk lecture demo awards sing singalong mot iep"""
+    )
+)
+
+# Two-word names whose words do not name an event alone.
+EVENT_WORD_PAIRS = frozenset(
+    {
+        *[("open", "house"), ("no", "school"), ("half", "term"), ("oil", "change")],
+        *[("pick", "up"), ("drop", "off"), ("check", "up"), ("follow", "up"), ("sign", "up")],
+        *[("clean", "up"), ("dress", "up"), ("catch", "up"), ("make", "up"), ("meet", "up")],
+        *[("fun", "run"), ("color", "run"), ("colour", "run"), ("get", "together")],
+        *[("swim", "meet"), ("track", "meet"), ("home", "meet"), ("country", "meet")],
+        *[("meet", "the"), ("back", "to"), ("night", "out"), ("day", "off"), ("lock", "in")],
+        *[("play", "date"), ("date", "night"), ("story", "time"), ("run", "through")],
+    }
+)
+
+STREET_NOUNS = split_words(
+    """street st road rd avenue ave boulevard blvd lane ln drive dr way court ct place pl terrace tce
+    crescent cres close circle parkway pkwy pike highway hwy parade pde square trail row loop"""
+)
+
+VENUE_NOUNS = split_words(
+    """park field pitch oval court rink arena stadium diamond ground grounds complex pool gym
+    gymnasium fieldhouse dojo studio center centre ctr hall auditorium theater theatre amphitheater
+    cinema cafeteria canteen library room rm classroom lab lobby foyer office commons mpr lounge
+    playground blacktop courtyard quad lawn garden terrace patio pavilion clubhouse boathouse barn
+    ballroom school elementary primary academy college university campus hs preschool church
+    chapel cathedral temple synagogue mosque hospital surgery clinic pediatrics dentistry
+    orthodontics museum zoo aquarium gallery farm orchard ranch beach lake reserve preserve meadow
+    green woods trailhead campground fairgrounds restaurant cafe café diner pizzeria bakery grill
+    bistro pub hotel inn lodge resort house mall plaza store shop salon airport station terminal
+    ymca y building annex lot alley entrance suite shelter turf natatorium sportsplex rec high
+    middle dome bay hub"""
+)
+
+# Where an event is when it has no physical location.
+NON_VENUES = split_words(
+    """home away h a zoom online virtual teams skype webex facetime phone tbd tba tbc least latest
+    earliest once all first last lunch recess pickup dismissal noon night risk work end start cost"""
+)
+
+# Words that begin an instruction, which belongs in the notes.
+NOTE_WORDS = split_words("bring byo wear pack arrive doors gates cost tickets admission")
+
+VERSUS_WORDS = split_words("vs v versus against")
+
+TITLE_ABBREVIATIONS = {
+    "w": "with",
+    "w/": "with",
+    "appt": "appointment",
+    "bday": "birthday",
+    "mtg": "meeting",
+    "anniv": "anniversary",
+}
+
+# Event nouns that can also be part of a contact's name.
+PERSON_NOUNS = split_words("sitter babysitter nanny")
+
+# Nouns for a stage of an event, whose time belongs to that event: "kickoff 10am".
+START_NOUNS = split_words("kickoff pickup dropoff registration show ceremony performance")
+
+# Nouns for the period that a series covers.
+PERIOD_NOUNS = split_words("season term session semester block series")
+
+SCHEDULE_NOUNS = split_words(
+    """schedule schedules fixtures results calendar timetable planner draw dates times events rota
+    agenda itinerary newsletter glance"""
+)
+
+# Words of a heading that are not part of its subject: "Fall 2027 soccer schedule".
+HEADING_WORDS = SCHEDULE_NOUNS | split_words(
+    "season upcoming important key revised updated fall autumn winter spring summer"
+)
+
+# Nouns that a sports schedule uses for one kind of event.
+MATCH_NOUNS = VERSUS_WORDS | split_words(
+    "game match fixture race round final semifinal playoff championship scrimmage cup kickoff"
+)
+
+UPPER_CASE_WORDS = split_words("pta pto agm iep bbq gp mot mri ent vbs nye ymca rsvp jv pe ot stem")
+
+# A deadline's title needs no "due" if it has one of these words.
+DEADLINE_TITLE_WORDS = split_words(
+    """due deadline rsvp closes close expires last register pay order sign return submit apply book
+    reply send renew"""
+)
+
+MILESTONE_VERBS = split_words("starts start begins begin ends end finishes resumes resume")

@@ -1,0 +1,1 @@
+"""The resolve stage: stated fields become schedules, and each assumption is recorded."""

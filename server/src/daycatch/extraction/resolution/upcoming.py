@@ -1,0 +1,33 @@
+"""Drops the part of a schedule that is in the past."""
+
+from dataclasses import replace
+from datetime import datetime
+
+from daycatch.core.schedule import Schedule, Span, build_schedule, to_utc_midnight
+
+SUPPORTED_YEARS = range(2000, 2101)
+
+
+def is_past(span: Span, now: datetime) -> bool:
+    """`now` is in the user's time zone, which decides when an all-day span is over."""
+    return span.end <= (to_utc_midnight(now.date()) if span.all_day else now)
+
+
+def trim_past(schedule: Schedule, now: datetime) -> Schedule | None:
+    """Return `schedule` from its next occurrence, or None if it has none in a supported year."""
+    all_occurrences = replace(schedule, excluded_dates=()).iterate_occurrences()
+    for index, span in enumerate(all_occurrences):
+        if is_past(span, now) or schedule.get_occurrence_date(span) in schedule.excluded_dates:
+            continue
+        if span.start.year not in SUPPORTED_YEARS or span.end.year not in SUPPORTED_YEARS:
+            return None
+        recurrence = schedule.recurrence
+        if recurrence and recurrence.count:
+            recurrence = replace(recurrence, count=recurrence.count - index)
+        is_unchanged = index == 0
+        return (
+            schedule
+            if is_unchanged
+            else build_schedule(span, schedule.time_zone, recurrence, schedule.excluded_dates)
+        )
+    return None

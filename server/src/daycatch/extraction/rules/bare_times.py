@@ -1,0 +1,87 @@
+"""Numbers that only their neighbors make a time: "at 7", "sat 10", "1030 tomorrow"."""
+
+from daycatch.extraction.lexicon.events import STREET_NOUNS
+from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, TIME_PREPOSITIONS
+from daycatch.extraction.lexicon.times import REPLY_PREFIXES
+from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan
+from daycatch.extraction.rules.engine import Match, Rule
+from daycatch.extraction.rules.times import build_definite_time, to_clock_time
+from daycatch.extraction.tokens import Token
+
+DAY_KEYS = (DateList, Repeat)
+MAX_STREET_NAME_LENGTH = 3
+
+
+def build_time(number: Number) -> TimeSpan | None:
+    time = build_definite_time(number)
+    return TimeSpan(time) if time and time.minute % 5 == 0 else None
+
+
+def build_possible_time(number: Number) -> TimeSpan | None:
+    time = to_clock_time(number)
+    is_plausible = time and time.minute % 5 == 0 and time.meridiem is None
+    return TimeSpan(time) if time and is_plausible and number != Number(1) else None
+
+
+def build_definite_span(span: TimeSpan) -> TimeSpan | None:
+    start = build_definite_time(span.start)
+    return TimeSpan(start, span.end) if start and span.is_bare else None
+
+
+def ends_phrase(token: Token) -> bool:
+    if token.word in ("of", "+"):
+        return False
+    return token.node is not None or token.is_punctuation or token.word in NON_TOPIC_WORDS
+
+
+def is_standalone(match: Match) -> bool:
+    """Reject a number that is part of a word ("5k") or of a street address."""
+    following = match.get_next()
+    if not following.space_count and (following.word.isalnum() or following.word == "-"):
+        return False
+    for distance in range(1, MAX_STREET_NAME_LENGTH + 1):
+        if ends_phrase(match.get_next(distance)):
+            break
+        if match.get_next(distance + 1).word in STREET_NOUNS:
+            return match.first.key is not Number
+    return True
+
+
+def follows_time_preposition(match: Match) -> bool:
+    preposition = match.get_previous().word
+    if preposition not in TIME_PREPOSITIONS or not is_standalone(match):
+        return False
+    return ends_phrase(match.get_next()) or (
+        preposition in ("at", "@") and match.get_next().word not in ("of", "point")
+    )
+
+
+def is_beside_day(match: Match) -> bool:
+    previous, following = match.get_previous(), match.get_next()
+    if not is_standalone(match):
+        return False
+    if previous.key in DAY_KEYS:
+        return following.key is not TimeSpan and following.word != "of"
+    if previous.word in (",", "-", ":", "|") and match.get_previous(2).key in DAY_KEYS:
+        return match.first.key is TimeSpan or following.is_punctuation
+    return False
+
+
+def is_possible_time(match: Match) -> bool:
+    """Accept a number that may be a time if its event has no other: "dentist 3 friday", "10?"."""
+    previous, following = match.get_previous(), match.get_next()
+    if following.key in DAY_KEYS or (following.word == "on" and match.get_next(2).key in DAY_KEYS):
+        return bool(match.first.space_count) and previous.word not in ("for", "of")
+    if previous.word in ("for", "of") and match.get_previous(2).word not in ("booked", "instead"):
+        return False
+    starts_reply = not previous.word or previous.word in REPLY_PREFIXES
+    return starts_reply and ends_phrase(following) and following.word != ")"
+
+
+BARE_TIME_RULES = (
+    Rule((Number,), build_time, follows_time_preposition),
+    Rule((Number,), build_time, is_beside_day),
+    Rule((Number,), build_possible_time, is_possible_time),
+    Rule((TimeSpan,), build_definite_span, follows_time_preposition),
+    Rule((TimeSpan,), build_definite_span, is_beside_day),
+)

@@ -1,0 +1,89 @@
+"""Lists of dates: "Feb 2, 9 and 23", "2nd & 9th March", "mon/wed/fri".
+
+A list has no bounded length, so this layer is a function instead of a set of patterns.
+"""
+
+from dataclasses import replace
+
+from daycatch.extraction.lexicon.grammar import LIST_WORDS, NON_TOPIC_WORDS, TIME_PREPOSITIONS
+from daycatch.extraction.nodes import DateList, DateSpan, Number, Ordinal, PartialDate
+from daycatch.extraction.tokens import Token, Tokens, get_token, merge_tokens
+
+MAX_SEPARATOR_LENGTH = 2
+
+
+def merge_date_lists(tokens: Tokens) -> Tokens:
+    """Replace every `DateSpan`, with the dates and day numbers listed beside it, by a `DateList`."""
+    output: list[Token] = []
+    position = 0
+    for index, token in enumerate(tokens):
+        if index >= position and isinstance(token.node, DateSpan):
+            start, leading_spans = _read_leading_days(tokens, index, token.node.first, position)
+            end, spans = _read_following_items(tokens, index, token.node)
+            date_list = DateList(_share_months([*leading_spans, *spans]))
+            output += [*tokens[position:start], merge_tokens(tokens[start:end], date_list)]
+            position = end
+    return [*output, *tokens[position:]]
+
+
+def _read_leading_days(
+    tokens: Tokens, index: int, date: PartialDate, min_index: int
+) -> tuple[int, list[DateSpan]]:
+    """Read the "2, 9 and" of "2, 9 and 23 March"; return its start index and days."""
+    spans: list[DateSpan] = []
+    is_day_first = tokens[index].word[0].isdigit() and not date.is_numeric
+    next_day = date.day if is_day_first else None
+    while next_day and index - 2 >= min_index and tokens[index - 1].word in LIST_WORDS:
+        number = tokens[index - 2].node
+        is_hour = get_token(tokens, index - 3).word in TIME_PREPOSITIONS
+        if is_hour or not isinstance(number, Number | Ordinal) or not 0 < number.value < next_day:
+            break
+        next_day, index = number.value, index - 2
+        spans.insert(0, DateSpan(PartialDate(day=next_day)))
+    return index, spans
+
+
+def _read_following_items(tokens: Tokens, index: int, span: DateSpan) -> tuple[int, list[DateSpan]]:
+    spans, end = [span], index + 1
+    while True:
+        item_index = end
+        while (
+            get_token(tokens, item_index).word in LIST_WORDS
+            and item_index < end + MAX_SEPARATOR_LENGTH
+        ):
+            item_index += 1
+        item = _read_item(tokens, item_index, spans[-1], has_separator=item_index > end)
+        if item is None:
+            return end, spans
+        spans.append(item)
+        end = item_index + 1
+
+
+def _read_item(
+    tokens: Tokens, index: int, previous_span: DateSpan, *, has_separator: bool
+) -> DateSpan | None:
+    node, following = get_token(tokens, index).node, get_token(tokens, index + 1)
+    previous = previous_span.last or previous_span.first
+    if isinstance(node, DateSpan):
+        return node if (node.first.day is None) == (previous.day is None) else None
+    if not isinstance(node, Number | Ordinal) or previous.day is None:
+        return None
+    ends_item = following.node or following.is_punctuation or following.word in NON_TOPIC_WORDS
+    is_day = (has_separator or isinstance(node, Ordinal)) and previous.day < node.value <= 31
+    if is_day and (ends_item or tokens[index - 1].word in ("and", "&")):
+        return DateSpan(PartialDate(day=node.value))
+    return None
+
+
+def _share_months(spans: list[DateSpan]) -> tuple[DateSpan, ...]:
+    """Give leading days the first month that follows them. Later days follow their predecessor."""
+    index, dated = next(
+        ((index, span.first) for index, span in enumerate(spans) if span.first.month), (0, None)
+    )
+    if dated is None or dated.is_numeric:
+        return tuple(spans)
+    leading_spans = [
+        replace(span, first=replace(span.first, month=dated.month, year=dated.year))
+        for span in spans[:index]
+    ]
+    return (*leading_spans, *spans[index:])

@@ -1,0 +1,191 @@
+"""Calendar dates: "March 5th", "the fifth of March 2027", "Tue 3/2", "Friday the 12th"."""
+
+from dataclasses import replace
+
+from daycatch.core.recurrence import LAST_WEEK_ORDINAL
+from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, RANGE_WORDS
+from daycatch.extraction.nodes import (
+    ClockTime,
+    DayName,
+    DayPart,
+    Month,
+    Number,
+    Ordinal,
+    PartialDate,
+    Unit,
+)
+from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
+from daycatch.extraction.tokens import CELL_BREAK
+
+DAY = match_any(Number, Ordinal)
+DATE_PREPOSITIONS = match_any("on", "by", "until", "due", "from", "for", "is", "to", "through")
+WRITTEN_YEARS = range(1900, 2101)
+
+
+def build_month_day(month: Month, day: Number | Ordinal) -> PartialDate | None:
+    return PartialDate(month=month.value, day=day.value) if 1 <= day.value <= 31 else None
+
+
+def build_day_month(day: Number | Ordinal, month: Month) -> PartialDate | None:
+    return build_month_day(month, day)
+
+
+def build_compact_date(day: Number, month: Month, year: Number) -> PartialDate | None:
+    date = build_month_day(month, day)
+    if date is None or len(year.digits) not in (2, 4):
+        return None
+    return replace(date, year=year.value if len(year.digits) == 4 else 2000 + year.value)
+
+
+def build_day(day: Number | Ordinal) -> PartialDate | None:
+    return PartialDate(day=day.value) if 1 <= day.value <= 31 else None
+
+
+def build_nth_weekday(ordinal: Ordinal, name: DayName, month: Month) -> PartialDate | None:
+    if ordinal.value > 4:
+        return None
+    return PartialDate(month=month.value, weekday=name.weekday, week_ordinal=ordinal.value)
+
+
+def build_date_with_year(date: PartialDate, year: Number) -> PartialDate | None:
+    if date.month is None or date.year is not None or year.value not in WRITTEN_YEARS:
+        return None
+    return replace(date, year=year.value)
+
+
+def build_combined_date(first: PartialDate, second: PartialDate) -> PartialDate | None:
+    """Join two descriptions of one day: "Friday, March 5", "tomorrow (Tue)", "Jan 5 Wed"."""
+    for detail, date in ((first, second), (second, first)):
+        if detail.is_weekday_only and not detail.is_plural and date.weekday is None:
+            return replace(date, weekday=detail.weekday, meridiem=date.meridiem or detail.meridiem)
+        if detail.day_offset is not None and date.day is not None:
+            return replace(date, meridiem=detail.meridiem)
+    return None
+
+
+def is_day_before_month(match: Match) -> bool:
+    """Reject the "4 March" of "at 4 March 5th", and "may" as a verb."""
+    following = match.get_next()
+    if following.key is Ordinal or following.word in ("be", "have", "not"):
+        return False
+    is_hour = match.get_previous().word in ("at", "@") or match.get_previous(2).key is ClockTime
+    if following.key is not Number or len(following.word) == 4:
+        return True
+    return not is_hour and (match.first.key is not Number or match.get_next(2).word != ",")
+
+
+def is_day_of_month(match: Match) -> bool:
+    """Accept "on the 5th" and "Sat 21st", but not "the first game" or "5th birthday"."""
+    previous, following = match.get_previous(), match.get_next()
+    if following.key in (DayName, Unit, DayPart) or following.word in ("one", "time", "place"):
+        return previous.key is DayName and not match.last.word.isalpha()
+    if following.word in ("and", "&", "/") and match.get_next(3).key is DayName:
+        return False
+    has_article, is_word = match.first.word == "the", match.last.word[0].isalpha()
+    follows_day_name = DayName in (
+        previous.key,
+        match.get_previous(2).key if previous.is_punctuation else None,
+    )
+    ends_phrase = (
+        following.node is not None or following.is_punctuation or following.word in NON_TOPIC_WORDS
+    )
+    if is_word:
+        return (follows_day_name and (has_article or ends_phrase)) or (has_article and ends_phrase)
+    if follows_day_name or following.key is ClockTime:
+        return True
+    if has_article:
+        return ends_phrase or (previous.word == "on" and following.word != "floor")
+    return ends_phrase and (previous.word in DATE_PREPOSITIONS or following.word in ("of", "at"))
+
+
+def is_day_after_day_name(match: Match) -> bool:
+    """Accept "Wed 17", whose number cannot be a 12-hour time, and "Wed 3 at 4pm"."""
+    number, following = match.first.node, match.get_next()
+    if match.get_previous().key is not DayName or not isinstance(number, Number):
+        return False
+    has_own_time = following.key is ClockTime or (
+        following.word in ("at", "@", ",") and match.get_next(2).key is ClockTime
+    )
+    return has_own_time or (number.value > 12 and bool(number.digits))
+
+
+def is_day_in_month_row(match: Match) -> bool:
+    previous, following = match.get_previous(), match.get_next()
+    starts_time_range = following.word in RANGE_WORDS and match.get_next(2).key is ClockTime
+    if match.first.word[0].isalpha() or (starts_time_range and not following.space_count):
+        return False
+    return previous.key is DayName or previous.word in ("", CELL_BREAK)
+
+
+def is_last_month(match: Match) -> bool:
+    return match.get_previous().word in ("through", "thru")
+
+
+def is_unspaced(match: Match) -> bool:
+    return not any(token.space_count for token in match.tokens[match.start + 1 : match.end])
+
+
+def is_year(match: Match) -> bool:
+    """Reject the start of a 24-hour range: "March 5 1900-2030"."""
+    range_end = match.get_next(2)
+    return not (
+        match.get_next().word == "-" and range_end.key is Number and len(range_end.word) == 4
+    )
+
+
+def is_one_day(match: Match) -> bool:
+    """Reject a weekday that starts the next date ("May 1, Sun May 2") or ends a weekday list."""
+    first, following = match.first.node, match.get_next()
+    if not isinstance(first, PartialDate):
+        return False
+    if first.day is not None:
+        return PartialDate not in (
+            following.key,
+            match.get_next(2).key if following.word == "," else None,
+        )
+    earlier = match.get_previous(2).node
+    is_listed = match.get_previous().word in (RANGE_WORDS | {"and", "&", "/"})
+    ends_weekday_list = is_listed and isinstance(earlier, PartialDate) and earlier.is_weekday_only
+    return not ends_weekday_list and match.get_previous().word not in ("every", "each")
+
+
+DATE_RULES = (
+    Rule((Month, Maybe(match_any("the", ":", CELL_BREAK)), DAY), build_month_day),
+    Rule((Month, match_any("-", "/"), DAY), build_month_day, is_unspaced),
+    Rule((Maybe("the"), DAY, Maybe("of"), Month), build_day_month, is_day_before_month),
+    Rule((Number, match_any("-", "/"), Month), build_day_month, is_unspaced),
+    Rule(
+        (Number, Maybe(match_any("-", "/")), Month, Maybe(match_any("-", "/")), Number),
+        build_compact_date,
+        is_unspaced,
+    ),
+    Rule((Maybe("the"), Ordinal), build_day, is_day_of_month),
+    Rule((Number,), build_day, is_day_after_day_name),
+    Rule((Maybe("the"), "end", "of", Month), lambda month: PartialDate(month=month.value)),
+    Rule((Month,), lambda month: PartialDate(month=month.value), is_last_month),
+    Rule((Maybe("the"), Ordinal, DayName, match_any("of", "in"), Month), build_nth_weekday),
+    Rule(
+        (Maybe("the"), "last", DayName, match_any("of", "in"), Month),
+        lambda name, month: build_nth_weekday(Ordinal(LAST_WEEK_ORDINAL), name, month),
+    ),
+)
+
+# Under a month heading, a row's leading number is its day.
+MONTH_ROW_RULES = (Rule((DAY,), build_day, is_day_in_month_row),)
+
+YEAR_RULES = (
+    Rule(
+        (PartialDate, Maybe(","), Number),
+        build_date_with_year,
+        is_year,
+    ),
+)
+
+COMBINED_DATE_RULES = (
+    Rule(
+        (PartialDate, Maybe(match_any(",", "-", ":", "·", "•", CELL_BREAK)), PartialDate),
+        build_combined_date,
+        is_one_day,
+    ),
+    Rule((PartialDate, "(", PartialDate, ")"), build_combined_date),
+)

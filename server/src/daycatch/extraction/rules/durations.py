@@ -1,0 +1,72 @@
+"""Lengths of time: "45 min", "an hour", "2h 15m", "6 sessions"."""
+
+from daycatch.extraction.lexicon.numbers import NUMBER_LABELS
+from daycatch.extraction.nodes import (
+    ClockTime,
+    Duration,
+    Fraction,
+    Literal,
+    Month,
+    Number,
+    SessionCount,
+    Unit,
+)
+from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
+from daycatch.extraction.rules.times import build_definite_time, is_suffix_attached
+
+AMOUNT = match_any(Number, Fraction)
+SESSIONS = match_any("sessions", "classes", "lessons", "practices", "meetings", "visits", "times")
+MAX_ABBREVIATED_HOURS = 6
+
+
+def build_duration(amount: Number | Fraction, unit: Unit) -> Duration | ClockTime | None:
+    """Read "1400 hrs" as a time of day."""
+    if unit is Unit.HOUR and isinstance(amount, Number) and len(amount.digits) == 4:
+        return build_definite_time(amount)
+    return Duration(amount.value, unit) if amount.value else None
+
+
+def build_abbreviated_hours(amount: Number | Fraction) -> Duration | ClockTime | None:
+    """Read "2h" as a duration and "16h" as a time of day."""
+    if isinstance(amount, Number) and amount.value > MAX_ABBREVIATED_HOURS:
+        return build_definite_time(amount)
+    return build_duration(amount, Unit.HOUR)
+
+
+def build_compound_duration(hours: Duration, minutes: Duration) -> Duration | None:
+    if (hours.unit, minutes.unit) != (Unit.HOUR, Unit.MINUTE):
+        return None
+    return Duration(hours.minutes + minutes.minutes, Unit.MINUTE)
+
+
+def is_length(match: Match) -> bool:
+    """Reject an age ("5 years old") and a day of the month ("May 5 Day of Service")."""
+    following = match.get_next(2) if match.get_next().word == "-" else match.get_next()
+    is_label = following.key is Literal and match.last.word in NUMBER_LABELS
+    return not (following.word in ("old", "olds") or is_label or match.get_previous().key is Month)
+
+
+DURATION_RULES = (
+    Rule((AMOUNT, Maybe(match_any("-", "more")), Unit), build_duration, is_length),
+    Rule((match_any("a", "an"), Unit), lambda unit: Duration(1, unit)),
+    Rule((AMOUNT, "h"), build_abbreviated_hours, is_suffix_attached),
+    Rule((Number, SESSIONS), lambda count: SessionCount(count.value), is_length),
+    Rule(
+        (match_any("x", "×"), Number),
+        lambda count: SessionCount(count.value),
+        lambda match: match.get_next().key is not Unit,
+    ),
+)
+
+COMPOUND_DURATION_RULES = (
+    Rule((Duration, Duration), build_compound_duration),
+    Rule(
+        (Duration, "and", Duration),
+        build_compound_duration,
+        lambda match: match.get_next().word != "before",
+    ),
+    Rule(
+        (Duration, Number, "m"),
+        lambda hours, minutes: build_compound_duration(hours, Duration(minutes.value, Unit.MINUTE)),
+    ),
+)

@@ -1,0 +1,98 @@
+"""Date ranges and time ranges. A lone date or time becomes a span without an end."""
+
+from dataclasses import replace
+
+from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS
+from daycatch.extraction.lexicon.grammar import RANGE_WORDS
+from daycatch.extraction.nodes import (
+    ClockTime,
+    DateSpan,
+    Number,
+    Ordinal,
+    PartialDate,
+    TimeSpan,
+)
+from daycatch.extraction.rules.dates import DAY, build_date_with_year
+from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
+from daycatch.extraction.rules.times import HOUR, to_clock_time
+
+AND = match_any("and", "&")
+
+
+def build_date_range(first: PartialDate, last: PartialDate) -> DateSpan:
+    if first.day and last.day and first.month is None and last.month and not last.is_numeric:
+        month = last.month if first.day <= last.day else (last.month - 2) % 12 + 1
+        first = replace(first, month=month)
+    return DateSpan(first, last)
+
+
+def build_range_to_day(first: PartialDate, day: Number | Ordinal) -> DateSpan | None:
+    if first.day is None or not first.day < day.value <= 31:
+        return None
+    return DateSpan(first, PartialDate(day=day.value))
+
+
+def build_range_to_day_and_year(
+    first: PartialDate, day: Number | Ordinal, year: Number
+) -> DateSpan | None:
+    dated_first = build_date_with_year(first, year)
+    return dated_first and build_range_to_day(dated_first, day)
+
+
+def build_range_from_day(day: Number | Ordinal, last: PartialDate) -> DateSpan | None:
+    if last.day is None or not 1 <= day.value <= 31:
+        return None
+    if last.is_numeric:
+        is_ascending = last.month is not None and day.value < last.month
+        return (
+            DateSpan(replace(last, month=day.value, weekday=None), last) if is_ascending else None
+        )
+    return build_date_range(PartialDate(day=day.value), last) if day.value < last.day else None
+
+
+def build_range_from_weekday(name: PartialDate, day: Number, last: PartialDate) -> DateSpan | None:
+    return build_range_from_day(day, last) if name.is_weekday_only else None
+
+
+def build_time_range(first: Number | ClockTime, last: Number | ClockTime) -> TimeSpan | None:
+    start, end = to_clock_time(first), to_clock_time(last)
+    if start is None or end is None:
+        return None
+    span = TimeSpan(start, end)
+    is_implausible = start.minute % 5 or end.minute % 5 or start == end
+    return None if span.is_bare and is_implausible else span
+
+
+def is_range_to_day(match: Match) -> bool:
+    """Reject a row whose title starts with a number: "May 3 - 5th Annual Fun Run"."""
+    dash, following = match.tokens[match.start + 1], match.get_next()
+    if dash.word != "-" or not dash.space_count or following.node or following.is_punctuation:
+        return True
+    return (match.last.key is Number and bool(following.space_count)) or match.first.word[
+        -2:
+    ].isalpha()
+
+
+def is_day_first_range(match: Match) -> bool:
+    """Reject a row number before a month-first date: "Game 1 - March 5"."""
+    first_word = match.last.word.split()[0]
+    if "/" in first_word:
+        return not match.last.space_count
+    return first_word not in MONTHS and first_word not in DAY_NAMES
+
+
+RANGE_RULES = (
+    Rule((PartialDate,), DateSpan),
+    Rule((PartialDate, RANGE_WORDS, Maybe("to"), PartialDate), build_date_range),
+    Rule(("between", PartialDate, AND, PartialDate), build_date_range),
+    Rule((PartialDate, RANGE_WORDS, Maybe("the"), DAY), build_range_to_day, is_range_to_day),
+    Rule((PartialDate, RANGE_WORDS, DAY, Maybe(","), Number), build_range_to_day_and_year),
+    Rule((DAY, RANGE_WORDS, PartialDate), build_range_from_day, is_day_first_range),
+    Rule((PartialDate, Number, RANGE_WORDS, PartialDate), build_range_from_weekday),
+    Rule((ClockTime,), TimeSpan),
+    Rule(
+        (HOUR, RANGE_WORDS, Maybe(match_any("about", "around", "approx", "approximately")), HOUR),
+        build_time_range,
+    ),
+    Rule(("between", HOUR, AND, HOUR), build_time_range),
+)

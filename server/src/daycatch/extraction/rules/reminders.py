@@ -1,0 +1,39 @@
+"""Requests for a reminder: "remind me 30 min before", "1 hour alert"."""
+
+from daycatch.core.limits import MAX_REMINDER_MINUTES
+from daycatch.extraction.nodes import Duration, Reminder, Unit
+from daycatch.extraction.rules.engine import Maybe, Rule, match_any
+
+REMINDER_NOUN = match_any(
+    "reminder", "reminders", "alert", "alerts", "alarm", "notification", "warning"
+)
+REMIND = REMINDER_NOUN | match_any("remind", "ping", "notify", "nudge", "warn", "buzz", "rem")
+BEFORE = match_any("before", "b4", "ahead", "prior", "earlier", "early", "beforehand", "out")
+REQUEST = (REMIND, Maybe(match_any("me", "us")), Maybe(match_any(":", "for", "about", "of", "at")))
+AND = match_any("and", "&", "+", ",")
+
+
+def build_reminder(*durations: Duration) -> Reminder:
+    offsets = [duration.minutes for duration in durations]
+    return Reminder(tuple(offset for offset in offsets if offset <= MAX_REMINDER_MINUTES))
+
+
+# "The day before" is one day.
+REMINDER_OFFSET_RULES = (
+    Rule(
+        (Maybe("the"), Unit),
+        lambda unit: Duration(1, unit),
+        lambda match: match.get_next().word in ("before", "b4", "prior"),
+    ),
+)
+
+REMINDER_RULES = (
+    Rule((*REQUEST, Duration, Maybe(BEFORE)), build_reminder),
+    Rule((*REQUEST, Duration, "in", "advance"), build_reminder),
+    Rule(
+        (*REQUEST, Duration, Maybe(BEFORE), AND, Maybe("again"), Duration, Maybe(BEFORE)),
+        build_reminder,
+    ),
+    Rule((Duration, REMINDER_NOUN), build_reminder),
+    Rule((Duration, "heads", Maybe("-"), "up"), build_reminder),
+)

@@ -1,0 +1,1 @@
+"""The segment stage: tokens become logical lines, table cells and sentences."""

@@ -1,0 +1,28 @@
+"""A logical line and what is known about its surroundings."""
+
+from dataclasses import dataclass
+from datetime import date
+
+from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.tokens import Tokens
+
+
+@dataclass(frozen=True)
+class Line:
+    """`tokens` exclude the line's bullet, label and message timestamp.
+
+    `location` and `notes` come from a table's columns, `heading_month` from a month heading
+    above the line, and `sent_date` from the timestamp, header or masthead that covers it.
+    """
+
+    tokens: Tokens
+    paragraph_index: int
+    is_heading: bool = False
+    is_row: bool = False
+    is_quoted: bool = False
+    is_message: bool = False
+    label: Label | None = None
+    location: str | None = None
+    notes: str | None = None
+    heading_month: int | None = None
+    sent_date: date | None = None

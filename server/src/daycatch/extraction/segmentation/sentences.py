@@ -1,0 +1,52 @@
+"""Finds sentence boundaries without relying on letter case."""
+
+from collections.abc import Iterator
+
+from daycatch.extraction.lexicon.dates import DATE_ABBREVIATIONS
+from daycatch.extraction.lexicon.grammar import NAME_ABBREVIATIONS, SENTENCE_CONTINUATIONS
+from daycatch.extraction.lexicon.times import DAY_PARTS, ZONES
+from daycatch.extraction.tokens import Token, Tokens, get_token
+from daycatch.extraction.words import is_date_word
+
+TERMINATORS = frozenset(".!?…")
+DOTTED_MERIDIEMS = frozenset({"a.m", "p.m", "a. m", "p. m"})
+
+
+def attach_abbreviation_periods(tokens: Tokens) -> Tokens:
+    """Make the period of "Dr." or "Sept." part of its word, so that it ends no sentence."""
+    output: list[Token] = []
+    for index, token in enumerate(tokens):
+        if token.text == "." and output and _is_abbreviation_period(tokens, index):
+            output[-1] = output[-1]._replace(text=f"{output[-1].text}.", end=token.end)
+        else:
+            output.append(token)
+    return output
+
+
+def split_sentences(tokens: Tokens) -> Iterator[Tokens]:
+    start = 0
+    for index, token in enumerate(tokens):
+        if token.word in TERMINATORS and _ends_sentence(tokens, index):
+            yield tokens[start : index + 1]
+            start = index + 1
+    if not all(token.is_punctuation for token in tokens[start:]):
+        yield tokens[start:]
+
+
+def _ends_sentence(tokens: Tokens, index: int) -> bool:
+    """An ellipsis and the leader dots of "Book fair ..... May 3" do not."""
+    is_ellipsis = tokens[index].word == "…" or len(tokens[index].text) > 1
+    return not is_ellipsis and get_token(tokens, index + 1).word not in TERMINATORS | {")"}
+
+
+def _is_abbreviation_period(tokens: Tokens, index: int) -> bool:
+    previous, following = tokens[index - 1], get_token(tokens, index + 1)
+    is_initial = len(previous.word) == 1 and previous.word.isalpha() and previous.space_count > 0
+    if previous.word in NAME_ABBREVIATIONS or is_initial or following.word in (",", "-", "&", "/"):
+        return True
+    continues_phrase = following.word in SENTENCE_CONTINUATIONS or is_date_word(following)
+    if previous.word in DOTTED_MERIDIEMS:
+        return continues_phrase or following.word in ZONES
+    return previous.word in DATE_ABBREVIATIONS and (
+        continues_phrase or following.word[:1].isdigit() or following.word in DAY_PARTS
+    )

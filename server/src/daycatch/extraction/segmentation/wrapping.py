@@ -1,0 +1,85 @@
+"""Joins physical lines that belong to one logical line."""
+
+from dataclasses import replace
+
+from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS
+from daycatch.extraction.lexicon.grammar import UNFINISHED_LINE_ENDINGS
+from daycatch.extraction.lexicon.times import MERIDIEMS
+from daycatch.extraction.nodes import Number, Ordinal
+from daycatch.extraction.segmentation.line import Line
+from daycatch.extraction.tokens import Token
+from daycatch.extraction.words import is_date_word, is_sentence
+
+MIN_WRAPPED_LENGTH = 58
+MAX_WRAPPED_LENGTH = 82
+MAX_SPEAKER_TOKEN_COUNT = 4
+
+
+def join_wrapped_lines(lines: list[Line]) -> list[Line]:
+    output = []
+    start = 0
+    while start < len(lines):
+        end = start + _count_stacked_date_lines(lines[start : start + 3])
+        while end < len(lines) and _is_wrapped(lines[end - 1], lines[end]):
+            end += 1
+        output.append(_join_lines(lines[start:end]))
+        start = end
+    return output
+
+
+def _join_lines(lines: list[Line]) -> Line:
+    if len(lines) == 1:
+        return lines[0]
+    tokens: list[Token] = []
+    for line in lines:
+        tokens += [line.tokens[0]._replace(space_count=1), *line.tokens[1:]]
+    return replace(lines[0], tokens=tokens)
+
+
+def _count_stacked_date_lines(lines: list[Line]) -> int:
+    """Count the lines of a date badge such as "APR", "6", "Tue". Return 1 for any other line."""
+    parts: list[str] = []
+    for line in lines:
+        part = _get_date_part(line)
+        if part is None or part in parts:
+            break
+        parts.append(part)
+    return len(parts) if "day" in parts else 1
+
+
+def _get_date_part(line: Line) -> str | None:
+    token = line.tokens[0]
+    if len(line.tokens) > 1:
+        return None
+    if token.key in (Number, Ordinal):
+        return "day"
+    return "month" if token.word in MONTHS else "weekday" if token.word in DAY_NAMES else None
+
+
+def _is_wrapped(line: Line, following: Line) -> bool:
+    if following.label or following.is_row or following.is_heading or line.is_heading:
+        return False
+    if (line.paragraph_index, line.is_quoted) != (following.paragraph_index, following.is_quoted):
+        return False
+    if any(token.word in (":", "[") for token in following.tokens[:MAX_SPEAKER_TOKEN_COUNT]):
+        return False
+    last, first = line.tokens[-1], following.tokens[0]
+    if last.word in UNFINISHED_LINE_ENDINGS or (last.node and first.word in MERIDIEMS):
+        return True
+    is_full = MIN_WRAPPED_LENGTH <= last.end - line.tokens[0].start <= MAX_WRAPPED_LENGTH
+    if not is_full or line.label or (last.is_punctuation and last.word != ","):
+        return False
+    if is_date_word(last) or last.word == ",":
+        return True
+    starts_row = is_date_word(first) or first.node is not None
+    return (
+        not starts_row
+        and is_sentence([*line.tokens, *following.tokens])
+        and _has_sentence_end(following)
+    )
+
+
+def _has_sentence_end(line: Line) -> bool:
+    """Wrapped prose goes on to a period or fills another line, and separate notes do neither."""
+    length = line.tokens[-1].end - line.tokens[0].start
+    return length >= MIN_WRAPPED_LENGTH or any(token.word == "." for token in line.tokens)
