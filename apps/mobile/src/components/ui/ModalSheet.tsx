@@ -1,21 +1,17 @@
-import {
-  BottomSheetBackdrop,
-  BottomSheetModal,
-  BottomSheetScrollView,
-  type BottomSheetBackdropProps,
-  type BottomSheetBackgroundProps,
-} from "@gorhom/bottom-sheet";
+import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
 import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { createStore, useStore, type StoreApi } from "zustand";
 
 import { useHardwareBack } from "~/hooks/useHardwareBack";
-import { colors, motion } from "~/theme/tokens";
+import { motion } from "~/theme/tokens";
 import { AppText } from "./AppText";
 import { CalendarDot } from "./CalendarDot";
 import { IconButton } from "./IconButton";
 import { IsInSheetContext } from "./IsInSheetContext";
+import { BlockingBackdrop, DismissingBackdrop, SheetBackground, SheetHandle } from "./SheetChrome";
 import { StickyFooter, useBottomPadding } from "./StickyFooter";
 
 const TOP_MARGIN = 12;
@@ -41,19 +37,19 @@ export function ModalSheet({ isOpen = true, ...sheetProps }: ModalSheetProps) {
 }
 
 function PresentedSheet({
-  onClose,
-  footer,
   isDismissible = true,
-  children,
-  ...headerProps
+  ...contentProps
 }: Omit<ModalSheetProps, "isOpen">) {
   const modalRef = useRef<BottomSheetModal>(null);
-  const [footerHeight, setFooterHeight] = useState(0);
   const topInset = useSafeAreaInsets().top + TOP_MARGIN;
   const maxHeight = useWindowDimensions().height - topInset;
-  const bottomPadding = useBottomPadding();
 
-  useHardwareBack(onClose);
+  // The sheet's portal updates one render late, which makes a controlled input lose keystrokes.
+  // The store delivers new props before the input event ends.
+  const [contentStore] = useState(() => createStore(() => contentProps));
+  useLayoutEffect(() => contentStore.setState(contentProps, true));
+
+  useHardwareBack(contentProps.onClose);
   useLayoutEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();
@@ -66,7 +62,7 @@ function PresentedSheet({
     <BottomSheetModal
       ref={modalRef}
       // modalRef is null once the parent has unmounted the sheet.
-      onDismiss={() => modalRef.current && onClose()}
+      onDismiss={() => modalRef.current && contentStore.getState().onClose()}
       // By default the sheet is a single accessibility element, which hides its controls.
       accessible={false}
       accessibilityRole={null}
@@ -83,37 +79,51 @@ function PresentedSheet({
       handleComponent={SheetHandle}
     >
       <IsInSheetContext value>
-        <View
-          role="dialog"
-          aria-modal
-          aria-label={headerProps.title}
-          onAccessibilityEscape={onClose}
-          className="flex-1"
-        >
-          <BottomSheetScrollView
-            stickyHeaderIndices={[0]}
-            keyboardShouldPersistTaps="handled"
-            indicatorStyle="white"
-          >
-            <SheetHeader onClose={onClose} {...headerProps} />
-            <View
-              className="gap-4 px-4 pt-1"
-              style={{ paddingBottom: footer ? footerHeight + 4 : bottomPadding }}
-            >
-              {children}
-            </View>
-          </BottomSheetScrollView>
-          {Boolean(footer) && (
-            <StickyFooter
-              onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-              className="absolute inset-x-0 bottom-0 bg-sheet"
-            >
-              {footer}
-            </StickyFooter>
-          )}
-        </View>
+        <SheetContent store={contentStore} />
       </IsInSheetContext>
     </BottomSheetModal>
+  );
+}
+
+function SheetContent({
+  store,
+}: {
+  store: StoreApi<Omit<ModalSheetProps, "isOpen" | "isDismissible">>;
+}) {
+  const { footer, children, ...headerProps } = useStore(store);
+  const [footerHeight, setFooterHeight] = useState(0);
+  const bottomPadding = useBottomPadding();
+
+  return (
+    <View
+      role="dialog"
+      aria-modal
+      aria-label={headerProps.title}
+      onAccessibilityEscape={headerProps.onClose}
+      className="flex-1"
+    >
+      <BottomSheetScrollView
+        stickyHeaderIndices={[0]}
+        keyboardShouldPersistTaps="handled"
+        indicatorStyle="white"
+      >
+        <SheetHeader {...headerProps} />
+        <View
+          className="gap-4 px-4 pt-1"
+          style={{ paddingBottom: footer ? footerHeight + 4 : bottomPadding }}
+        >
+          {children}
+        </View>
+      </BottomSheetScrollView>
+      {Boolean(footer) && (
+        <StickyFooter
+          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
+          className="absolute inset-x-0 bottom-0 bg-sheet"
+        >
+          {footer}
+        </StickyFooter>
+      )}
+    </View>
   );
 }
 
@@ -142,47 +152,5 @@ function SheetHeader({
         <IconButton icon={X} label="Close" onPress={onClose} />
       </View>
     </View>
-  );
-}
-
-function SheetHandle() {
-  return (
-    <View className="h-[26px] items-center pt-2">
-      <View className="h-[5px] w-10 rounded-pill bg-input" />
-    </View>
-  );
-}
-
-function SheetBackground({ style }: BottomSheetBackgroundProps) {
-  return (
-    <View
-      style={style}
-      className="-mx-px rounded-t-sheet border border-b-0 border-raised bg-sheet"
-    />
-  );
-}
-
-function DismissingBackdrop(props: BottomSheetBackdropProps) {
-  return <SheetBackdrop pressBehavior="close" {...props} />;
-}
-
-// `pressBehavior="none"` would let touches reach the screen behind, so a tap snaps to index 0.
-function BlockingBackdrop(props: BottomSheetBackdropProps) {
-  return <SheetBackdrop pressBehavior={0} {...props} />;
-}
-
-function SheetBackdrop({
-  style,
-  ...backdropProps
-}: BottomSheetBackdropProps & { pressBehavior: "close" | 0 }) {
-  return (
-    <BottomSheetBackdrop
-      accessible={false}
-      appearsOnIndex={0}
-      disappearsOnIndex={-1}
-      opacity={1}
-      style={[style, { backgroundColor: colors.background.scrim }]}
-      {...backdropProps}
-    />
   );
 }

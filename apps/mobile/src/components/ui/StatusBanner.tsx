@@ -1,6 +1,7 @@
 import { clsx } from "clsx";
 import type { LucideIcon } from "lucide-react-native";
 import ChevronRight from "lucide-react-native/icons/chevron-right";
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
 import { useIsLargeText } from "~/hooks/useIsLargeText";
@@ -30,6 +31,8 @@ export interface StatusBannerProps {
   /** A label with a chevron. The whole banner becomes its press target. */
   link?: { label: string; onPress: () => void };
   className?: string;
+  /** Replaces `action`, for a button that is its own component. */
+  children?: ReactNode;
 }
 
 export function StatusBanner({
@@ -41,6 +44,7 @@ export function StatusBanner({
   action,
   link,
   className,
+  children,
 }: StatusBannerProps) {
   const isLargeText = useIsLargeText();
   const { container, accent, button } = TONES[tone];
@@ -74,6 +78,7 @@ export function StatusBanner({
         </View>
       </View>
       {action && <ActionButton size="compact" variant={button} {...action} />}
+      {children}
     </>
   );
 

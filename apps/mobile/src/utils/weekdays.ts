@@ -1,0 +1,12 @@
+import type { Weekday } from "~/api/generated";
+
+/** By day index, where Sunday is 0. */
+export const WEEKDAY_CODES: readonly Weekday[] = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
+
+export function convertToDayIndexes(codes: readonly Weekday[]): number[] {
+  return codes.map((code) => WEEKDAY_CODES.indexOf(code));
+}
+
+export function convertToWeekdayCodes(dayIndexes: readonly number[]): Weekday[] {
+  return WEEKDAY_CODES.filter((_, dayIndex) => dayIndexes.includes(dayIndex));
+}
