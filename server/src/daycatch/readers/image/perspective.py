@@ -8,7 +8,7 @@ import numpy as np
 
 from daycatch.readers.image.engine import FloatArray
 
-MAX_ROW_SHEAR = 0.06
+MAX_ROW_SHEAR = 0.09
 MAX_COLUMN_SHEAR = 0.2
 # The relative change of scale between the center and the edge of the text.
 MAX_CONVERGENCE = 0.24
@@ -16,11 +16,13 @@ SEARCH_STEP_COUNT = 49
 # Alignment tolerances, in median line heights.
 ROW_TOLERANCE = 0.15
 COLUMN_TOLERANCE = 0.3
+LEVEL_TOLERANCE = 0.3
 # The share of its alignment score that the strongest correction forfeits.
 CORRECTION_PENALTY = 0.15
 # The margin that the detector adds at each end of a line, in line heights.
 QUAD_PADDING = 0.25
 MAX_ANGLE_DEVIATION = np.radians(12)
+MIN_SIDE_BY_SIDE_COUNT = 8
 
 
 def transform_points(homography: FloatArray, points: FloatArray) -> FloatArray:
@@ -55,11 +57,18 @@ def reverse_quads(quads: FloatArray) -> FloatArray:
     return np.roll(quads, 2, axis=1)
 
 
-def estimate_homography(quads: FloatArray) -> FloatArray:
-    """Map the image so that the first edge of each quad points right and columns are vertical."""
+def estimate_homography(quads: FloatArray) -> FloatArray | None:
+    """Map the image so that the first edge of each quad points right and columns are vertical.
+
+    Return None if the lines are level already, as in a screenshot.
+    """
     homography = _estimate_rotation(quads)
     homography = _estimate_row_correction(transform_points(homography, quads)) @ homography
-    return _estimate_column_correction(transform_points(homography, quads)) @ homography
+    level_quads = transform_points(homography, quads)
+    vertical_shifts = (level_quads - quads)[..., 1]
+    if np.ptp(vertical_shifts) < LEVEL_TOLERANCE * np.median(measure_quads(quads)[1]):
+        return None
+    return _estimate_column_correction(level_quads) @ homography
 
 
 def _compute_directions(quads: FloatArray) -> np.typing.NDArray[np.complex128]:
@@ -85,7 +94,8 @@ def _estimate_row_correction(quads: FloatArray) -> FloatArray:
         for quad, width in zip(quads, widths, strict=True)
     ]
     points = np.concatenate(center_lines)[:, ::-1]
-    shear, convergence = _search_alignment([points], MAX_ROW_SHEAR, ROW_TOLERANCE * line_height)
+    tolerance = ROW_TOLERANCE * line_height
+    shear, convergence = _search_alignment([points], MAX_ROW_SHEAR, MAX_CONVERGENCE, tolerance)
     return np.array([[1, 0, 0], [shear, 1, 0], [convergence, 0, 1]])
 
 
@@ -96,19 +106,22 @@ def _estimate_column_correction(quads: FloatArray) -> FloatArray:
     ends = (quads[:, 1] + quads[:, 2]) / 2 - padding
     tolerance = COLUMN_TOLERANCE * float(np.median(heights))
     point_sets = [starts, (starts + ends) / 2, ends]
-    shear, convergence = _search_alignment(point_sets, MAX_COLUMN_SHEAR, tolerance)
+    # One column does not determine the convergence, and a search would only fit noise.
+    has_neighbor = (np.abs(starts[:, None, 1] - starts[:, 1]) < tolerance).sum(axis=1) > 1
+    max_convergence = MAX_CONVERGENCE if has_neighbor.sum() >= MIN_SIDE_BY_SIDE_COUNT else 0
+    shear, convergence = _search_alignment(point_sets, MAX_COLUMN_SHEAR, max_convergence, tolerance)
     return np.array([[1, shear, 0], [0, 1, 0], [0, convergence, 1]])
 
 
 def _search_alignment(
-    point_sets: list[FloatArray], max_shear: float, tolerance: float
+    point_sets: list[FloatArray], max_shear: float, max_convergence: float, tolerance: float
 ) -> tuple[float, float]:
     """Find the parameters for which `(u + shear * v) / (1 + convergence * v)` clusters best."""
     radius = max(np.abs(points).max() for points in point_sets)
     steps = np.linspace(-1, 1, SEARCH_STEP_COUNT)
     shear_steps, convergence_steps = (grid.ravel() for grid in np.meshgrid(steps, steps))
     shears = shear_steps * max_shear
-    convergences = convergence_steps * MAX_CONVERGENCE / radius
+    convergences = convergence_steps * max_convergence / radius
     scores = np.zeros(len(shears))
     for u, v in (points.T for points in point_sets):
         for index, (shear, convergence) in enumerate(zip(shears, convergences, strict=True)):

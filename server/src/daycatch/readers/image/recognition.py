@@ -1,11 +1,12 @@
 """Finds and transcribes the text lines of an image."""
 
 from itertools import pairwise
-from statistics import median
+from statistics import fmean, median
 
 import numpy as np
 from PIL import Image
 
+from daycatch.readers.image.corrections import correct_word, remove_duplicate_words
 from daycatch.readers.image.engine import (
     FloatArray,
     RecognizedWord,
@@ -28,7 +29,7 @@ def recognize_lines(image: Image.Image) -> list[Line]:
     """Return the lines of `image`, in the coordinates of an upright, frontal view."""
     image = rectify_image(image)
     lines = (_recognize_line(image, quad) for quad in detect_quads(image, DETECTION_PIXEL_COUNT))
-    return [line for line in lines if line is not None]
+    return remove_duplicate_words([line for line in lines if line is not None])
 
 
 def _recognize_line(image: Image.Image, quad: FloatArray) -> Line | None:
@@ -43,7 +44,7 @@ def _recognize_line(image: Image.Image, quad: FloatArray) -> Line | None:
     return Line(
         words=tuple(
             Word(
-                text=word.text,
+                text=correct_word(word.text),
                 left=float(left + word.centers[0] - half_width),
                 right=float(left + word.centers[-1] + half_width),
                 recognition_score=_score_word(word),
@@ -61,6 +62,7 @@ def _estimate_character_width(words: list[RecognizedWord], line_height: float) -
 
 
 def _score_word(word: RecognizedWord) -> float:
-    """Ignore punctuation: doubt between a hyphen and a dash does not change the meaning."""
+    """Return the mean character score, or the score of the most doubtful digit if it is lower."""
     scored_characters = zip(word.text, word.scores, strict=True)
-    return min((score for character, score in scored_characters if character.isalnum()), default=1)
+    digit_scores = [score for character, score in scored_characters if character.isdigit()]
+    return min([fmean(word.scores), *digit_scores])

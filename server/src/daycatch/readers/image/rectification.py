@@ -18,8 +18,6 @@ MAX_SAMPLE_ASPECT_RATIO = 10
 MIN_CERTAIN_SCORE = 0.95
 # The preview misses small print, so the view extends past the text by this share of the image.
 MARGIN_RATIO = 0.15
-# A correction that moves no line by this many line heights is not worth the blur of resampling.
-MIN_DISPLACEMENT = 0.2
 
 
 def rectify_image(image: Image.Image) -> Image.Image:
@@ -28,11 +26,9 @@ def rectify_image(image: Image.Image) -> Image.Image:
         return image
     quads = _orient_quads(image, select_parallel_quads(quads))
     homography = estimate_homography(quads)
-    rectified_quads = transform_points(homography, quads)
-    displacement = np.ptp(rectified_quads - quads, axis=(0, 1)).max()
-    if displacement < MIN_DISPLACEMENT * np.median(measure_quads(quads)[1]):
+    if homography is None:
         return image
-    return _warp_image(image, homography, rectified_quads)
+    return _warp_image(image, homography, transform_points(homography, quads))
 
 
 def _orient_quads(image: Image.Image, quads: FloatArray) -> FloatArray:

@@ -2,24 +2,36 @@
 
 from collections.abc import Sequence
 
-from daycatch.extraction.document import CELL_SEPARATOR, Block, BlockKind, Medium, SourceDocument
+from daycatch.extraction.document import Block, Medium, SourceDocument
 from daycatch.readers.errors import ReaderError, ReaderErrorCode
-from daycatch.readers.layout.lines import Line, group_bands
+from daycatch.readers.layout.blocks import build_block
+from daycatch.readers.layout.elements import Element
+from daycatch.readers.layout.forms import resolve_options
+from daycatch.readers.layout.fragments import repair_fragments
+from daycatch.readers.layout.headings import mark_headings
+from daycatch.readers.layout.lines import Line
+from daycatch.readers.layout.month_grid import find_month_grid
+from daycatch.readers.layout.regions import build_elements
+from daycatch.readers.layout.week_grid import find_week_grid
 
 
 def build_document(pages: Sequence[list[Line]], medium: Medium) -> SourceDocument:
-    blocks = [block for lines in pages for block in build_page_blocks(lines)]
+    """Lay out the lines of each page, or raise `ReaderError` if no page has text."""
+    blocks = [block for lines in pages for block in _build_page_blocks(lines)]
     if not blocks:
         raise ReaderError(ReaderErrorCode.NO_READABLE_TEXT, f"no text on {len(pages)} pages")
     return SourceDocument.from_blocks(blocks, medium)
 
 
-def build_page_blocks(lines: list[Line]) -> list[Block]:
-    return [
-        Block(
-            BlockKind.TABLE_ROW,
-            CELL_SEPARATOR.join(line.text for line in band),
-            min(word.recognition_score for line in band for word in line.words),
-        )
-        for band in group_bands(lines)
-    ]
+def _build_page_blocks(lines: list[Line]) -> list[Block]:
+    lines = repair_fragments(lines)
+    elements: list[Element] = []
+    while grid := find_month_grid(lines) or find_week_grid(lines):
+        lines = grid.other_lines
+        # A grid without entries, as on a year's overview, must not split the text beside it.
+        if grid.rows:
+            elements += build_elements([line for line in lines if line.center_y < grid.top])
+            elements += grid.rows
+            lines = [line for line in lines if line.center_y >= grid.top]
+    elements += build_elements(resolve_options(lines))
+    return [build_block(element) for element in mark_headings(elements)]

@@ -1,9 +1,12 @@
 """Positioned text, the input of layout analysis. The y axis points down; the unit is arbitrary."""
 
+import math
 from collections.abc import Iterable, Sequence
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from functools import cached_property
-from statistics import median
+from statistics import fmean, median
+
+from daycatch.readers.layout.cues import Cues, find_cues
 
 # Lines share a band when they overlap vertically by this share of the smaller height.
 MIN_BAND_OVERLAP = 0.55
@@ -29,6 +32,10 @@ class Line:
     def text(self) -> str:
         return " ".join(word.text for word in self.words)
 
+    @cached_property
+    def cues(self) -> Cues:
+        return find_cues(self.text)
+
     @property
     def left(self) -> float:
         return self.words[0].left
@@ -44,6 +51,11 @@ class Line:
     @property
     def height(self) -> float:
         return self.bottom - self.top
+
+    @cached_property
+    def font_size(self) -> float:
+        """A relative size. Character width steadies the noisy height, and grows with weight."""
+        return math.sqrt(self.height * abs(compute_character_width(self.words)))
 
     @property
     def center_x(self) -> float:
@@ -84,5 +96,54 @@ def merge_lines(band: Band) -> Line:
     return Line(tuple(word for line in band for word in line.words), widest.top, widest.bottom)
 
 
+def compute_character_width(words: Sequence[Word]) -> float:
+    return sum(word.right - word.left for word in words) / sum(len(word.text) for word in words)
+
+
 def compute_median_height(lines: Sequence[Line]) -> float:
     return median(line.height for line in lines)
+
+
+def sort_lines(lines: Iterable[Line]) -> list[Line]:
+    """Return `lines` from top to bottom, and from left to right within a band."""
+    return flatten_bands(group_bands(lines))
+
+
+def join_text(lines: Iterable[Line]) -> str:
+    return " ".join(line.text for line in lines)
+
+
+def compute_top(lines: Iterable[Line]) -> float:
+    return min(line.top for line in lines)
+
+
+def compute_bottom(lines: Iterable[Line]) -> float:
+    return max(line.bottom for line in lines)
+
+
+def compute_center_y(lines: Sequence[Line]) -> float:
+    return (compute_top(lines) + compute_bottom(lines)) / 2
+
+
+def compute_vertical_gap(upper: Sequence[Line], lower: Sequence[Line]) -> float:
+    """Return the space between two groups of lines, in median line heights."""
+    return (compute_top(lower) - compute_bottom(upper)) / compute_median_height([*upper, *lower])
+
+
+def replace_text(line: Line, text: str) -> Line:
+    """Return a line that has the extent and the score of `line`, with evenly spaced words."""
+    texts = text.split()
+    width = line.width / len(texts)
+    score = compute_recognition_score([line])
+    words = tuple(
+        Word(word_text, line.left + index * width, line.left + (index + 1) * width, score)
+        for index, word_text in enumerate(texts)
+    )
+    return replace(line, words=words)
+
+
+def compute_recognition_score(lines: Iterable[Line]) -> float:
+    """Return the mean word score, or less if a number is doubtful: one digit changes a date."""
+    words = [word for line in lines for word in line.words]
+    number_scores = [word.recognition_score for word in words if any(map(str.isdigit, word.text))]
+    return min([fmean(word.recognition_score for word in words), *number_scores])

@@ -1,0 +1,36 @@
+"""Corrects the mistakes that the OCR models make repeatedly."""
+
+import re
+import unicodedata
+from dataclasses import replace
+
+from daycatch.readers.layout.lines import Line, Word, is_same_band
+
+_SUBSTITUTIONS = (
+    (re.compile(r"^[Il](?=[ap]m\b)"), "1"),
+    (re.compile(r"^[CDQ](?=\d:\d\d)"), "0"),
+)
+
+
+def correct_word(text: str) -> str:
+    """Replace full-width forms, and letters that stand where a time needs a digit."""
+    text = unicodedata.normalize("NFKC", text).replace(" ", "")
+    for pattern, replacement in _SUBSTITUTIONS:
+        text = pattern.sub(replacement, text)
+    return text
+
+
+def remove_duplicate_words(lines: list[Line]) -> list[Line]:
+    """Where two quads overlap, both read the same ink; keep the longer reading of it."""
+    lines = list(lines)
+    for index, line in enumerate(lines):
+        neighbors = [other for other in lines if other is not line and is_same_band(line, other)]
+        other_words = [word for other in neighbors for word in other.words]
+        words = [w for w in line.words if not any(_is_part_of(w, other) for other in other_words)]
+        lines[index] = replace(line, words=tuple(words))
+    return [line for line in lines if line.words]
+
+
+def _is_part_of(word: Word, other: Word) -> bool:
+    is_inside = other.left < (word.left + word.right) / 2 < other.right
+    return is_inside and (len(word.text) == 1 or word.text.lower() in other.text.lower())

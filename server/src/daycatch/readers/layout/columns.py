@@ -1,0 +1,119 @@
+"""Tells columns that are read one after the other from the columns of a table."""
+
+from collections.abc import Sequence
+
+from daycatch.readers.layout.cues import Field
+from daycatch.readers.layout.gutters import Gutter, find_gutters, split_columns
+from daycatch.readers.layout.lines import (
+    Line,
+    compute_bottom,
+    compute_center_y,
+    compute_median_height,
+    compute_top,
+    group_bands,
+)
+from daycatch.readers.layout.wrapping import group_paragraphs, is_prose
+
+MIN_MAJORITY_SHARE = 0.6
+MAX_HEADER_WORD_COUNT = 4
+MIN_PROSE_LINE_COUNT = 3
+# In line heights.
+ALIGNMENT_TOLERANCE = 0.6
+
+
+def find_column_break(lines: list[Line]) -> Gutter | None:
+    """Return a gutter whose two sides are unrelated, or None if `lines` form a table."""
+    gutters = find_gutters(lines)
+    bands = group_bands(lines)
+    columns = split_columns(lines, gutters)
+    if all(len(column) == 1 for column in columns[1:]):
+        return None
+    if is_label_column(columns[0]):
+        return gutters[1] if len(gutters) > 1 else None
+    key_indexes = [index for index, column in enumerate(columns) if is_temporal_column(column)]
+    if not key_indexes:
+        return None if _is_plain_table(columns, bands) else max(gutters, key=lambda g: g.width)
+    if period := _find_repetition_period(columns):
+        return gutters[period - 1]
+    key_column = columns[key_indexes[0]]
+    for index, gutter in ((0, gutters[0]), (len(gutters), gutters[-1])):
+        is_sidebar = index not in key_indexes and not _is_aligned(key_column, columns[index])
+        if is_sidebar and not is_header(bands[0]):
+            return gutter
+    return None
+
+
+def is_header(lines: Sequence[Line]) -> bool:
+    label_count = sum(line.cues.is_column_label for line in lines)
+    return (
+        len(lines) > 1
+        and label_count >= min(2, len(lines) / 2)
+        and all(len(line.words) <= MAX_HEADER_WORD_COUNT for line in lines)
+        and not any(line.cues.fields for line in lines)
+    )
+
+
+def is_label_column(column: Sequence[Line]) -> bool:
+    return _is_majority([line.cues.is_field_label for line in column])
+
+
+def is_temporal_column(column: Sequence[Line]) -> bool:
+    """Whether `column` lists the dates or the times of several rows."""
+    cells = [line for line in column if not line.cues.is_column_label]
+    is_repeated = any(sum(field in line.cues.fields for line in cells) > 1 for field in Field)
+    return is_repeated and _is_majority([line.cues.is_temporal for line in cells])
+
+
+def is_date_column(column: Sequence[Line]) -> bool:
+    return is_temporal_column(column) and _has_date(column)
+
+
+def _has_date(column: Sequence[Line]) -> bool:
+    return any(line.cues.fields & (Field.MONTH | Field.WEEKDAY) for line in column)
+
+
+def _is_majority(flags: list[bool]) -> bool:
+    return bool(flags) and sum(flags) >= MIN_MAJORITY_SHARE * len(flags)
+
+
+def _is_plain_table(columns: list[list[Line]], bands: list[list[Line]]) -> bool:
+    """Decide for columns of which none holds only dates or times."""
+    dated_counts = [sum(bool(line.cues.fields & Field.DATE) for line in c) for c in columns]
+    if is_header(bands[0]):
+        return max(dated_counts) > 1 or sum(len(band) == len(columns) for band in bands) > 3
+    has_prose = any(sum(map(is_prose, column)) >= MIN_PROSE_LINE_COUNT for column in columns)
+    has_one_date_per_row = sum(dated_counts) == max(dated_counts) != 1
+    return has_one_date_per_row and not has_prose and _is_majority([len(b) > 1 for b in bands])
+
+
+def _find_repetition_period(columns: list[list[Line]]) -> int | None:
+    """Return the column count of one table, if `columns` are several such tables side by side."""
+    is_date = [is_date_column(column) for column in columns]
+    labels = [column[0].text if column[0].cues.is_column_label else "" for column in columns]
+    for period in range(2, len(columns) // 2 + 1):
+        repeats = is_date[period:] == is_date[:-period] and labels[period:] == labels[:-period]
+        if repeats and len(columns) % period == 0 and any(is_date) and not all(is_date):
+            return period
+    return None
+
+
+def _is_aligned(key_column: list[Line], column: list[Line]) -> bool:
+    """Whether the paragraphs of `column` start or are centered where those of `key_column` are."""
+    tolerance = ALIGNMENT_TOLERANCE * compute_median_height(key_column)
+    paragraphs = group_paragraphs(column)
+    flags = []
+    for key in group_paragraphs(key_column):
+        facing = [
+            line
+            for paragraph in paragraphs
+            if compute_top(paragraph) < compute_bottom(key)
+            and compute_bottom(paragraph) > compute_top(key)
+            for line in paragraph
+        ]
+        if facing:
+            offsets = [
+                compute_center_y(facing) - compute_center_y(key),
+                *(facing[0].center_y - line.center_y for line in key),
+            ]
+            flags.append(min(map(abs, offsets)) < tolerance)
+    return not flags or _is_majority(flags)

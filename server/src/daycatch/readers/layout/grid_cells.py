@@ -1,0 +1,72 @@
+"""What month grids and week grids share: a column per day, and cells with several entries."""
+
+from bisect import bisect
+from collections.abc import Sequence
+from dataclasses import replace
+from itertools import groupby, pairwise
+
+from daycatch.readers.layout.cues import Field
+from daycatch.readers.layout.elements import Cell
+from daycatch.readers.layout.lines import Line, sort_lines
+from daycatch.readers.layout.sequences import split_at
+from daycatch.readers.layout.wrapping import BULLET_PATTERN
+
+# Offsets of the cell borders from the midpoints between headers, in column widths.
+BORDER_SHIFTS = sorted((step / 50 for step in range(-22, 23)), key=abs)
+
+
+def find_borders(headers: Sequence[Line], lines: Sequence[Line]) -> list[float]:
+    """Return the x of each cell border, outer ones included, where the fewest lines cross.
+
+    Headers can be centered in their columns or aligned to either side.
+    """
+    centers = [header.center_x for header in headers]
+    centers = [2 * centers[0] - centers[1], *centers, 2 * centers[-1] - centers[-2]]
+    candidates = [
+        [left + (0.5 + shift) * (right - left) for left, right in pairwise(centers)]
+        for shift in BORDER_SHIFTS
+    ]
+    return min(
+        candidates,
+        key=lambda borders: sum(is_crossing(line, borders) for line in (*headers, *lines)),
+    )
+
+
+def is_crossing(line: Line, borders: Sequence[float], tolerance: float = 0) -> bool:
+    return any(line.left + tolerance < border < line.right - tolerance for border in borders)
+
+
+def get_column_index(line: Line, borders: Sequence[float]) -> int:
+    """Return -1 for a line to the left of the grid."""
+    return bisect(borders, line.center_x) - 1
+
+
+def split_at_borders(line: Line, borders: Sequence[float]) -> list[Line]:
+    """Separate the text of neighboring cells, but not a line that only overflows its cell."""
+    has_day_number = line.words[0].text.isdecimal() or line.words[-1].text.isdecimal()
+    if not is_crossing(line, borders, tolerance=0 if has_day_number else 1.5 * line.height):
+        return [line]
+    groups = groupby(line.words, key=lambda word: bisect(borders, (word.left + word.right) / 2))
+    return [replace(line, words=tuple(words)) for _, words in groups]
+
+
+def split_entries(cell: Cell) -> list[Cell]:
+    """Split a cell at bullets and so that each entry has one time."""
+    lines = sort_lines(cell)
+    timed_indexes = [
+        index
+        for index, line in enumerate(lines)
+        if Field.TIME in line.cues.fields and not _continues_time(lines[:index], line)
+    ]
+    if timed_indexes[:1] == [0]:
+        starts = timed_indexes[1:]
+    else:
+        starts = [index + 1 for index in timed_indexes[:-1]]
+    starts += [index for index, line in enumerate(lines) if BULLET_PATTERN.match(line.text)]
+    return split_at(lines, starts)
+
+
+def _continues_time(previous_lines: list[Line], line: Line) -> bool:
+    if not previous_lines or Field.TIME not in previous_lines[-1].cues.fields:
+        return False
+    return previous_lines[-1].cues.ends_with_connector or line.text.startswith(("-", "–", "to "))

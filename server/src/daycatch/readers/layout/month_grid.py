@@ -1,0 +1,114 @@
+"""Reads a month grid as one dated row per entry."""
+
+import calendar
+from dataclasses import replace
+from itertools import pairwise, takewhile
+
+from daycatch.extraction.lexicon.dates import MONTHS
+from daycatch.extraction.tokenizer import tokenize_text
+from daycatch.readers.layout.cues import MAX_DAY_NUMBER
+from daycatch.readers.layout.elements import Cell, Grid, Row
+from daycatch.readers.layout.grid_cells import (
+    find_borders,
+    get_column_index,
+    is_crossing,
+    split_at_borders,
+    split_entries,
+)
+from daycatch.readers.layout.lines import Line, flatten_bands, group_bands, replace_text, sort_lines
+from daycatch.readers.layout.month_weeks import DAYS_PER_WEEK, MIN_MONTH_LENGTH, Week, find_weeks
+from daycatch.readers.layout.weekday_headers import find_weekday_header
+from daycatch.readers.layout.wrapping import group_paragraphs
+
+MIN_WEEK_COUNT = 2
+
+
+def find_month_grid(lines: list[Line]) -> Grid | None:
+    bands = group_bands(lines)
+    for index, band in enumerate(bands):
+        headers = find_weekday_header(band)
+        if headers and (grid := _read_grid(lines, headers, band, bands[index + 1 :])):
+            return grid
+    return None
+
+
+def _read_grid(
+    lines: list[Line], headers: list[Line], header_band: list[Line], bands: list[list[Line]]
+) -> Grid | None:
+    borders = find_borders(headers, flatten_bands(bands))
+    inner_bands = (_select_inside(band, borders) for band in bands)
+    body = flatten_bands(takewhile(lambda band: not find_weekday_header(band), inner_bands))
+    parts_by_line = {line: split_at_borders(line, borders) for line in body}
+    weeks = find_weeks(flatten_bands(parts_by_line.values()), borders)
+    if len(weeks) < MIN_WEEK_COUNT:
+        return None
+    if weeks[0].first_day > 1:
+        weeks.insert(0, Week(headers[0].bottom, weeks[0].first_day - DAYS_PER_WEEK, []))
+    bottom = _find_bottom(weeks, body, borders)
+    body = [line for line in body if line.center_y < bottom]
+    parts = flatten_bands(parts_by_line[line] for line in body)
+    month = _find_month([line for line in lines if line.center_y < headers[0].top], borders)
+    rows = []
+    for week, week_bottom in zip(weeks, [*(week.top for week in weeks[1:]), bottom], strict=True):
+        week_lines = [line for line in parts if week.top <= line.center_y < week_bottom]
+        for index, header in enumerate(headers):
+            cell = [line for line in week_lines if get_column_index(line, borders) == index]
+            date_text = _format_date(week, index, month)
+            date_cell = [replace_text(header, f"{header.text} {date_text}")] if date_text else []
+            rows += _build_rows(date_cell, _remove_day_numbers(cell, week))
+    grid_lines = {*body, *_select_inside(header_band, borders)}
+    return Grid(rows, headers[0].top, [line for line in lines if line not in grid_lines])
+
+
+def _select_inside(lines: list[Line], borders: list[float]) -> list[Line]:
+    return [line for line in lines if borders[0] < line.center_x < borders[-1]]
+
+
+def _find_bottom(weeks: list[Week], body: list[Line], borders: list[float]) -> float:
+    """End the last week after one row height, or at a footer that runs across cells."""
+    row_height = max(lower.top - upper.top for upper, lower in pairwise(weeks))
+    footer_tops = [
+        line.top
+        for line in body
+        if line.top > weeks[-1].top + line.height / 2 and is_crossing(line, borders, line.height)
+    ]
+    return min([weeks[-1].top + row_height, *footer_tops])
+
+
+def _find_month(lines_above: list[Line], borders: list[float]) -> int | None:
+    """Return the month of the nearest title that names one."""
+    for line in reversed(sort_lines(_select_inside(lines_above, borders))):
+        for token in tokenize_text(line.text):
+            if token.word in MONTHS and token.text != "may":
+                return MONTHS[token.word].value
+    return None
+
+
+def _format_date(week: Week, column_index: int, month: int | None) -> str | None:
+    """Return None for a blank cell before the first day or after the last."""
+    day = week.first_day + column_index
+    printed = next((n.value for n in week.numbers if n.column_index == column_index), None)
+    month_offset = 0
+    if printed and day < 1:
+        day, month_offset = printed, -1
+    elif printed and day > MIN_MONTH_LENGTH and printed < DAYS_PER_WEEK:
+        day, month_offset = printed, 1
+    if not 1 <= day <= MAX_DAY_NUMBER:
+        return None
+    if month is None:
+        return f"the {day}th"
+    return f"{calendar.month_name[(month + month_offset - 1) % 12 + 1]} {day}"
+
+
+def _remove_day_numbers(cell: Cell, week: Week) -> Cell:
+    number_words = {number.word for number in week.numbers}
+    lines = (
+        replace(line, words=tuple(word for word in line.words if word not in number_words))
+        for line in cell
+    )
+    return [line for line in lines if any(map(str.isalpha, line.text)) or ":" in line.text]
+
+
+def _build_rows(date_cell: Cell, cell: Cell) -> list[Row]:
+    paragraphs = group_paragraphs(sort_lines(cell))
+    return [Row([date_cell, entry]) for lines in paragraphs for entry in split_entries(lines)]

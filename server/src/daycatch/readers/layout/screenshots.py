@@ -1,0 +1,119 @@
+"""Removes the times that a phone adds to a screenshot, which are not the times of events."""
+
+import re
+from dataclasses import replace
+from statistics import median
+
+from daycatch.readers.layout.cues import Field, find_cues
+from daycatch.readers.layout.lines import (
+    Band,
+    Line,
+    Word,
+    compute_character_width,
+    flatten_bands,
+    group_bands,
+    replace_text,
+)
+
+# In line heights, from the top of the image.
+MAX_STATUS_BAR_OFFSET = 1.5
+MAX_STATUS_ITEM_LENGTH = 20
+# A timestamp's characters are narrower than this share of the message's.
+MAX_TIMESTAMP_WIDTH_RATIO = 0.95
+MAX_TIMESTAMP_WORD_COUNT = 3
+EVENT_MINUTE_STEP = 5
+
+_CLOCK_PATTERN = re.compile(r"\b\d{1,2}[:.]\d\d")
+# The suffix is the delivery ticks, in the forms that OCR gives them.
+_TIMESTAMP_PATTERN = re.compile(r"\d{1,2}:(?P<minute>\d\d)(?: ?[ap]m)? ?[✓✔√/vw]{0,2}", re.I)
+_COMPOSER_PATTERN = re.compile(
+    r"\W*(?:(?:type|write|send) a |text |rcs |i)?message(?:\W+(?:sms|rcs))?\W*", re.IGNORECASE
+)
+_RECEIPT_PATTERN = re.compile(
+    r"(?:Delivered|Read|Seen)(?: \w+day)?(?: (?:at )?\d{1,2}:\d\d(?: ?[APap][Mm])?)?"
+)
+
+
+def remove_screenshot_controls(lines: list[Line]) -> list[Line]:
+    bands = group_bands(lines)
+    has_status_bar = len(bands) > 1 and _is_status_bar(bands[0])
+    lines = flatten_bands(bands[1:] if has_status_bar else bands)
+    composers = [line for line in flatten_bands(bands[-2:]) if _is_composer(line)]
+    receipts = [line for line in lines if _is_receipt(line, has_status_bar)]
+    timestamps = _find_timestamps(lines)
+    # Events start on round minutes, whereas messages are sent at any minute.
+    has_send_times = len(timestamps) + has_status_bar > 1 and any(
+        map(_has_irregular_minute, timestamps.values())
+    )
+    if not (composers or receipts or has_send_times):
+        return lines
+    messages = [
+        replace(line, words=line.words[: len(line.words) - len(timestamps.get(line, ()))])
+        for line in lines
+        if line not in composers and line not in receipts
+    ]
+    return _label_day_separators([line for line in messages if line.words])
+
+
+def _is_status_bar(band: Band) -> bool:
+    clock_count = sum(len(_CLOCK_PATTERN.findall(line.text)) for line in band)
+    return clock_count == 1 and all(
+        line.top < MAX_STATUS_BAR_OFFSET * line.height and len(line.text) <= MAX_STATUS_ITEM_LENGTH
+        for line in band
+    )
+
+
+def _is_composer(line: Line) -> bool:
+    return bool(_COMPOSER_PATTERN.fullmatch(line.text)) and not line.text.endswith(":")
+
+
+def _is_receipt(line: Line, has_status_bar: bool) -> bool:
+    # A lone "Read" is also a word on library posters.
+    return bool(_RECEIPT_PATTERN.fullmatch(line.text)) and (has_status_bar or line.text != "Read")
+
+
+def _find_timestamps(lines: list[Line]) -> dict[Line, tuple[Word, ...]]:
+    """Return the last words of each line that ends in a time in smaller type than the messages."""
+    widths = [compute_character_width(line.words) for line in lines if not line.cues.is_temporal]
+    if not widths:
+        return {}
+    max_width = MAX_TIMESTAMP_WIDTH_RATIO * median(widths)
+    timestamps = {}
+    for line in lines:
+        for word_count in range(1, MAX_TIMESTAMP_WORD_COUNT + 1):
+            message, suffix = line.words[:-word_count], line.words[-word_count:]
+            if _match_timestamp(suffix) and compute_character_width(suffix[:1]) < max_width:
+                if not (message and find_cues(message[-1].text).ends_with_connector):
+                    timestamps[line] = suffix
+                break
+    return timestamps
+
+
+def _match_timestamp(words: tuple[Word, ...]) -> re.Match[str] | None:
+    return _TIMESTAMP_PATTERN.fullmatch(" ".join(word.text for word in words))
+
+
+def _has_irregular_minute(words: tuple[Word, ...]) -> bool:
+    match = _match_timestamp(words)
+    return match is not None and int(match["minute"]) % EVENT_MINUTE_STEP != 0
+
+
+def _label_day_separators(lines: list[Line]) -> list[Line]:
+    """Label a date between bubbles as a sent date, from which "tomorrow" below it counts."""
+    return [
+        replace_text(line, f"Sent: {line.text}") if _is_day_separator(line, lines) else line
+        for line in lines
+    ]
+
+
+def _is_day_separator(line: Line, lines: list[Line]) -> bool:
+    if not line.cues.is_temporal or not line.cues.fields & Field.DATE or line.text.isdecimal():
+        return False
+    left = min(other.left for other in lines)
+    is_indented = line.left - left > 2 * line.height
+    is_isolated = not any(
+        other is not line and abs(other.center_y - line.center_y) < 1.3 * line.height
+        for other in lines
+    )
+    message_width = median(compute_character_width(other.words) for other in lines)
+    return is_indented and is_isolated and compute_character_width(line.words) < message_width

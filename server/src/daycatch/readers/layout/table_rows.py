@@ -1,0 +1,91 @@
+"""Groups a table's bands into rows, since a cell can wrap over several bands."""
+
+import re
+from itertools import pairwise
+from statistics import median
+
+from daycatch.readers.layout.columns import is_header, is_temporal_column
+from daycatch.readers.layout.cues import NO_FIELDS, Field
+from daycatch.readers.layout.lines import (
+    Band,
+    Line,
+    compute_vertical_gap,
+    flatten_bands,
+    group_bands,
+)
+from daycatch.readers.layout.sequences import split_at
+from daycatch.readers.layout.wrapping import MAX_LINE_GAP
+
+# In line heights. Gaps that differ by less are equal within the noise of OCR boxes.
+GAP_TOLERANCE = 0.2
+MIN_ROW_GAP_RATIO = 0.75
+
+_PLACEHOLDER_PATTERN = re.compile(r"TB[ACD]|bye|all day|cancell?ed|postponed", re.IGNORECASE)
+
+
+def group_rows(columns: list[list[Line]]) -> list[list[Line]]:
+    """Return the lines of each row of `columns`, from top to bottom."""
+    bands = group_bands(flatten_bands(columns))
+    gaps = {
+        index: compute_vertical_gap(upper, lower)
+        for index, (upper, lower) in enumerate(pairwise(bands), start=1)
+    }
+    if temporal_columns := [column for column in columns if is_temporal_column(column)]:
+        starts = _find_starts_by_fields(bands, temporal_columns, gaps)
+    else:
+        starts = _find_starts_by_first_column(bands, columns[0], gaps)
+    row_gap = median(gaps[index] for index in starts) if starts else 0
+    min_gap = max(MAX_LINE_GAP, MIN_ROW_GAP_RATIO * row_gap)
+    starts += [index for index, gap in gaps.items() if gap > min_gap]
+    return [flatten_bands(row_bands) for row_bands in split_at(bands, starts)]
+
+
+def _find_starts_by_fields(
+    bands: list[Band], columns: list[list[Line]], gaps: dict[int, float]
+) -> list[int]:
+    """Start a row between two lines of a column that state the same field, such as a time."""
+    band_indexes = {line: index for index, band in enumerate(bands) for line in band}
+    candidate_ranges = []
+    for column in columns:
+        continued = {lower for upper, lower in pairwise(column) if _is_continued(upper, lower)}
+        for field in Field:
+            lines = [line for line in column if field in _get_occupied_fields(line, bands[0])]
+            candidate_ranges += [
+                range(band_indexes[upper] + 1, band_indexes[lower] + 1)
+                for upper, lower in pairwise(lines)
+                if lower not in continued
+            ]
+    starts: set[int] = set()
+    for candidates in sorted(candidate_ranges, key=len):
+        if candidates and starts.isdisjoint(candidates):
+            starts.add(_choose_widest_gap(candidates, gaps))
+    return sorted(starts)
+
+
+def _find_starts_by_first_column(
+    bands: list[Band], column: list[Line], gaps: dict[int, float]
+) -> list[int]:
+    continued = {lower for upper, lower in pairwise(column) if _is_continued(upper, lower)}
+    first_lines = set(column) - continued
+    indexes = [index for index, band in enumerate(bands) if band[0] in first_lines]
+    return [_choose_widest_gap(range(a + 1, b + 1), gaps) for a, b in pairwise(indexes)]
+
+
+def _get_occupied_fields(line: Line, first_band: Band) -> Field:
+    """A header or a placeholder fills its cell, so no date or time can share its row."""
+    if _PLACEHOLDER_PATTERN.fullmatch(line.text) or (line in first_band and is_header(first_band)):
+        return ~NO_FIELDS
+    return line.cues.fields
+
+
+def _is_continued(upper: Line, lower: Line) -> bool:
+    starts_mid_phrase = lower.text[0].islower() and not lower.cues.starts_temporal
+    return compute_vertical_gap([upper], [lower]) < MAX_LINE_GAP and (
+        upper.cues.ends_with_connector or starts_mid_phrase or lower.text[0] in "(-–&"
+    )
+
+
+def _choose_widest_gap(candidates: range, gaps: dict[int, float]) -> int:
+    """Among equal gaps choose the last, because cells are usually aligned at their top."""
+    widest = max(gaps[index] for index in candidates)
+    return max(index for index in candidates if gaps[index] >= widest - GAP_TOLERANCE)

@@ -1,0 +1,97 @@
+"""Reads aligned cells as table rows."""
+
+from daycatch.readers.layout.columns import is_date_column, is_header, is_label_column
+from daycatch.readers.layout.cues import Field
+from daycatch.readers.layout.elements import Cell, Element, Heading, Paragraph, Row
+from daycatch.readers.layout.gutters import find_cell_gutters, split_columns
+from daycatch.readers.layout.lines import (
+    Line,
+    compute_center_y,
+    flatten_bands,
+    group_bands,
+    join_text,
+    merge_lines,
+)
+from daycatch.readers.layout.paragraphs import append_suffix, build_paragraphs
+from daycatch.readers.layout.sequences import group_adjacent
+from daycatch.readers.layout.table_rows import group_rows
+
+MAX_SECTION_WORD_COUNT = 6
+
+
+def build_table(lines: list[Line]) -> list[Element]:
+    gutters = find_cell_gutters(lines)
+    columns = split_columns(lines, gutters)
+    rows = [Row(split_columns(row_lines, gutters)) for row_lines in group_rows(columns)]
+    is_one_line = sum(len(band) > 1 for band in group_bands(lines)) == 1
+    if is_one_line and sum(_count_cells(row) > 1 for row in rows) == 1:
+        return list(build_paragraphs(lines))
+    if len(columns) == 2 and is_label_column(columns[0]):
+        return [Paragraph([_merge_labelled_value(row) for row in rows])]
+    date_indexes = [index for index, column in enumerate(columns) if is_date_column(column)]
+    elements: list[Element] = []
+    for section in group_adjacent(rows, lambda upper, lower: _is_body(upper) and _is_body(lower)):
+        for index in date_indexes:
+            section = _fill_merged_cells(section, index)
+        elements += map(_classify_row, section)
+    return elements
+
+
+def _count_cells(row: Row) -> int:
+    return sum(map(bool, row.cells))
+
+
+def _is_section_title(row: Row) -> bool:
+    return _count_cells(row) == 1 and not any(Field.TIME in line.cues.fields for line in row.lines)
+
+
+def _is_body(row: Row) -> bool:
+    return not _is_section_title(row) and not is_header(row.lines)
+
+
+def _classify_row(row: Row) -> Element:
+    if not _is_section_title(row):
+        return row
+    is_short = len(join_text(row.lines).split()) <= MAX_SECTION_WORD_COUNT
+    return Heading(row.lines) if is_short else Paragraph(row.lines)
+
+
+def _merge_labelled_value(row: Row) -> Line:
+    label, value = row.cells
+    if not label or not value:
+        return merge_lines(row.lines)
+    return merge_lines([append_suffix(merge_lines(label), ":"), *value])
+
+
+def _fill_merged_cells(rows: list[Row], index: int) -> list[Row]:
+    """Repeat a date that column `index` prints once for several rows."""
+    cells = [row.cells[index] for row in rows]
+    if all(cells):
+        return rows
+    filled_cells = _spread_centered_cells(rows, cells) or _fill_down(cells)
+    return [
+        Row([*row.cells[:index], cell, *row.cells[index + 1 :]])
+        for row, cell in zip(rows, filled_cells, strict=True)
+    ]
+
+
+def _spread_centered_cells(rows: list[Row], cells: list[Cell]) -> list[Cell] | None:
+    """Return one cell per row if each of `cells` is centered on a run of `rows`."""
+    spread: list[Cell] = []
+    for cell in filter(None, cells):
+        start = len(spread)
+        for stop in range(start + 1, len(rows) + 1):
+            center_y = compute_center_y(flatten_bands(row.lines for row in rows[start:stop]))
+            if abs(center_y - compute_center_y(cell)) < cell[0].height / 3:
+                spread += [cell] * (stop - start)
+                break
+        else:
+            return None
+    return spread if len(spread) == len(rows) else None
+
+
+def _fill_down(cells: list[Cell]) -> list[Cell]:
+    filled = cells[:1]
+    for cell in cells[1:]:
+        filled.append(cell or filled[-1])
+    return filled

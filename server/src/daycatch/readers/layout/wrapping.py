@@ -1,0 +1,109 @@
+"""Decides which line breaks only wrap a sentence."""
+
+import re
+
+from daycatch.readers.layout.cues import Field
+from daycatch.readers.layout.lines import Line, compute_vertical_gap
+from daycatch.readers.layout.sequences import group_adjacent
+
+# Gaps are in line heights.
+MAX_LINE_GAP = 0.6
+MAX_MID_SENTENCE_GAP = 1.2
+MAX_HEIGHT_RATIO = 1.45
+MIN_CELL_TITLE_RATIO = 1.18
+MIN_PROSE_WORD_COUNT = 4
+MIN_PROSE_LOWERCASE_SHARE = 0.25
+
+BULLET_PATTERN = re.compile(r"[•●▪■◦·‣➤►★✓✔]\s*|[-–*]\s+")
+_ITEM_START_PATTERN = re.compile(r"\d{1,2}[.)]\s|[A-Z][\w'’/& ]{0,24}[a-zA-Z]:\s")
+_SEPARATOR_PATTERN = re.compile(r":\s|\s[-–—·|]\s|\.{3}")
+
+
+def group_paragraphs(lines: list[Line]) -> list[list[Line]]:
+    """Group `lines`, which are in reading order, where they are stacked closely."""
+    return group_adjacent(lines, _is_same_paragraph)
+
+
+def group_wrapped_lines(paragraph: list[Line]) -> list[list[Line]]:
+    """Group the lines of `paragraph` that its author typed as one line."""
+    width = max(line.width for line in paragraph)
+    return group_adjacent(paragraph, lambda upper, lower: _is_wrapped(upper, lower, width))
+
+
+def group_cell_phrases(cell: list[Line]) -> list[list[Line]]:
+    """A cell's lines wrap unless the type gets smaller, as from a title to its details."""
+    return group_adjacent(
+        cell,
+        lambda upper, lower: (
+            upper.font_size < MIN_CELL_TITLE_RATIO * lower.font_size
+            or upper.cues.is_temporal
+            or _is_mid_sentence(upper, lower)
+        ),
+    )
+
+
+def join_wrapped_lines(lines: list[Line]) -> str:
+    text = ""
+    for line in lines:
+        if re.search(r"[a-z]{2}-$", text) and line.text[0].islower():
+            text = text.removesuffix("-") + line.text
+        elif not text or re.search(r"\S[-–]$", text):
+            text += line.text
+        else:
+            text += f" {line.text}"
+    return text
+
+
+def is_prose(line: Line) -> bool:
+    lowercase_count = sum(word.text[0].islower() for word in line.words)
+    return len(
+        line.words
+    ) >= MIN_PROSE_WORD_COUNT and lowercase_count >= MIN_PROSE_LOWERCASE_SHARE * len(line.words)
+
+
+def _is_same_paragraph(upper: Line, lower: Line) -> bool:
+    if lower.left > upper.right or lower.right < upper.left:
+        return False
+    is_mid_sentence = is_prose(upper) and _is_mid_sentence(upper, lower)
+    is_aligned = (
+        min(abs(upper.left - lower.left), abs(upper.center_x - lower.center_x)) < upper.height
+    )
+    max_gap = MAX_MID_SENTENCE_GAP if is_mid_sentence and is_aligned else MAX_LINE_GAP
+    return compute_vertical_gap([upper], [lower]) < max_gap
+
+
+def _is_mid_sentence(upper: Line, lower: Line) -> bool:
+    return upper.cues.ends_with_connector or (
+        lower.text[0].islower() and not upper.text.endswith(("!", "?"))
+    )
+
+
+def _is_wrapped(upper: Line, lower: Line, paragraph_width: float) -> bool:
+    if BULLET_PATTERN.match(lower.text) or _ITEM_START_PATTERN.match(lower.text):
+        return False
+    if _is_split_date(upper, lower):
+        return True
+    if max(upper.height, lower.height) > MAX_HEIGHT_RATIO * min(upper.height, lower.height):
+        return False
+    if _is_mid_sentence(upper, lower):
+        return True
+    next_word_width = lower.words[0].right - lower.left
+    is_full = upper.width + upper.height + next_word_width > paragraph_width
+    return is_full and is_prose(upper) and not _is_list_pair(upper, lower)
+
+
+def _is_split_date(upper: Line, lower: Line) -> bool:
+    """Whether a month and its day meet at the line break, as in a poster's "OCT" over "16"."""
+    parts = {line.cues.fields & (Field.MONTH | Field.DAY) for line in (upper, lower)}
+    is_adjacent = upper.cues.ends_temporal and lower.cues.starts_temporal
+    return is_adjacent and parts == {Field.MONTH, Field.DAY}
+
+
+def _is_list_pair(upper: Line, lower: Line) -> bool:
+    """Whether both lines state a date or a time in the same form."""
+    lines = (upper, lower)
+    return bool(upper.cues.fields & lower.cues.fields) and (
+        all(line.cues.starts_temporal for line in lines)
+        or all(line.cues.ends_temporal for line in lines)
+        or all(_SEPARATOR_PATTERN.search(line.text) for line in lines)
+    )
