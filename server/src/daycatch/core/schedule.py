@@ -18,6 +18,13 @@ from daycatch.core.recurrence import (
     get_week_ordinal,
 )
 
+EARLIEST_TIME = datetime(2000, 1, 1, tzinfo=UTC)
+LATEST_TIME = datetime(2101, 1, 1, tzinfo=UTC)
+
+
+class EmptySeriesError(UnsupportedRecurrenceError):
+    """The rule ends before its first occurrence, or every occurrence is excluded."""
+
 
 @dataclass(frozen=True, slots=True)
 class Span:
@@ -33,7 +40,10 @@ class Span:
 
     @classmethod
     def from_times(cls, start: datetime, end: datetime) -> "Span":
-        return cls(start.astimezone(UTC), end.astimezone(UTC))
+        """Drop fractions of a second, which neither providers nor recurrence rules keep."""
+        return cls(
+            start.astimezone(UTC).replace(microsecond=0), end.astimezone(UTC).replace(microsecond=0)
+        )
 
     @property
     def duration(self) -> timedelta:
@@ -41,6 +51,9 @@ class Span:
 
     def overlaps(self, other: "Span") -> bool:
         return self.start < other.end and other.start < self.end
+
+    def shift(self, offset: timedelta) -> "Span":
+        return Span(self.start + offset, self.end + offset, self.all_day)
 
 
 @dataclass(frozen=True)
@@ -76,13 +89,15 @@ class Schedule:
         return self.to_local_time(occurrence.start).date()
 
     def iterate_occurrences(self) -> Iterator[Span]:
-        """Yield the occurrences in order, without excluded dates. A series may be endless."""
+        """Yield the occurrences in order, without excluded dates, up to `LATEST_TIME`."""
         if self.recurrence is None:
             yield self.span
             return
         # dateutil requires a UTC UNTIL with an aware start, which is the timed form of the rule.
         rule = format_rrule(self.recurrence, local_start=self.local_start, all_day=False)
         for local_start in rrulestr(rule, dtstart=self.local_start):
+            if local_start.year >= LATEST_TIME.year:
+                return
             if local_start.date() not in self.excluded_dates:
                 start = local_start.astimezone(UTC)
                 yield Span(start, start + self.span.duration, self.span.all_day)
@@ -127,7 +142,7 @@ def build_schedule(
     requested_dates = set(excluded_dates)
     first_span = next(series.exclude_dates(requested_dates).iterate_occurrences(), None)
     if first_span is None:
-        raise UnsupportedRecurrenceError(f"rrule={series.rrule} has no occurrence")
+        raise EmptySeriesError(f"rrule={series.rrule} has no occurrence")
 
     last_requested_date = max(requested_dates, default=date.min)
     rule_dates = map(series.get_occurrence_date, series.iterate_occurrences())

@@ -1,0 +1,134 @@
+"""Editing, deleting and undoing managed events. Callers hold the user lock."""
+
+from collections.abc import Collection
+from dataclasses import replace
+from datetime import date
+
+from sqlalchemy import select
+
+from daycatch.core.database import UnitOfWork
+from daycatch.core.errors import InvalidStateError
+from daycatch.core.event_details import EventDetails
+from daycatch.core.schedule import Schedule
+from daycatch.events import outbox
+from daycatch.events.models import CreatedEvent, CreatedEventKind, EventState, ManagedEvent
+from daycatch.events.partner_copies import notify_partner
+from daycatch.events.queries import list_edited_occurrences
+from daycatch.events.service import EventOrigin, insert_managed_event
+
+ALL_KINDS = frozenset(CreatedEventKind)
+
+
+def is_editable(event: ManagedEvent) -> bool:
+    calendar = event.primary.calendar if event.primary else None
+    return event.is_live and calendar is not None and calendar.writable and not calendar.is_removed
+
+
+def get_editable_details(event: ManagedEvent, occurrence_date: date | None) -> EventDetails:
+    """Return the event's details, or those of one occurrence as a single event."""
+    if not is_editable(event):
+        raise InvalidStateError(f"event_id={event.id} with state={event.state} is not editable")
+    if occurrence_date is None or event.rrule is None:
+        return event.details
+    span = event.schedule.find_occurrence(occurrence_date)
+    if span is None:
+        raise InvalidStateError(f"event_id={event.id} has no occurrence on {occurrence_date}")
+    return replace(event.details, schedule=Schedule(span, event.time_zone))
+
+
+def edit_event(
+    db: UnitOfWork, event: ManagedEvent, details: EventDetails, occurrence_date: date | None
+) -> ManagedEvent:
+    """Return the event that holds `details`, which for an occurrence is a new one."""
+    previous = get_editable_details(event, occurrence_date)
+    if details == previous:
+        return event
+    if occurrence_date and event.rrule:
+        series = event
+        event = split_occurrence(db, series, occurrence_date, details, _list_live_rows(series))
+        exclude_occurrence(db, series, occurrence_date, ALL_KINDS)
+    else:
+        event.details = details
+        for row in _list_live_rows(event):
+            outbox.update_row(db, row)
+    if details.schedule != previous.schedule:
+        notify_partner(db, event, verb="moved")
+    elif details.title != previous.title:
+        notify_partner(db, event, verb="changed")
+    return event
+
+
+def delete_event(
+    db: UnitOfWork,
+    event: ManagedEvent,
+    occurrence_date: date | None,
+    removed_kinds: Collection[CreatedEventKind],
+) -> None:
+    get_editable_details(event, occurrence_date)
+    if CreatedEventKind.PARTNER_COPY in removed_kinds:
+        notify_partner(db, event, verb="removed")
+    if occurrence_date and event.rrule:
+        exclude_occurrence(db, event, occurrence_date, removed_kinds)
+        return
+    for member in [event, *list_edited_occurrences(db, event)]:
+        remove_event(db, member, removed_kinds)
+
+
+def undo_batch(db: UnitOfWork, user_id: str, batch_id: str) -> None:
+    statement = select(ManagedEvent).filter_by(user_id=user_id, batch_id=batch_id)
+    for event in db.scalars(statement).all():
+        remove_event(db, event, ALL_KINDS)
+
+
+def remove_event(
+    db: UnitOfWork, event: ManagedEvent, removed_kinds: Collection[CreatedEventKind]
+) -> None:
+    outbox.set_event_state(db, event, EventState.DELETED)
+    for row in _list_live_rows(event):
+        if row.kind in removed_kinds or not row.was_attempted:
+            outbox.remove_row(db, row)
+
+
+def exclude_occurrence(
+    db: UnitOfWork,
+    series: ManagedEvent,
+    occurrence_date: date,
+    removed_kinds: Collection[CreatedEventKind],
+) -> None:
+    """Take the date out of the series. Calendars of other kinds keep their occurrence."""
+    series.schedule = series.schedule.exclude_dates([occurrence_date])
+    for row in _list_live_rows(series):
+        retained_dates = set(row.retained_dates) - {occurrence_date}
+        if row.kind not in removed_kinds:
+            retained_dates.add(occurrence_date)
+        row.retained_dates = tuple(sorted(retained_dates))
+        outbox.update_row(db, row)
+        if not any(row.schedule.iterate_occurrences()):
+            outbox.remove_row(db, row)
+    if series.primary and not series.primary.is_desired:
+        outbox.set_event_state(db, series, EventState.DELETED)
+
+
+def split_occurrence(
+    db: UnitOfWork,
+    series: ManagedEvent,
+    occurrence_date: date,
+    details: EventDetails,
+    series_rows: list[CreatedEvent],
+) -> ManagedEvent:
+    """Create a single event for the occurrence, on the calendar of each of `series_rows`."""
+    origin = EventOrigin(
+        series.batch_id, series.capture_id, series.source_quote, series.source_uid_hash
+    )
+    event = insert_managed_event(db, series.user, details, origin)
+    event.series_id = series.id
+    event.original_date = occurrence_date
+    # There is no draft to return to, so a failed write is shown and retried, not abandoned.
+    event.state = EventState.CONFIRMED
+    for row in series_rows:
+        outbox.create_row(db, event, row.kind, row.user, row.calendar, series_row=row)
+    return event
+
+
+def _list_live_rows(event: ManagedEvent) -> list[CreatedEvent]:
+    return [row for row in event.created_events if row.is_desired and not row.is_detached]
