@@ -37,6 +37,11 @@ export function hasErrorCode(error: unknown, ...codes: string[]): boolean {
   return error instanceof ApiError && codes.includes(error.code);
 }
 
+/** True when the same request may succeed later. */
+export function isTransientError(error: unknown): boolean {
+  return error instanceof ApiError && (error.status === 0 || error.status >= 500);
+}
+
 export function getErrorMessage(error: unknown): string {
   return error instanceof ApiError ? error.message : DEFAULT_MESSAGE;
 }

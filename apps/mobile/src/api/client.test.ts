@@ -35,7 +35,12 @@ test("a 401 for a previous token keeps the current session", async () => {
 });
 
 test("a 422 carries the field errors", async () => {
-  const error = { status: 422, code: "invalid_input", message: "Check your name.", fieldErrors: { displayName: "Enter a name." } };
+  const error = {
+    status: 422,
+    code: "invalid_input",
+    message: "Check your name.",
+    fieldErrors: { displayName: "Enter a name." },
+  };
   fakeApi.setError(updateMe, error);
 
   await expect(updateMe({ body: { displayName: "" } })).rejects.toMatchObject(error);

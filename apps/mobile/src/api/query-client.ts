@@ -1,13 +1,9 @@
 import { QueryClient } from "@tanstack/react-query";
 
-import { ApiError } from "./api-error";
+import { isTransientError } from "./api-error";
 
 const STALE_TIME_MS = 30_000;
 const RETRY_LIMIT = 2;
-
-function isTransientError(error: unknown): boolean {
-  return error instanceof ApiError && (error.status === 0 || error.status >= 500);
-}
 
 export const queryClient = new QueryClient({
   defaultOptions: {

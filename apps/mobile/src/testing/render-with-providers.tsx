@@ -2,7 +2,7 @@ import { notifyManager, onlineManager, QueryClientProvider } from "@tanstack/rea
 import { act, configure, render } from "@testing-library/react-native";
 import type { ReactElement, ReactNode } from "react";
 
-import { getMe, type User } from "~/api/generated";
+import { getMe, type UserResponse } from "~/api/generated";
 import { getMeOptions } from "~/api/generated/@tanstack/react-query.gen";
 import { queryClient } from "~/api/query-client";
 import type { DeviceServices } from "~/device/device-services";
@@ -29,7 +29,7 @@ afterEach(() => queryClient.clear());
 
 interface RenderOptions {
   /** The signed-in user, who is already cached. Null renders signed out. */
-  user?: User | null;
+  user?: UserResponse | null;
   services?: Partial<DeviceServices>;
   isOnline?: boolean;
 }

@@ -57,7 +57,9 @@ test("an event that ends at midnight has one date", () => {
 test("an overnight event has both dates", () => {
   const event = createTimedEvent(createJanuaryDate(15, 18), createJanuaryDate(16, 10));
 
-  expect(usFormatter.formatEventDateTime(event)).toBe("Fri, Jan 15, 6:00 PM – Sat, Jan 16, 10:00 AM");
+  expect(usFormatter.formatEventDateTime(event)).toBe(
+    "Fri, Jan 15, 6:00 PM – Sat, Jan 16, 10:00 AM",
+  );
 });
 
 test.each([

@@ -38,7 +38,10 @@ export function RootNavigator() {
             <Stack.Screen name="partner" />
           </Stack.Protected>
           <Stack.Protected guard={authStatus === "onboarding"}>
-            <Stack.Screen name="onboarding" />
+            <Stack.Screen name="onboarding/index" />
+            <Stack.Screen name="onboarding/default-calendar" />
+            <Stack.Screen name="onboarding/work" />
+            <Stack.Screen name="onboarding/notifications" />
           </Stack.Protected>
           <Stack.Protected guard={authStatus === "signedOut"}>
             <Stack.Screen name="sign-in/index" />

@@ -6,7 +6,7 @@ import Repeat from "lucide-react-native/icons/repeat";
 
 import { CaptureSheet } from "~/components/capture/CaptureSheet";
 import { TabBar } from "~/components/ui/TabBar";
-import { useInboxBadgeCount } from "~/hooks/useInboxBadgeCount";
+import { useCaptureCounts } from "~/hooks/useCaptureCounts";
 import {
   closeCaptureSheet,
   openCaptureSheet,
@@ -21,7 +21,7 @@ const TABS = [
 ];
 
 export function TabNavigator() {
-  const inboxBadgeCount = useInboxBadgeCount();
+  const inboxBadgeCount = useCaptureCounts().data?.attentionCount ?? 0;
   const isCaptureSheetOpen = useCaptureSheetStore((state) => state.isOpen);
 
   return (

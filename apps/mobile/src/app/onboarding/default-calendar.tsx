@@ -1,0 +1,1 @@
+export { DefaultCalendarStep as default } from "~/components/onboarding/DefaultCalendarStep";

@@ -1,0 +1,1 @@
+export { ConnectStep as default } from "~/components/onboarding/ConnectStep";

@@ -1,0 +1,1 @@
+export { WorkStep as default } from "~/components/onboarding/WorkStep";
