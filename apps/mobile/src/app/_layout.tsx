@@ -1,5 +1,6 @@
 import { AppProviders } from "~/components/navigation/AppProviders";
 import { RootNavigator } from "~/components/navigation/RootNavigator";
+import { SyncController } from "~/sync/SyncController";
 
 export { CrashScreen as ErrorBoundary } from "~/components/navigation/CrashScreen";
 
@@ -7,6 +8,7 @@ export default function RootLayout() {
   return (
     <AppProviders>
       <RootNavigator />
+      <SyncController />
     </AppProviders>
   );
 }

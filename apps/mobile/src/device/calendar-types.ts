@@ -1,13 +1,12 @@
 export interface DeviceCalendar {
   id: string;
   name: string;
+  /** `#rrggbb` */
   color: string | null;
   writable: boolean;
   isPrimary: boolean;
   /** The account that holds the calendar, such as `iCloud` or an email address. */
   sourceName: string;
-  sourceType: string;
-  ownerAccount: string | null;
   supportsPrivateEvents: boolean;
 }
 
@@ -27,6 +26,8 @@ export interface DeviceEvent extends Span {
   isPrivate: boolean;
   /** Set on events that Daycatch wrote. Always null on Android, which has no field for it. */
   idempotencyKey: string | null;
+  /** The series' own start for an occurrence that the user edited. Only iOS reports it. */
+  originalStart: string | null;
 }
 
 export interface Occurrence extends Span {
@@ -63,7 +64,7 @@ export interface DeviceEventInput extends Span {
 /** Every method requires the calendar permission. */
 export interface DeviceCalendarService {
   listCalendars: () => Promise<DeviceCalendar[]>;
-  /** Omits cancelled events. Rejects if the calendar does not exist. */
+  /** Sorted by start, without cancelled events. Rejects if the calendar does not exist. */
   listEvents: (calendarId: string, window: Span) => Promise<DeviceEvent[]>;
   /** Resolves to the new event ids. Android needs several events for some series. */
   createEvent: (calendarId: string, input: DeviceEventInput) => Promise<string[]>;

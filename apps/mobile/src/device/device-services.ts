@@ -147,7 +147,7 @@ export interface DeviceServices {
   useRecorder: (onFinish: (recording: Recording) => void) => Recorder;
   useAudioPlayer: (source: MediaSource) => AudioPlayer;
   /** On-device recognition only. Resolves to null if it is refused, missing, slow or empty. */
-  transcribeRecording: (recording: Recording) => Promise<string | null>;
+  transcribeRecording: (uri: string, durationMs: number) => Promise<string | null>;
 
   payloads: PayloadStore;
 

@@ -38,6 +38,7 @@ function buildStoredEvent(event: Omit<PreviewCalendarEvent, "id">): StoredEvent 
     isBusy: true,
     isPrivate: false,
     idempotencyKey: null,
+    originalStart: null,
   };
 }
 

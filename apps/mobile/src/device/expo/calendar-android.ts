@@ -67,6 +67,8 @@ export const androidCalendarPlatform: CalendarPlatform = {
 
   readIdempotencyKey: () => null,
 
+  readOriginalStart: () => null,
+
   createEvent: async (calendar, input) => {
     const parts: SeriesPart[] = input.recurrence ? splitSeries(input.recurrence) : [input];
     const timeZone = input.allDay ? "UTC" : input.timeZone;

@@ -114,7 +114,11 @@ test("deletes a series from its first occurrence onward", async () => {
   const firstOccurrence = createNativeEvent();
   nativeCalendar.listEvents.mockResolvedValue([firstOccurrence]);
 
-  await deleteEvent(calendar, { ...createEventInput(), id: firstOccurrence.id });
+  await deleteEvent(calendar, {
+    ...createEventInput(),
+    id: firstOccurrence.id,
+    originalStart: null,
+  });
 
   expect(firstOccurrence.getOccurrenceSync).toHaveBeenCalledWith({ futureEvents: true });
   expect(firstOccurrence.deleteSeries).toHaveBeenCalled();

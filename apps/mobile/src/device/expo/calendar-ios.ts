@@ -64,15 +64,11 @@ async function findOccurrence(
   calendar: ExpoCalendar,
   eventId: string,
   { startDate, endDate }: { startDate: Date; endDate: Date },
-): Promise<ExpoCalendarEvent> {
+): Promise<ExpoCalendarEvent | undefined> {
   const events = await calendar.listEvents(addDays(startDate, -1), addDays(endDate, 1));
-  const occurrence = events.find(
+  return events.find(
     (event) => event.id === eventId && new Date(event.startDate).getTime() === startDate.getTime(),
   );
-  if (!occurrence) {
-    throw new Error(`eventId=${eventId} has no occurrence at ${startDate.toISOString()}`);
-  }
-  return occurrence;
 }
 
 export const iosCalendarPlatform: CalendarPlatform = {
@@ -80,6 +76,12 @@ export const iosCalendarPlatform: CalendarPlatform = {
 
   readIdempotencyKey: ({ url }) =>
     url?.startsWith(EVENT_URL_PREFIX) ? url.slice(EVENT_URL_PREFIX.length) : null,
+
+  readOriginalStart: ({ isDetached, originalStartDate, allDay }) => {
+    if (!isDetached || !originalStartDate) return null;
+    const originalStart = new Date(originalStartDate);
+    return allDay ? convertToUtcMidnight(originalStart) : originalStart.toISOString();
+  },
 
   createEvent: async (calendar, input) => {
     const { allDay, recurrence } = input;
@@ -93,6 +95,7 @@ export const iosCalendarPlatform: CalendarPlatform = {
     });
     for (const span of recurrence?.occurrences.filter(({ isExcluded }) => isExcluded) ?? []) {
       const occurrence = await findOccurrence(calendar, id, buildDates(span, allDay));
+      if (!occurrence) throw new Error(`eventId=${id} has no occurrence at start=${span.start}`);
       await occurrence.delete();
     }
     return [id];
@@ -100,6 +103,7 @@ export const iosCalendarPlatform: CalendarPlatform = {
 
   deleteEvent: async (calendar, event) => {
     const occurrence = await findOccurrence(calendar, event.id, buildDates(event, event.allDay));
-    await occurrence.getOccurrenceSync({ futureEvents: true }).delete();
+    // An edited occurrence is already gone if its series was deleted first.
+    await occurrence?.getOccurrenceSync({ futureEvents: true }).delete();
   },
 };

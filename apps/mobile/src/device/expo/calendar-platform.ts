@@ -13,6 +13,7 @@ export type EventDetails = Parameters<ExpoCalendar["createEvent"]>[0];
 export interface CalendarPlatform {
   readAllDaySpan: (event: ExpoCalendarEvent) => Span;
   readIdempotencyKey: (event: ExpoCalendarEvent) => string | null;
+  readOriginalStart: (event: ExpoCalendarEvent) => string | null;
   createEvent: (calendar: ExpoCalendar, input: DeviceEventInput) => Promise<string[]>;
   deleteEvent: (calendar: ExpoCalendar, firstOccurrence: DeviceEvent) => Promise<void>;
 }

@@ -29,15 +29,15 @@ function isPrimaryCalendar(calendar: ExpoCalendar): boolean {
 }
 
 function readCalendar(calendar: ExpoCalendar): DeviceCalendar {
+  const sourceName = calendar.source.name || calendar.source.type;
   return {
     id: calendar.id,
-    name: calendar.title || calendar.source.name,
-    color: calendar.color ?? null,
+    name: calendar.title || sourceName,
+    // iOS formats a color outside sRGB with extra digits.
+    color: calendar.color?.match(/^#[0-9a-f]{6}$/i)?.[0] ?? null,
     writable: calendar.allowsModifications,
     isPrimary: isPrimaryCalendar(calendar),
-    sourceName: calendar.source.name,
-    sourceType: calendar.source.type,
-    ownerAccount: calendar.ownerAccount ?? null,
+    sourceName,
     supportsPrivateEvents: isAndroid,
   };
 }
@@ -58,13 +58,15 @@ async function readEvent(event: ExpoCalendarEvent, calendar: ExpoCalendar): Prom
     event.availability === Availability.FREE || (await isDeclined(event, calendar.ownerAccount));
   return {
     ...(event.allDay ? platform.readAllDaySpan(event) : readSpan(event)),
-    id: event.id,
+    // Android gives an edited occurrence its own id, and names its series in originalId.
+    id: event.originalId ?? event.id,
     title: event.title,
     location: event.location,
     allDay: event.allDay,
     isBusy: !isFree,
     isPrivate: PRIVATE_ACCESS_LEVELS.some((accessLevel) => accessLevel === event.accessLevel),
     idempotencyKey: platform.readIdempotencyKey(event),
+    originalStart: platform.readOriginalStart(event),
   };
 }
 

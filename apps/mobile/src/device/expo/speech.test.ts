@@ -1,6 +1,5 @@
 import { ExpoSpeechRecognitionModule } from "expo-speech-recognition";
 
-import type { Recording } from "../device-services";
 import { transcribeRecording } from "./speech";
 
 const mockListeners = new Map<string, (event?: object) => void>();
@@ -22,11 +21,8 @@ jest.mock("expo-speech-recognition", () => ({
 }));
 
 const recognizer = jest.mocked(ExpoSpeechRecognitionModule);
-const RECORDING: Recording = {
-  file: { uri: "file:///note.m4a", name: "note.m4a", mimeType: "audio/mp4" },
-  durationMs: 10_000,
-  stopReason: "user",
-};
+const URI = "file:///note.m4a";
+const DURATION_MS = 10_000;
 
 function emitResult(transcript: string) {
   mockListeners.get("result")?.({ isFinal: true, results: [{ transcript }] });
@@ -46,11 +42,11 @@ test("joins the final results", async () => {
     mockListeners.get("end")?.();
   });
 
-  expect(await transcribeRecording(RECORDING)).toBe("Dentist Friday at 3. Piano on Monday.");
+  expect(await transcribeRecording(URI, DURATION_MS)).toBe("Dentist Friday at 3. Piano on Monday.");
 });
 
 test("requires on-device recognition in the phone's language", async () => {
-  await transcribeRecording(RECORDING);
+  await transcribeRecording(URI, DURATION_MS);
 
   expect(recognizer.start.mock.calls).toMatchObject([
     [{ lang: "en-GB", requiresOnDeviceRecognition: true }],
@@ -60,7 +56,7 @@ test("requires on-device recognition in the phone's language", async () => {
 test("does not start on a phone without on-device recognition", async () => {
   recognizer.supportsOnDeviceRecognition.mockReturnValue(false);
 
-  await transcribeRecording(RECORDING);
+  await transcribeRecording(URI, DURATION_MS);
 
   expect(recognizer.start.mock.calls).toEqual([]);
 });
@@ -68,13 +64,13 @@ test("does not start on a phone without on-device recognition", async () => {
 test("does not start when the language is available online only", async () => {
   recognizer.getSupportedLocales.mockResolvedValue({ locales: ["en-GB"], installedLocales: [] });
 
-  await transcribeRecording(RECORDING);
+  await transcribeRecording(URI, DURATION_MS);
 
   expect(recognizer.start.mock.calls).toEqual([]);
 });
 
 test("returns null when nothing was recognized", async () => {
-  expect(await transcribeRecording(RECORDING)).toBeNull();
+  expect(await transcribeRecording(URI, DURATION_MS)).toBeNull();
 });
 
 test("discards a partial transcript after an error", async () => {
@@ -83,13 +79,13 @@ test("discards a partial transcript after an error", async () => {
     mockListeners.get("error")?.({ error: "interrupted" });
   });
 
-  expect(await transcribeRecording(RECORDING)).toBeNull();
+  expect(await transcribeRecording(URI, DURATION_MS)).toBeNull();
 });
 
 test("discards a partial transcript after the timeout", async () => {
   recognizer.start.mockImplementation(() => emitResult("Dentist"));
 
-  const transcript = transcribeRecording(RECORDING);
+  const transcript = transcribeRecording(URI, DURATION_MS);
   await jest.advanceTimersByTimeAsync(5000);
 
   expect(await transcript).toBeNull();

@@ -2,7 +2,6 @@ import { getLocales } from "expo-localization";
 import { ExpoSpeechRecognitionModule as recognizer } from "expo-speech-recognition";
 
 import { SAMPLE_RATE_HZ } from "../audio";
-import type { Recording } from "../device-services";
 
 const BASE_TIMEOUT_MS = 4000;
 const TIMEOUT_PER_RECORDED_MS = 0.1;
@@ -20,7 +19,7 @@ async function findOnDeviceLanguage(): Promise<string | null> {
 }
 
 /** Resolves to null after an error or a timeout, because a partial transcript would lose events. */
-function recognizeFile(recording: Recording, lang: string, timeoutMs: number) {
+function recognizeFile(uri: string, lang: string, timeoutMs: number) {
   return new Promise<string | null>((resolve) => {
     const segments: string[] = [];
     const subscriptions = [
@@ -45,19 +44,19 @@ function recognizeFile(recording: Recording, lang: string, timeoutMs: number) {
       lang,
       requiresOnDeviceRecognition: true,
       addsPunctuation: true,
-      audioSource: { uri: recording.file.uri, audioChannels: 1, sampleRate: SAMPLE_RATE_HZ },
+      audioSource: { uri, audioChannels: 1, sampleRate: SAMPLE_RATE_HZ },
     });
   });
 }
 
-export async function transcribeRecording(recording: Recording): Promise<string | null> {
+export async function transcribeRecording(uri: string, durationMs: number): Promise<string | null> {
   try {
     // Android answers the language query through a service, which may never reply.
     const timeout = new Promise<null>((resolve) => setTimeout(resolve, BASE_TIMEOUT_MS, null));
     const lang = await Promise.race([findOnDeviceLanguage(), timeout]);
     if (lang === null) return null;
-    const timeoutMs = BASE_TIMEOUT_MS + recording.durationMs * TIMEOUT_PER_RECORDED_MS;
-    return await recognizeFile(recording, lang, timeoutMs);
+    const timeoutMs = BASE_TIMEOUT_MS + durationMs * TIMEOUT_PER_RECORDED_MS;
+    return await recognizeFile(uri, lang, timeoutMs);
   } catch {
     // The server transcribes a recording that arrives without a transcript.
     return null;

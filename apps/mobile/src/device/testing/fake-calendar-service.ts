@@ -9,8 +9,6 @@ export const HOME_CALENDAR: DeviceCalendar = {
   writable: true,
   isPrimary: true,
   sourceName: "iCloud",
-  sourceType: "caldav",
-  ownerAccount: null,
   supportsPrivateEvents: false,
 };
 
@@ -47,7 +45,13 @@ export function createFakeCalendarService(
       const { title, location, allDay, isBusy, isPrivate, recurrence } = input;
       const fields = { id, calendarId, title, location, allDay, isBusy, isPrivate };
       const spans = recurrence?.occurrences.filter(({ isExcluded }) => !isExcluded) ?? [input];
-      const rows = spans.map(({ start, end }) => ({ ...fields, start, end, idempotencyKey: null }));
+      const rows = spans.map(({ start, end }) => ({
+        ...fields,
+        start,
+        end,
+        idempotencyKey: null,
+        originalStart: null,
+      }));
       store.setState({ events: [...events, ...rows], nextId: nextId + 1 });
       return Promise.resolve([id]);
     },

@@ -1,0 +1,12 @@
+import type { DeviceServices } from "~/device/device-services";
+import { uploadQueuedCaptures } from "./capture-uploads";
+import { syncDeviceCalendars } from "./device-calendars/calendar-sync";
+
+/** `startup` settles once the session and the capture queue are loaded. */
+export function registerBackgroundSync(services: DeviceServices, startup: Promise<unknown>): void {
+  services.registerBackgroundTask(async () => {
+    await startup;
+    await uploadQueuedCaptures(services);
+    await syncDeviceCalendars(services);
+  });
+}

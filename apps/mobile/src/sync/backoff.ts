@@ -1,0 +1,8 @@
+const INITIAL_DELAY_MS = 1000;
+const MAX_DELAY_MS = 60_000;
+
+/** Doubles with each failure. The jitter spreads out the phones that return after an outage. */
+export function getBackoffDelayMs(failureCount: number): number {
+  const delayMs = Math.min(INITIAL_DELAY_MS * 2 ** (failureCount - 1), MAX_DELAY_MS);
+  return delayMs * (1 + Math.random() / 4);
+}
