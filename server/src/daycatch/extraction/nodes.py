@@ -57,6 +57,14 @@ class Month:
 
 
 @dataclass(frozen=True, slots=True)
+class MonthRange:
+    """The months in which a series runs. `last` is None for "starting in April"."""
+
+    first: int
+    last: int | None
+
+
+@dataclass(frozen=True, slots=True)
 class Zone:
     name: str
 

@@ -6,8 +6,8 @@ from zoneinfo import ZoneInfo
 
 from daycatch.core.limits import MAX_TITLE_LENGTH
 from daycatch.extraction.assembly.assembler import assemble_candidates
-from daycatch.extraction.assembly.headers import read_headers
-from daycatch.extraction.assembly.messages import read_messages
+from daycatch.extraction.assembly.metadata.chats import read_messages
+from daycatch.extraction.assembly.metadata.headers import read_headers
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.document import ExtractionContext, SourceDocument
 from daycatch.extraction.field_limits import apply_field_limits, truncate_text

@@ -1,24 +1,28 @@
 """Classifies words by the lexicon. Nothing here depends on letter case."""
 
-from functools import lru_cache
+from itertools import pairwise
 
 from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS, RELATIVE_DAYS
-from daycatch.extraction.lexicon.events import EVENT_NOUNS, EVENT_WORD_PAIRS, VENUE_NOUNS
-from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, SENTENCE_WORDS
+from daycatch.extraction.lexicon.entries import to_plural
+from daycatch.extraction.lexicon.events import (
+    ACTIVITY_NOUNS,
+    EVENT_NOUNS,
+    EVENT_WORD_PAIRS,
+    VENUE_NOUNS,
+)
+from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS, NON_TOPIC_WORDS, SENTENCE_WORDS
 from daycatch.extraction.tokens import Token, Tokens, get_token
 
-_NOUNS = EVENT_NOUNS | VENUE_NOUNS
+_NON_PAST_WORDS = NON_TOPIC_WORDS | {"closed", "dismissed", "need", "needed", "red", "bed"}
+_SINGULARS = {
+    to_plural(noun): noun for noun in (EVENT_NOUNS | VENUE_NOUNS) - ACTIVITY_NOUNS if len(noun) > 2
+}
 _PAIR_FIRST_WORDS = frozenset(first for first, _ in EVENT_WORD_PAIRS)
 
 
-@lru_cache(maxsize=8192)
 def to_singular(word: str) -> str:
     """Return the singular of an event or venue noun, and any other word unchanged."""
-    for plural_suffix, singular_suffix in (("s", ""), ("es", ""), ("ies", "y")):
-        singular = word.removesuffix(plural_suffix) + singular_suffix
-        if word.endswith(plural_suffix) and singular in _NOUNS:
-            return singular
-    return word
+    return _SINGULARS.get(word, word)
 
 
 def is_topic_word(token: Token) -> bool:
@@ -32,10 +36,21 @@ def is_date_word(token: Token) -> bool:
 
 
 def is_sentence(tokens: Tokens) -> bool:
-    """Whether `tokens` have a pronoun or an auxiliary verb. The "U" of "U10" is neither."""
+    """Whether `tokens` have a pronoun or an auxiliary verb."""
     return any(
-        token.word in SENTENCE_WORDS and not _touches_number(tokens, index)
+        token.word in SENTENCE_WORDS and not _is_letter_in_name(tokens, index)
         for index, token in enumerate(tokens)
+    )
+
+
+def has_past_verb(tokens: Tokens) -> bool:
+    """Whether a regular past form has an object or a preposition after it: "passed their test"."""
+    return any(
+        token.word.endswith("ed")
+        and token.word not in _NON_PAST_WORDS
+        and token.node is None
+        and following.word in FUNCTION_WORDS
+        for token, following in pairwise(tokens)
     )
 
 
@@ -53,7 +68,10 @@ def find_event_nouns(tokens: Tokens) -> dict[int, str]:
     return nouns
 
 
-def _touches_number(tokens: Tokens, index: int) -> bool:
+def _is_letter_in_name(tokens: Tokens, index: int) -> bool:
+    """Accept the letters of "10U", "U10" and "Ballet I"."""
+    if len(tokens[index].word) > 1:
+        return False
     previous, following = get_token(tokens, index - 1), get_token(tokens, index + 1)
-    follows_number = previous.word[-1:].isdigit() and tokens[index].word in ("u", "am")
-    return follows_number or (following.word[:1].isdigit() and not following.space_count)
+    is_after_number = previous.word[-1:].isdigit() and not tokens[index].space_count
+    return is_after_number or following.is_punctuation or following.word[0].isdigit()

@@ -3,22 +3,26 @@
 from dataclasses import dataclass
 from itertools import pairwise
 
-from daycatch.extraction.assembly import locations
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.assembly.defaults import apply_defaults, find_defaults, find_document_zone
-from daycatch.extraction.assembly.distractors import find_opening_hours
-from daycatch.extraction.assembly.linking import link_mentions
-from daycatch.extraction.assembly.mentions import Mention, list_mentions
-from daycatch.extraction.assembly.naming import assign_titles
-from daycatch.extraction.assembly.notes import collect_notes
-from daycatch.extraction.assembly.plausibility import is_plausible
-from daycatch.extraction.assembly.qualifiers import qualify_titles
-from daycatch.extraction.assembly.series import apply_periods
-from daycatch.extraction.assembly.surroundings import (
+from daycatch.extraction.assembly.clauses.mentions import Mention, list_mentions
+from daycatch.extraction.assembly.details import locations
+from daycatch.extraction.assembly.details.naming import assign_titles
+from daycatch.extraction.assembly.details.notes import collect_notes
+from daycatch.extraction.assembly.details.qualifiers import qualify_titles
+from daycatch.extraction.assembly.details.surroundings import (
     Surroundings,
     list_document_headings,
     list_surroundings,
 )
+from daycatch.extraction.assembly.linking.defaults import (
+    apply_defaults,
+    find_defaults,
+    find_document_zone,
+)
+from daycatch.extraction.assembly.linking.linker import link_mentions
+from daycatch.extraction.assembly.linking.opening_hours import find_opening_hours
+from daycatch.extraction.assembly.linking.periods import apply_periods
+from daycatch.extraction.assembly.linking.plausibility import find_empty_days, is_plausible
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import join_text
@@ -39,7 +43,7 @@ def assemble_candidates(lines: list[Line]) -> Assembly:
     mentions = list_mentions(lines)
     opening_hours = find_opening_hours(mentions)
     defaults = [mention for mention in find_defaults(mentions) if mention not in opening_hours]
-    skipped = opening_hours.union(defaults)
+    skipped = opening_hours.union(defaults, find_empty_days(mentions))
     linked = apply_periods(link_mentions([item for item in mentions if item not in skipped]))
 
     token_count = sum(len(line.tokens) for line in lines)
@@ -81,6 +85,8 @@ def _describe_candidates(
             block.candidate.location
             or locations.find_nearby_location(block, title_sources, is_only_event=is_only_event)
             or locations.find_shared_location(block, defaults)
+            or block.candidate.last.description.spare_name
+            or locations.find_letterhead(headings, block)
         )
     candidates = [block.candidate for block in blocks]
     for source, target in [*pairwise(candidates), *pairwise(reversed(candidates))]:

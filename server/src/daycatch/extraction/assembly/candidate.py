@@ -2,8 +2,8 @@
 
 from dataclasses import dataclass, field
 
-from daycatch.extraction.assembly.mentions import Mention
-from daycatch.extraction.assembly.timing import Timing
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.document import TextRange
 from daycatch.extraction.lexicon.cues import Cue
@@ -27,13 +27,15 @@ class Candidate:
     context: list[Mention] = field(default_factory=list)
     names_event: bool = False
     is_cancelled: bool = False
+    is_declined: bool = False
     title: str = ""
     location: str | None = None
     notes: list[str] = field(default_factory=list)
 
     @classmethod
     def from_mention(cls, mention: Mention) -> "Candidate":
-        candidate = cls(mention.timing, is_cancelled=mention.is_cancellation)
+        is_cancelled = mention.is_cancellation or Cue.DECLINE in mention.cues
+        candidate = cls(mention.timing, is_cancelled=is_cancelled)
         candidate.add_mention(mention)
         return candidate
 
@@ -63,10 +65,14 @@ class Candidate:
         ]
         return tuple(dict.fromkeys(TextRange(token.start, token.end) for token in tokens))
 
+    def fill_timing(self, timing: Timing) -> None:
+        self.timing = self.timing.fill_from(timing)
+
     def add_mention(self, mention: Mention) -> None:
         description = mention.description
         self.mentions.append(mention)
         self.topic |= description.topic
         self.event_nouns |= description.event_nouns
         self.cues |= mention.cues
+        self.is_declined = False
         self.names_event = self.names_event or description.names_event

@@ -21,7 +21,9 @@ class Cue(Enum):
     CORRECTION = auto()
     CANCEL = auto()
     NO_EVENT = auto()
+    WITHDRAWAL = auto()
     DECLINE = auto()
+    COMMITMENT = auto()
     CLOSURE = auto()
     DEADLINE = auto()
     PAST = auto()
@@ -36,6 +38,8 @@ class Cue(Enum):
     LENGTH = auto()
     DEPARTURE = auto()
     ARRIVAL = auto()
+    CHECK_OUT = auto()
+    REQUEST = auto()
 
 
 CUE_PHRASES = {
@@ -44,8 +48,8 @@ CUE_PHRASES = {
         resumes, resuming, restarts, kicks off, effective, starts back""",
     Cue.END: """until, untill, til, till, thru, through, end, ends, ending, finish, finishes,
         finishing, finished, last one, last class, last session, last lesson, last practice,
-        final session, final class, up to, wraps up, wrap up, concludes, done by, over by,
-        return, returning, check out, check-out, checkout""",
+        final session, final class, wraps up, wrap up, concludes, done by, over by,
+        return, returning""",
     Cue.PICKUP: """back, back at school, back to school by, home by, return to school,
         returning to school, pick up, pick-up, pickup, collect, collection, collected""",
     Cue.EXCEPT: """except, excluding, excl, skip, skipping, skips, not, apart from, other than,
@@ -53,11 +57,12 @@ CUE_PHRASES = {
     Cue.FORMER: """instead of, rather than, originally, previously, formerly, was going to be,
         was supposed to be, was scheduled, was planned, originally planned, originally scheduled,
         originally set, old time, old date, original date, original time, previous time, usual,
-        usually, normally, (was""",
-    Cue.SECONDARY: """doors, door, gates, gate opens, house opens, arrive, arrives, arrival, arriving,
-        be there, get there, be here, check in, check-in, checkin, sign in, sign-in, warm up,
-        warm-up, warm-ups, warm ups, warmup, warmups, call time, line up, report, boarding, boards,
-        set up, setup, set-up, seating, registration, drop off, drop-off, dropoff, meet""",
+        usually, normally, (was, previous, old, original, was:""",
+    Cue.SECONDARY: """doors, door, gates, gate opens, house opens, arrive, arrives, arrival,
+        arriving, be there, get there, be here, check in, check-in, checkin, sign in, sign-in,
+        warm up, warm-up, warm-ups, warm ups, warmup, warmups, call time, line up, report,
+        boarding, boards, set up, setup, set-up, seating, registration, drop off, drop-off,
+        dropoff, meet""",
     Cue.METADATA: """updated on, last updated, as of, issued, printed, posted, published, revised,
         generated, sent, booked on, ordered, placed, purchased, order date, purchase date,
         booking date, invoice date, statement date, issue date, paid on, received on, dob, born,
@@ -66,19 +71,24 @@ CUE_PHRASES = {
     Cue.MOVE: """moved, move, moves, moving, rescheduled, reschedule, rescheduling, pushed, push,
         pushing, bumped, changed, changing, changes, switched, switching, shifted, postponed,
         rearranged, rebooked, brought forward, delayed, swapped, put back""",
-    Cue.NOW: "now, new date, new time, new day, new start time",
+    Cue.NOW: """now, new date, new time, new day, new start time, new""",
     Cue.CORRECTION: """actually, make that, make it, no wait, wait no, i mean, i meant, meant,
         correction, scratch that, sorry, oops, whoops, typo, my bad, my mistake, instead, rather,
         change that, change of plan, change of plans""",
-    Cue.CANCEL: """cancelled, canceled, cancelling, canceling, called off, is off, are off, it's off,
-        postponed, rained out, rained off, rainout, washed out, snowed out, scrapped, bye,
-        not happening, not going ahead, no longer, will not meet, won't meet, not meeting,
-        will not run, won't run, not running, will not be held, will not take place, isn't happening,
-        won't be going ahead, will not go ahead, does not meet, never mind, nevermind""",
+    Cue.CANCEL: """cancelled, canceled, cancelling, canceling, called off, is off, are off,
+        it's off, postponed, rained out, rained off, rainout, washed out, snowed out, scrapped,
+        bye, not happening, not going ahead, no longer, will not meet, won't meet, not meeting,
+        will not run, won't run, not running, will not be held, will not take place,
+        isn't happening, won't be going ahead, will not go ahead, does not meet""",
+    Cue.WITHDRAWAL: """never mind, nevermind, nvm, scratch that, another time, rain check,
+        forget it, let's skip, have to cancel, need to cancel, let's cancel, call it off""",
+    Cue.COMMITMENT: "have, has, got",
+    Cue.CHECK_OUT: "check out, check-out, checkout",
+    Cue.REQUEST: "please, arrive by, early, should arrive, to arrive",
     Cue.DECLINE: """can't do, cant do, can't make, cant make, cannot make, can't come, cant come,
         won't work, wont work, doesn't work, doesnt work, does not work, no good, is out, is bad,
         not free, busy, is full, fully booked, is tricky, is tough, won't make, won't be able,
-        doesn't suit, unavailable""",
+        doesn't suit, unavailable, can't, cant, working, not great, not good, no can do""",
     Cue.CLOSURE: """no school, no classes, closed, closure, no preschool, no daycare, no nursery,
         no kindergarten, no kinder, no childcare, no aftercare, no students""",
     Cue.DEADLINE: "due, deadline, rsvp, no later than, closes, expires, last day to, cutoff",
@@ -87,7 +97,8 @@ CUE_PHRASES = {
         collected, performed, competed, hosted, started, began, ended, opened, arrived, turned,
         finished, completed, delivered, shipped, happened, missed, earned, spent, learned, ran,
         thank you to, thanks to, thank you for, thanks for, congratulations, congrats, well done,
-        ago, last year, past visits, results, recap""",
+        ago, last year, past visits, paid, received, charged, said, made, thought,
+        gave, sold, brought, left""",
     Cue.FUTURE: """will, we'll, i'll, is, are, it's, going to, upcoming, coming, next, booked,
         scheduled, confirmed, see you, due, wondering, thinking, hoping, booking, registering,
         signing up, tomorrow""",
@@ -97,10 +108,12 @@ CUE_PHRASES = {
     Cue.DEFAULT: "all, each, every, both, unless, always",
     Cue.PROPOSAL: """how about, what about, how's, hows, could do, can do, can we do, could we do,
         works, suits, let's do, lets do, let's say, it is, see you, deal""",
-    Cue.TENTATIVE: "maybe, might, possibly, probably, tentative, tentatively, perhaps, or, sometime",
-    Cue.CONDITION: """if it rains, in case of, in the event of, if cancelled, if canceled, backup date,
-        to cancel, cancellation, cancellations, if you need to, if you can't, if you cannot,
-        if unable, must be cancelled, must be canceled""",
+    Cue.TENTATIVE: """maybe, might, possibly, probably, tentative, tentatively, perhaps, or,
+        sometime""",
+    Cue.CONDITION: """if it rains, in case of, in the event of, if cancelled, if canceled,
+        backup date, to cancel, cancellation, cancellations, if you need to, if you can't,
+        if you cannot, if unable, must be cancelled, must be canceled, if you need, if you would,
+        if you'd, if your child is""",
     Cue.NO_TIME: "all day, all-day, whole day, tbd, tba, tbc",
     Cue.SAME_TIME: "same time, same times",
     Cue.LENGTH: "lasts, last, takes, take, runs, run, duration, length, long, allow, be about",

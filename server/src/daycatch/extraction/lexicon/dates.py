@@ -1,7 +1,7 @@
 """Names of months, weekdays, relative days and holidays."""
 
 from daycatch.extraction.lexicon.entries import index_phrases, split_words
-from daycatch.extraction.nodes import DayName, Holiday, Meridiem, Month, PartialDate, Week
+from daycatch.extraction.nodes import DateSpan, DayName, Holiday, Meridiem, Month, PartialDate, Week
 
 MONTHS = index_phrases(
     {
@@ -67,6 +67,17 @@ WEEKS = index_phrases(
     }
 )
 
+WEEKENDS = index_phrases(
+    {
+        DateSpan(PartialDate(weekday=5, week_offset=0), PartialDate(weekday=6)): """this weekend,
+            this weekend's, this wknd, this coming weekend""",
+        DateSpan(
+            PartialDate(weekday=5, week_offset=1, is_next=True), PartialDate(weekday=6)
+        ): """next
+            weekend, next weekend's, next wknd""",
+    }
+)
+
 HOLIDAYS = index_phrases(
     {
         Holiday(PartialDate(month=1, day=1)): "new year's day, new years day",
@@ -102,5 +113,6 @@ NON_DATE_SUFFIXES = split_words(
 )
 
 DATE_ABBREVIATIONS = split_words(
-    "jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed weds thu thur thurs fri sat sun"
+    """jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed weds thu thur thurs fri
+    sat sun"""
 )

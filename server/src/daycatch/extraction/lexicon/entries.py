@@ -22,3 +22,9 @@ def index_phrases(phrases_by_value: Mapping[Value, str]) -> dict[str, Value]:
         for value, phrases in phrases_by_value.items()
         for phrase in sorted(split_phrases(phrases))
     }
+
+
+def to_plural(noun: str) -> str:
+    if noun.endswith(("ch", "sh", "ss", "x", "z")):
+        return f"{noun}es"
+    return f"{noun[:-1]}ies" if noun[-1] == "y" and noun[-2] not in "aeiou" else f"{noun}s"

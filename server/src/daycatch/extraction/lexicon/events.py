@@ -6,7 +6,7 @@ from daycatch.extraction.lexicon.entries import split_words
 GENERIC_EVENT_NOUNS = split_words(
     """appointment appt apt booking reservation visit session event class lesson meeting day night
     evening morning afternoon week weekend round slot table rsvp deadline register registration
-    program programme course activity"""
+    program programme course activity stay"""
 )
 
 ACTIVITY_NOUNS = split_words(
@@ -31,22 +31,23 @@ EVENT_NOUNS = (
         matinee nativity pantomime panto pageant parade festival fest fair fayre fete carnival
         bazaar market sale auction raffle fundraiser drive thon exhibition expo presentation
         competition contest bee olympiad quiz trivia bingo party birthday bday anniversary wedding
-        shower reception reunion funeral memorial baptism christening communion mitzvah mass service
-        celebration social mixer gathering meetup playdate sleepover disco prom homecoming
-        breakfast brunch lunch luncheon dinner supper tea coffee drinks picnic potluck bbq barbecue
-        cookout feast banquet sizzle trip excursion incursion outing residential retreat hike walk
-        vacation holiday break recess flight train ferry cruise movie film screening fireworks
-        campfire bonfire hunt dentist dental doctor gp pediatrician paediatrician ortho orthodontist
-        optometrist optician dermatologist vet physio therapy therapist counseling checkup physical
-        exam test assessment evaluation eval consult consultation review cleaning filling scan
-        ultrasound mri bloodwork vaccine vaccination immunisation immunization shot jab haircut
-        grooming groomer massage fitting photo picture pics portrait retake pickup dropoff carpool
-        dismissal release closure closed inset delivery installation install inspection repair
-        plumber electrician cleaner sitter babysitter babysit babysitting nanny call facetime
-        club council committee pta pto agm volunteering duty shift cleanup kickoff launch opening
-        rally roundup swap wash booth payment fee deposit balance tuition dues subs rent bill form
-        slip application order enrollment enrolment signup homework project essay report
-        assignment renewal viewing talk lecture demo awards sing singalong mot iep"""
+        shower reception reunion funeral memorial baptism christening communion mitzvah mass
+        service church celebration social mixer gathering meetup playdate sleepover disco prom
+        homecoming breakfast brunch lunch luncheon dinner supper tea coffee drinks picnic potluck
+        bbq barbecue cookout feast banquet sizzle trip excursion incursion outing residential
+        retreat hike walk vacation holiday break recess flight train ferry cruise movie film
+        screening fireworks campfire bonfire hunt dentist dental doctor gp pediatrician
+        paediatrician ortho orthodontist optometrist optician dermatologist vet physio therapy
+        therapist counseling checkup physical exam test assessment evaluation eval consult
+        consultation review cleaning filling scan ultrasound mri bloodwork vaccine vaccination
+        immunisation immunization shot jab haircut grooming groomer massage fitting photo picture
+        pics portrait retake pickup dropoff carpool dismissal release closure closed inset delivery
+        installation install inspection repair plumber electrician cleaner sitter babysitter
+        babysit babysitting nanny call facetime club council committee pta pto agm volunteering
+        duty shift cleanup kickoff launch opening rally roundup swap wash booth payment fee deposit
+        balance tuition dues subs rent bill form slip application order enrollment enrolment signup
+        homework project essay report assignment renewal pay consent viewing talk lecture demo
+        awards sing singalong mot iep"""
     )
 )
 
@@ -64,8 +65,9 @@ EVENT_WORD_PAIRS = frozenset(
 )
 
 STREET_NOUNS = split_words(
-    """street st road rd avenue ave boulevard blvd lane ln drive dr way court ct place pl terrace tce
-    crescent cres close circle parkway pkwy pike highway hwy parade pde square trail row loop"""
+    """street st road rd avenue ave boulevard blvd lane ln drive dr way court ct place pl terrace
+    tce crescent cres close circle parkway pkwy pike highway hwy parade pde square trail row
+    loop"""
 )
 
 VENUE_NOUNS = split_words(
@@ -85,7 +87,8 @@ VENUE_NOUNS = split_words(
 # Where an event is when it has no physical location.
 NON_VENUES = split_words(
     """home away h a zoom online virtual teams skype webex facetime phone tbd tba tbc least latest
-    earliest once all first last lunch recess pickup dismissal noon night risk work end start cost"""
+    earliest once all first last lunch recess pickup dismissal noon night risk work end start
+    cost ours mine yours theirs"""
 )
 
 # Words that begin an instruction, which belongs in the notes.
@@ -135,3 +138,36 @@ DEADLINE_TITLE_WORDS = split_words(
 )
 
 MILESTONE_VERBS = split_words("starts start begins begin ends end finishes resumes resume")
+
+
+# Plural nouns for the meetings of a series: "classes run March 9 - May 13".
+SERIES_NOUNS = split_words("classes lessons clubs practices sessions rehearsals activities")
+
+# Words for a stage of an event. A phrase that has no other words is not the event's name.
+STAGE_WORDS = split_words(
+    """doors gates open opens arrives arriving arrival depart departs departing departure leaves
+    boarding check warm warmup warmups ups kick kickoff ko curtain previous new old original"""
+)
+
+
+# A number after one of these nouns counts it or gives its level: "Game 4", "Ballet 2".
+NUMBERED_EVENT_NOUNS = (
+    GENERIC_EVENT_NOUNS
+    | ACTIVITY_NOUNS
+    | split_words("game match race test exam quiz payment flight train rehearsal show camp project")
+)
+
+
+SHOW_NOUNS = split_words("show performance play musical concert recital matinee production")
+
+
+LOGISTICS_WORDS = STAGE_WORDS | split_words("drop dropoff pick pickup collect collection")
+
+
+# Nouns that end the name of a practice or business, which is where its appointments are.
+PRACTICE_NOUNS = split_words(
+    "clinic dental dentistry orthodontics pediatrics surgery hospital salon"
+)
+BUSINESS_NOUNS = PRACTICE_NOUNS | split_words(
+    "club dentist orthodontist vet therapy physio market coffee bbq camp church reception"
+)

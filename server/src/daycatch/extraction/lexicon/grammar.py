@@ -19,7 +19,7 @@ PRONOUNS = split_words(
     anyone someone"""
 )
 AUXILIARIES = split_words(
-    """is are am was were be been being will would shall should can could must might has have had
+    """is are was were be been being will would shall should can could must might has have had
     do does did isn't aren't wasn't won't wont can't cant cannot couldn't don't dont doesn't didn't
     haven't hasn't"""
 )
@@ -40,13 +40,14 @@ FILLER_WORDS = split_words(
     """hi hey hiya hello dear ok okay oh um uh er erm hmm ah yes yeah yep yup yea sure nope well
     right just really very also too still already actually officially finally lastly again now soon
     only maybe probably definitely hopefully perhaps please pls plz thanks thank thx ty sorry oops
-    lol omg btw fyi ps psa ugh yay wow haha xx xo x reminder reminders remember forget friendly quick
-    heads note important update updated confirming confirmation confirm perfect great good fine
-    lovely cool awesome grand brilliant sounds works suits better best instead then sharp ish approx
-    approximately promptly inclusive here how where why same usual normal regular time times date
-    dates next upcoming every each all both not tbd tba tbc re fw fwd wait meant mean correction
-    make anyway otherwise noted unless originally previously said says like either
-    repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially"""
+    lol omg btw fyi ps psa ugh yay wow haha xx xo x reminder reminders remember forget friendly
+    quick heads note important update updated confirming confirmation confirm perfect great good
+    fine lovely cool awesome grand brilliant sounds works suits better best instead then sharp ish
+    approx approximately promptly inclusive here how where why same usual normal regular time times
+    date dates next upcoming every each all both not tbd tba tbc re fw fwd wait meant mean
+    correction make anyway otherwise noted unless originally previously said says like either
+    repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
+    completed am duration length"""
 )
 
 # Words that end a name inside a sentence, although a fragment may use them: "get haircut".
@@ -59,7 +60,7 @@ SENTENCE_VERBS = split_words(
     expect expected required supposed able free available ready send sent return returned submit
     submitted bring give giving making made use keep stay miss help try like meet leave arrive
     receive received paid may place down out up back off presents compete present provided
-    reserved told wondering fancy"""
+    reserved told wondering fancy visiting"""
 )
 
 # Who a message addresses, and where it asks to put the event.
@@ -85,7 +86,8 @@ NON_TOPIC_WORDS = FUNCTION_WORDS | SCHEDULING_VERBS | FILLER_WORDS | SENTENCE_VE
 
 # Words that may stand between a cue and its date or time: "doors will open at 6".
 LINKING_WORDS = split_words(
-    ": , - ( @ on at the is are was by from for be will open opens time around about date of"
+    """: , - ( @ on at the is are was by from for be will open opens time around about date of week
+    · • ⋅ | begins starts"""
 )
 
 # After "p.m." or "Sat.", these words show that the sentence goes on.
@@ -105,3 +107,10 @@ GREETINGS = split_words("hi hey hiya hello dear thanks cheers")
 
 # Filler words that can also begin or end a name: "Great Pumpkin Run", "Rhyme Time".
 NAME_MODIFIERS = split_words("great good fine best all time")
+
+
+ADDITION_WORDS = split_words("and also plus then & afterwards afterward")
+DENIALS = split_words("no nope nah wait")
+
+# Near a weekday, these words show that a sentence announces something.
+ANNOUNCING_WORDS = split_words("is are have has will i'm we're we'll i'll going need needs forget")

@@ -29,7 +29,7 @@ FIELD_LABELS = index_phrases(
         Label.SUBJECT: "subject, re",
         Label.WHEN: """when, date, dates, day, days, time, times, date and time, date & time,
             date / time, day / time, day & time, start time, appointment date, appointment time,
-            event date""",
+            event date, duration, length, schedule""",
         Label.END: "end time, end date, finish time",
         Label.LOCATION: "where, location, venue, place, address, room, site, facility",
         Label.NOTES: "notes, details, instructions, what to bring, comments",
@@ -56,8 +56,8 @@ COLUMN_LABELS = FIELD_LABELS | index_phrases(
         Label.OPPONENT: "opponent, opponents, opposition, opp, vs, v, versus, against",
         Label.TEAM: "home, away, home team, away team, visitor, visitors, team, group",
         Label.NOTES: "note, snack, snacks, bring, uniform, jersey, kit, duty, volunteer",
-        Label.DETAIL: """#, no, rd, rnd, round, wk, week, h / a, home / away, result, score, cost, fee,
-            game #, coach, grade, grades, level""",
+        Label.DETAIL: """#, no, rd, rnd, round, wk, week, h / a, home / away, result, score, cost,
+            fee, game #, coach, grade, grades, level""",
     }
 )
 

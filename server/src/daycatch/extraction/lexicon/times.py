@@ -101,8 +101,8 @@ AMBIGUOUS_ZONES = split_words("eastern central mountain pacific atlantic mt pt c
 MERIDIEM_CONTEXT = index_phrases(
     {
         Meridiem.AM: "morning, mornings, breakfast, brekkie, sunrise, wake, dawn",
-        Meridiem.PM: """afternoon, afternoons, evening, evenings, night, nights, nite, tonight, dinner,
-            supper, bedtime, sleepover, fireworks, sunset, drinks, cocktails, stargazing""",
+        Meridiem.PM: """afternoon, afternoons, evening, evenings, night, nights, nite, tonight,
+            dinner, supper, bedtime, sleepover, fireworks, sunset, drinks, cocktails, stargazing""",
     }
 )
 
@@ -114,13 +114,13 @@ EVENING_EVENTS = split_words(
 )
 
 # A lone number after one of these may answer or correct a time: "make it 5", "how about 10?".
-REPLY_PREFIXES = split_words(
-    ". ? ! : * say it that to not now do mean meant actually or of for no sorry wait"
-)
+CORRECTION_ENDINGS = split_words("it that not mean meant actually or no sorry wait")
+REPLY_PREFIXES = CORRECTION_ENDINGS | split_words(". ? ! : * say to now do of for")
 
 # A duration beside one of these words is not the length of an event.
 NON_LENGTH_PREFIXES = split_words("within least than under over first last every after arrive")
 NON_LENGTH_SUFFIXES = split_words(
     """early earlier before beforehand prior ahead late later after ago notice delay delayed away
-    drive per cancellation grace left"""
+    drive per cancellation grace left checkup check shots vaccines vaccinations jabs immunizations
+    well visit appointment appt review scan physical anniversary"""
 )

@@ -3,7 +3,7 @@
 from datetime import date, timedelta
 
 from daycatch.core.limits import MAX_TITLE_LENGTH
-from daycatch.extraction.assembly.timing import to_week_span
+from daycatch.extraction.assembly.clauses.timing import to_week_span
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.nodes import PartialDate
 from daycatch.extraction.resolution.readings import DateRange, resolve_spans
@@ -18,7 +18,9 @@ def list_changes(
     """`event_index` is the index of the candidate's event, or None if it has none."""
     candidate, timing = resolution.candidate, resolution.timing
     if candidate.is_cancelled:
-        return [] if "bye" in candidate.topic else _list_cancellations(resolution, today)
+        is_announced = any(mention.is_cancellation for mention in candidate.mentions)
+        is_change = is_announced and "bye" not in candidate.topic
+        return _list_cancellations(resolution, today) if is_change else []
     is_move = Cue.MOVE in candidate.cues or timing.former_dates or timing.former_time
     return [_build_move(resolution, event_index)] if is_move and event_index is not None else []
 

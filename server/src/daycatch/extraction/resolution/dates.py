@@ -69,7 +69,7 @@ def resolve_date_from(stated: PartialDate, start: date, context: DateContext) ->
         context = DateContext(start, context.order)
         stated = replace(stated, weekday=None) if stated.day else stated
     resolved = resolve_date(stated, context)
-    return resolved and resolved.value
+    return resolved.value if resolved else None
 
 
 def _resolve_base_date(stated: PartialDate, context: DateContext) -> ResolvedDate | None:

@@ -1,7 +1,7 @@
 """Reads the words around a candidate that help to resolve its date and time."""
 
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.assembly.mentions import Mention
+from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.times import DAY_PARTS, EVENING_EVENTS, MERIDIEM_CONTEXT
 from daycatch.extraction.nodes import Meridiem, Number, TimeSpan
@@ -28,16 +28,8 @@ def read_meridiem_hints(candidate: Candidate) -> MeridiemHints:
 
 
 def is_past_tense(candidate: Candidate) -> bool:
-    cues = candidate.first.cues
-    is_changed = Cue.MOVE in candidate.cues or bool(
-        candidate.timing.former_dates or candidate.timing.former_time
-    )
-    return (
-        Cue.PAST in cues
-        and Cue.FUTURE not in cues
-        and not is_changed
-        and not candidate.is_cancelled
-    )
+    dated = [mention for mention in candidate.mentions if mention.timing.has_day]
+    return bool(dated) and dated[-1].is_past_tense and Cue.MOVE not in candidate.cues
 
 
 def read_heading_years(mentions: list[Mention]) -> tuple[int, ...]:

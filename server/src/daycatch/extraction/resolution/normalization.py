@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from daycatch.core.recurrence import Frequency
-from daycatch.extraction.assembly.timing import Timing, to_week_span
+from daycatch.extraction.assembly.clauses.timing import Timing, to_week_span
 from daycatch.extraction.nodes import DateSpan, PartialDate, Repeat, TimeSpan, Unit
 
 WORKING_DAY_COUNT = 5
@@ -16,6 +16,7 @@ def normalize_timing(timing: Timing) -> Timing:
         _choose_time,
         _infer_repeat,
         _assign_dates,
+        _apply_months,
     ):
         timing = normalize(timing)
     return timing
@@ -65,7 +66,9 @@ def _choose_time(timing: Timing) -> Timing:
     if start is None:
         return timing._replace(time=timing.end_time, end_time=None)
     if timing.end_time and start.end is None:
-        return timing._replace(time=TimeSpan(start.start, timing.end_time.start))
+        # `end_time` stays set only for a span that runs on from one day to another.
+        end_time = timing.end_time if timing.last_date else None
+        return timing._replace(time=TimeSpan(start.start, timing.end_time.start), end_time=end_time)
     return timing._replace(time=start, end_time=None)
 
 
@@ -104,6 +107,8 @@ def _infer_repeat(timing: Timing) -> Timing:
 
 def _assign_dates(timing: Timing) -> Timing:
     dates, first, last = timing.dates, timing.first_date, timing.last_date
+    if timing.repeat and timing.repeat.is_implied and dates and not timing.time:
+        return timing._replace(repeat=None)
     if timing.repeat and len(dates) == 1:
         return timing._replace(
             dates=(), first_date=first or dates[0].first, last_date=last or dates[0].last
@@ -123,3 +128,12 @@ def _assign_dates(timing: Timing) -> Timing:
             dates=(DateSpan(first, last) if first else DateSpan(last or PartialDate()),)
         )
     return timing
+
+
+def _apply_months(timing: Timing) -> Timing:
+    if timing.repeat is None or timing.months is None:
+        return timing
+    last_date = PartialDate(month=timing.months.last) if timing.months.last else None
+    return timing.fill_from(
+        Timing(first_date=PartialDate(month=timing.months.first, day=1), last_date=last_date)
+    )

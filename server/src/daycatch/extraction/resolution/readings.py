@@ -5,7 +5,7 @@ from datetime import date, datetime, timedelta
 
 from daycatch.core.recurrence import Frequency, UnsupportedRecurrenceError
 from daycatch.core.schedule import Schedule
-from daycatch.extraction.assembly.timing import Timing
+from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.nodes import DateSpan, Repeat
 from daycatch.extraction.resolution.dates import (
@@ -77,7 +77,7 @@ def read_series(
 def _resolve_span(span: DateSpan, context: DateContext) -> DateRange | None:
     if span.last is None:
         first = resolve_date(span.first, context)
-        return first and DateRange(first, first.value)
+        return DateRange(first, first.value) if first else None
     first = _resolve_range_start(span, context)
     last = first and resolve_date_from(span.last, first.value, context)
     return DateRange(first, max(last, first.value)) if first and last else None
@@ -131,9 +131,9 @@ def _resolve_bounds(
         return (bounds.first, bounds.last if timing.last_date else None) if bounds else (None, None)
     has_started = hours.times is not None and hours.build_span(now.date()).start < now
     start = now.date() + DAY if has_started else now.date()
-    return ResolvedDate(start), timing.last_date and resolve_date_from(
-        timing.last_date, context.today, context
-    )
+    if timing.last_date is None:
+        return ResolvedDate(start), None
+    return ResolvedDate(start), resolve_date_from(timing.last_date, context.today, context)
 
 
 def _remove_excluded_weekdays(repeat: Repeat, timing: Timing) -> Repeat:

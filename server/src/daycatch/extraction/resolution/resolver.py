@@ -5,8 +5,10 @@ from datetime import UTC, datetime, timedelta
 
 from daycatch.core.schedule import Schedule, Span
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.assembly.timing import Timing
+from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assumptions import Assumption
+from daycatch.extraction.lexicon.events import SCHEDULE_NOUNS
+from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS
 from daycatch.extraction.resolution import evidence
 from daycatch.extraction.resolution.dates import DateContext, ResolvedDate
 from daycatch.extraction.resolution.draft import Draft
@@ -84,7 +86,7 @@ def _resolve_candidate(candidate: Candidate, context: DateContext, now: datetime
     hours = _resolve_hours(candidate, timing, str(now.tzinfo))
     is_sent_today = context.today == now.date()
     has_started = (
-        hours.times is None or not is_sent_today or hours.build_span(context.today).start < now
+        hours.times is None or not is_sent_today or hours.build_span(context.today).start <= now
     )
     context = context._replace(is_today_over=has_started and not candidate.is_cancelled)
     ranges = resolve_spans(timing.dates, context)
@@ -95,6 +97,7 @@ def _resolve_candidate(candidate: Candidate, context: DateContext, now: datetime
     else:
         readings = _read_undated(timing, hours, now)
     drafts = [_build_draft(candidate, reading, hours, now) for reading in readings]
+    drafts = [draft for draft in drafts if not _is_record(draft, context, now)]
     return Resolution(candidate, timing, context, hours, ranges, drafts)
 
 
@@ -105,7 +108,9 @@ def _resolve_hours(candidate: Candidate, timing: Timing, user_zone: str) -> Hour
         return Hours(None, duration, user_zone, user_zone)
     end_zone = span.end.zone if span.end else None
     start_zone = span.start.zone or end_zone or timing.zone or user_zone
-    times = resolve_times(span, evidence.read_meridiem_hints(candidate))
+    times = resolve_times(
+        span, evidence.read_meridiem_hints(candidate), ends_on_later_day=bool(timing.end_time)
+    )
     return Hours(times, duration, start_zone, end_zone or start_zone)
 
 
@@ -130,6 +135,23 @@ def _build_draft(candidate: Candidate, reading: Reading, hours: Hours, now: date
     if schedule.recurrence is None:
         # A named zone fixes only the instant of a single event, but a series repeats in it.
         schedule = replace(schedule, time_zone=str(now.tzinfo))
-    found = (reading.assumption, reading.start.assumption, hours.times and hours.times.assumption)
+    found = (
+        reading.assumption,
+        reading.start.assumption,
+        hours.times.assumption if hours.times else None,
+    )
     assumptions = frozenset(candidate.assumptions.union(filter(None, found)))
     return Draft(candidate, schedule, reading.start, assumptions)
+
+
+def _is_record(draft: Draft, context: DateContext, now: datetime) -> bool:
+    """Whether `draft` is a week's heading, or says what happened today: "delivered at 8:14"."""
+    candidate, schedule = draft.candidate, draft.schedule
+    if candidate.timing.week_of and not schedule.recurrence:
+        return not candidate.event_nouns - {"week"} or bool(
+            candidate.topic & (SCHEDULE_NOUNS | MASTHEAD_WORDS)
+        )
+    if schedule.recurrence or schedule.local_start.date() != now.date():
+        return False
+    has_started = not schedule.span.all_day and schedule.span.start <= now
+    return context.is_past_tense or (has_started and not candidate.event_nouns)

@@ -26,7 +26,14 @@ class ResolvedTimes:
     assumption: Assumption | None = None
 
 
-def resolve_times(span: TimeSpan, hints: MeridiemHints) -> ResolvedTimes:
+def resolve_times(
+    span: TimeSpan, hints: MeridiemHints, *, ends_on_later_day: bool
+) -> ResolvedTimes:
+    if ends_on_later_day and span.end:
+        start, assumption = _resolve_start(TimeSpan(span.start), hints)
+        return ResolvedTimes(
+            start, _resolve_start(TimeSpan(span.end), MeridiemHints())[0], assumption
+        )
     start, assumption = _resolve_start(span, hints)
     if start.hour < EARLIEST_USUAL_HOUR and not span.start.zone:
         assumption = Assumption.UNUSUAL_TIME

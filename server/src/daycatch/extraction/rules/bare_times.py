@@ -1,15 +1,22 @@
 """Numbers that only their neighbors make a time: "at 7", "sat 10", "1030 tomorrow"."""
 
-from daycatch.extraction.lexicon.events import STREET_NOUNS
+from daycatch.extraction.lexicon.events import (
+    EVENT_NOUNS,
+    NUMBERED_EVENT_NOUNS,
+    STREET_NOUNS,
+    VENUE_NOUNS,
+)
 from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, TIME_PREPOSITIONS
-from daycatch.extraction.lexicon.times import REPLY_PREFIXES
+from daycatch.extraction.lexicon.times import CORRECTION_ENDINGS, REPLY_PREFIXES
 from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan
 from daycatch.extraction.rules.engine import Match, Rule
 from daycatch.extraction.rules.times import build_definite_time, to_clock_time
-from daycatch.extraction.tokens import Token
+from daycatch.extraction.tokens import Token, get_token
 
 DAY_KEYS = (DateList, Repeat)
 MAX_STREET_NAME_LENGTH = 3
+MAX_CORRECTION_LENGTH = 9
+MAX_NOTE_LENGTH = 12
 
 
 def build_time(number: Number) -> TimeSpan | None:
@@ -78,7 +85,30 @@ def is_possible_time(match: Match) -> bool:
     return starts_reply and ends_phrase(following) and following.word != ")"
 
 
+def is_corrected_time(match: Match) -> bool:
+    """Accept the "five" of "at four, no wait, five"."""
+    earlier = [match.get_previous(distance) for distance in range(1, MAX_CORRECTION_LENGTH)]
+    words = [token for token in earlier if not token.is_punctuation]
+    if not words or words[0].word not in CORRECTION_ENDINGS or not ends_phrase(match.get_next()):
+        return False
+    if words[0].word in ("it", "that") and get_token(words, 1).word != "make":
+        return False
+    return any(token.key is TimeSpan or token.word in ("at", "@") for token in earlier)
+
+
+def follows_event_noun(match: Match) -> bool:
+    """Accept the 9 of "tomorrow: dentist 9, lunch 12", but not of "Game 9"."""
+    noun = match.get_previous().word
+    is_next_item = match.get_previous(2).word == "," and match.get_previous(3).key is TimeSpan
+    if not (noun in EVENT_NOUNS or is_next_item) or noun in NUMBERED_EVENT_NOUNS | VENUE_NOUNS:
+        return False
+    earlier_keys = {match.get_previous(distance).key for distance in range(2, MAX_NOTE_LENGTH)}
+    return DateList in earlier_keys and match.get_next().word in ("", ",", ".", ";", "then", "and")
+
+
 BARE_TIME_RULES = (
+    Rule((Number,), build_time, is_corrected_time),
+    Rule((Number,), build_time, follows_event_noun),
     Rule((Number,), build_time, follows_time_preposition),
     Rule((Number,), build_time, is_beside_day),
     Rule((Number,), build_possible_time, is_possible_time),

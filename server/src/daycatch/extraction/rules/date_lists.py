@@ -13,7 +13,7 @@ MAX_SEPARATOR_LENGTH = 2
 
 
 def merge_date_lists(tokens: Tokens) -> Tokens:
-    """Replace every `DateSpan`, with the dates and day numbers listed beside it, by a `DateList`."""
+    """Merge each `DateSpan` and the dates or day numbers beside it into a `DateList`."""
     output: list[Token] = []
     position = 0
     for index, token in enumerate(tokens):

@@ -37,6 +37,11 @@ def build_compact_date(day: Number, month: Month, year: Number) -> PartialDate |
     return replace(date, year=year.value if len(year.digits) == 4 else 2000 + year.value)
 
 
+def build_dashed_date(first: Number, second: Number) -> PartialDate | None:
+    is_valid = 1 <= min(first.value, second.value) <= 12 and max(first.value, second.value) <= 31
+    return PartialDate(None, first.value, second.value, is_numeric=True) if is_valid else None
+
+
 def build_day(day: Number | Ordinal) -> PartialDate | None:
     return PartialDate(day=day.value) if 1 <= day.value <= 31 else None
 
@@ -125,6 +130,12 @@ def is_unspaced(match: Match) -> bool:
     return not any(token.space_count for token in match.tokens[match.start + 1 : match.end])
 
 
+def is_dashed_date(match: Match) -> bool:
+    """Accept "3-10" as a date only before a time, as in "dentist 3-10 at 2:30"."""
+    has_time = match.get_next().word in ("at", "@") and match.get_next(2).key is ClockTime
+    return has_time and is_unspaced(match)
+
+
 def is_year(match: Match) -> bool:
     """Reject the start of a 24-hour range: "March 5 1900-2030"."""
     range_end = match.get_next(2)
@@ -159,6 +170,7 @@ DATE_RULES = (
         build_compact_date,
         is_unspaced,
     ),
+    Rule((Number, "-", Number), build_dashed_date, is_dashed_date),
     Rule((Maybe("the"), Ordinal), build_day, is_day_of_month),
     Rule((Number,), build_day, is_day_after_day_name),
     Rule((Maybe("the"), "end", "of", Month), lambda month: PartialDate(month=month.value)),

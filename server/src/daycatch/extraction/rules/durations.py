@@ -3,6 +3,7 @@
 from daycatch.extraction.lexicon.numbers import NUMBER_LABELS
 from daycatch.extraction.nodes import (
     ClockTime,
+    DayPart,
     Duration,
     Fraction,
     Literal,
@@ -48,6 +49,16 @@ def is_length(match: Match) -> bool:
 
 DURATION_RULES = (
     Rule((AMOUNT, Maybe(match_any("-", "more")), Unit), build_duration, is_length),
+    Rule(
+        (AMOUNT, match_any("-", "to"), AMOUNT, Unit),
+        lambda *_range: Literal(),
+        lambda match: is_length(match) and match.last.word.endswith("s"),
+    ),
+    Rule(
+        (Number, DayPart),
+        lambda count, _part: Duration(count.value + 1, Unit.DAY),
+        lambda match: match.last.word == "nights",
+    ),
     Rule((match_any("a", "an"), Unit), lambda unit: Duration(1, unit)),
     Rule((AMOUNT, "h"), build_abbreviated_hours, is_suffix_attached),
     Rule((Number, SESSIONS), lambda count: SessionCount(count.value), is_length),

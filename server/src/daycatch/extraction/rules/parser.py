@@ -6,6 +6,7 @@ from daycatch.extraction.rules import dates, durations, numbers, relative_dates,
 from daycatch.extraction.rules.bare_times import BARE_TIME_RULES
 from daycatch.extraction.rules.date_lists import merge_date_lists
 from daycatch.extraction.rules.engine import Layer
+from daycatch.extraction.rules.month_ranges import MONTH_RANGE_RULES
 from daycatch.extraction.rules.ranges import RANGE_RULES
 from daycatch.extraction.rules.recurrences import RECURRENCE_RULES
 from daycatch.extraction.rules.vocabulary import VOCABULARY_RULES
@@ -18,7 +19,7 @@ _VALUE_LAYERS: Layers = (
     Layer(numbers.COMPOUND_NUMBER_RULES),
     Layer(numbers.LITERAL_RULES, times.SPOKEN_TIME_RULES),
     Layer(times.MERIDIEM_RULES, durations.DURATION_RULES, reminders.REMINDER_OFFSET_RULES),
-    Layer(dates.DATE_RULES, times.ZONE_RULES, durations.COMPOUND_DURATION_RULES),
+    Layer(dates.DATE_RULES, MONTH_RANGE_RULES, times.ZONE_RULES, durations.COMPOUND_DURATION_RULES),
 )
 _MONTH_ROW_LAYERS: Layers = (Layer(dates.MONTH_ROW_RULES),)
 _PHRASE_LAYERS: Layers = (

@@ -36,7 +36,7 @@ def build_range_to_day_and_year(
     first: PartialDate, day: Number | Ordinal, year: Number
 ) -> DateSpan | None:
     dated_first = build_date_with_year(first, year)
-    return dated_first and build_range_to_day(dated_first, day)
+    return build_range_to_day(dated_first, day) if dated_first else None
 
 
 def build_range_from_day(day: Number | Ordinal, last: PartialDate) -> DateSpan | None:

@@ -4,12 +4,12 @@ from dataclasses import replace
 from functools import partial
 
 from daycatch.extraction.nodes import (
-    DateSpan,
     DayName,
     DayPart,
     Delay,
     Duration,
     Holiday,
+    Meridiem,
     PartialDate,
     Unit,
     Week,
@@ -17,8 +17,7 @@ from daycatch.extraction.nodes import (
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 
 NEXT = match_any("next", "nxt")
-WEEKEND = match_any("weekend", "wknd", "weekend's")
-SATURDAY, SUNDAY = 5, 6
+
 LAST_DAY_OF_MONTH = 31
 
 
@@ -28,12 +27,6 @@ def build_weekday(name: DayName) -> PartialDate:
 
 def build_weekday_in_week(name: DayName, week: Week) -> PartialDate:
     return PartialDate(weekday=name.weekday, week_offset=week.offset)
-
-
-def build_weekend(week_offset: int) -> DateSpan:
-    return DateSpan(
-        PartialDate(weekday=SATURDAY, week_offset=week_offset), PartialDate(weekday=SUNDAY)
-    )
 
 
 def build_offset_from_now(duration: Duration) -> PartialDate | Delay | None:
@@ -97,8 +90,6 @@ WEEKDAY_RULES = (
     ),
     Rule((DayName, "after", "next"), partial(build_weekday_in_week, week=Week(2))),
     Rule((DayName, Maybe("of"), Week), build_weekday_in_week),
-    Rule(("this", Maybe("coming"), WEEKEND), partial(build_weekend, week_offset=0)),
-    Rule((NEXT, WEEKEND), partial(build_weekend, week_offset=1)),
     Rule(
         (Holiday,),
         lambda holiday: holiday.date,
@@ -107,6 +98,7 @@ WEEKDAY_RULES = (
 )
 
 OFFSET_RULES = (
+    Rule((PartialDate, Meridiem), lambda date, meridiem: replace(date, meridiem=meridiem)),
     Rule(
         ("in", Maybe("about"), Duration, Maybe("time")),
         build_offset_from_now,

@@ -66,7 +66,9 @@ def _may_be_event(candidate: Candidate) -> bool:
 
 
 def _is_unnamed(candidate: Candidate) -> bool:
-    is_casual = candidate.first.description.is_sentence and not candidate.timing.has_time
+    is_casual = (
+        candidate.first.is_prose or candidate.first.line.is_message
+    ) and not candidate.timing.has_time
     is_unspecific = not candidate.event_nouns and not candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}
     return candidate.title == FALLBACK_TITLE or (is_casual and is_unspecific)
 

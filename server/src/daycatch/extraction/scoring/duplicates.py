@@ -41,7 +41,10 @@ def _is_same_subject(first: Candidate, second: Candidate, *, is_same_time: bool)
         Cue.DEADLINE in second.cues
     ) and first.topic != second.topic:
         return False
-    if first.topic <= second.topic or second.topic <= first.topic:
+    first_topic, second_topic = first.topic, second.topic
+    if not is_same_time or not (first_topic or second_topic):
+        first_topic, second_topic = _get_topic(first), _get_topic(second)
+    if first_topic <= second_topic or second_topic <= first_topic:
         return True
     if Cue.CLOSURE in first.cues and Cue.CLOSURE in second.cues:
         return True
@@ -60,6 +63,15 @@ def _is_same_subject(first: Candidate, second: Candidate, *, is_same_time: bool)
         or bool(first.event_nouns & second.event_nouns)
         or len(shared_words) > (0 if is_same_time else 1)
     )
+
+
+def _get_topic(candidate: Candidate) -> set[str]:
+    """A date on a line of its own has the topic of the line above it."""
+    if candidate.topic or candidate.first.is_prose or not candidate.context:
+        return candidate.topic
+    above = candidate.context[-1]
+    is_heading = above.index == candidate.first.index - 1 and not above.is_prose
+    return set(above.description.topic) if is_heading else candidate.topic
 
 
 def _merge_drafts(first: Draft, second: Draft) -> Draft:

@@ -2,9 +2,13 @@
 
 from dataclasses import dataclass
 from datetime import date
+from functools import cached_property
 
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.tokens import Tokens
+from daycatch.extraction.words import is_sentence
+
+MIN_PARAGRAPH_TOKEN_COUNT = 25
 
 
 @dataclass(frozen=True)
@@ -17,6 +21,7 @@ class Line:
 
     tokens: Tokens
     paragraph_index: int
+    starts_paragraph: bool = False
     is_heading: bool = False
     is_row: bool = False
     is_quoted: bool = False
@@ -26,3 +31,8 @@ class Line:
     notes: str | None = None
     heading_month: int | None = None
     sent_date: date | None = None
+
+    @cached_property
+    def is_paragraph(self) -> bool:
+        """Whether the line is running text rather than a note, a row or a field."""
+        return len(self.tokens) >= MIN_PARAGRAPH_TOKEN_COUNT and is_sentence(self.tokens)

@@ -25,7 +25,7 @@ def apply_month_headings(lines: list[Line]) -> list[Line]:
 def _starts_with_day(line: Line) -> bool:
     tokens = [token for token in line.tokens[:3] if not token.is_punctuation]
     first = next((token for token in tokens if token.word not in DAY_NAMES), None)
-    return first is not None and first.key in (Number, Ordinal)
+    return first is not None and isinstance(first.node, Number | Ordinal) and first.node.value <= 31
 
 
 def _read_heading_month(line: Line, *, allows_other_words: bool) -> int | None:

@@ -1,6 +1,7 @@
 """Recovers the layout of a text from its tokens."""
 
 from collections.abc import Iterator
+from itertools import groupby, pairwise
 
 from daycatch.extraction.nodes import Number
 from daycatch.extraction.segmentation.field_labels import read_field_labels
@@ -22,22 +23,25 @@ def segment_lines(tokens: Tokens) -> list[Line]:
 def _read_physical_lines(tokens: Tokens) -> Iterator[Line]:
     """A line that is empty or has only punctuation ends a paragraph."""
     break_indexes = [index for index, token in enumerate(tokens) if token.word == LINE_BREAK]
-    paragraph_index = start = 0
-    for end in [*break_indexes, len(tokens)]:
-        line_tokens, start = tokens[start:end], end + 1
-        if all(token.is_punctuation for token in line_tokens):
-            paragraph_index += 1
-        else:
-            yield _read_markers(line_tokens, paragraph_index)
+    lines = (tokens[start + 1 : end] for start, end in pairwise([-1, *break_indexes, len(tokens)]))
+    paragraphs = (group for is_blank, group in groupby(lines, _is_blank) if not is_blank)
+    for paragraph_index, paragraph in enumerate(paragraphs):
+        for index, line_tokens in enumerate(paragraph):
+            yield _read_markers(line_tokens, paragraph_index, starts_paragraph=index == 0)
 
 
-def _read_markers(tokens: Tokens, paragraph_index: int) -> Line:
+def _is_blank(tokens: Tokens) -> bool:
+    return all(token.is_punctuation for token in tokens)
+
+
+def _read_markers(tokens: Tokens, paragraph_index: int, *, starts_paragraph: bool) -> Line:
     quote_end = _skip_marks(tokens, 0, ">")
     heading_end = _skip_marks(tokens, quote_end, "#")
     bullet_end = heading_end + _get_bullet_length(tokens[heading_end : heading_end + 3])
     return Line(
         attach_abbreviation_periods(tokens[bullet_end:]),
         paragraph_index,
+        starts_paragraph,
         is_heading=heading_end > quote_end,
         is_row=bullet_end > heading_end or any(token.word == CELL_BREAK for token in tokens),
         is_quoted=quote_end > 0,

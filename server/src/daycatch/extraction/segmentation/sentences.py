@@ -27,8 +27,10 @@ def split_sentences(tokens: Tokens) -> Iterator[Tokens]:
     start = 0
     for index, token in enumerate(tokens):
         if token.word in TERMINATORS and _ends_sentence(tokens, index):
-            yield tokens[start : index + 1]
-            start = index + 1
+            following = get_token(tokens, index + 1)
+            end = index + 1 + (following.word == '"' and not following.space_count)
+            yield tokens[start:end]
+            start = end
     if not all(token.is_punctuation for token in tokens[start:]):
         yield tokens[start:]
 

@@ -3,14 +3,14 @@
 from dataclasses import replace
 
 from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS
-from daycatch.extraction.lexicon.grammar import UNFINISHED_LINE_ENDINGS
+from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS, UNFINISHED_LINE_ENDINGS
 from daycatch.extraction.lexicon.times import MERIDIEMS
 from daycatch.extraction.nodes import Number, Ordinal
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import Token
 from daycatch.extraction.words import is_date_word, is_sentence
 
-MIN_WRAPPED_LENGTH = 58
+MIN_WRAPPED_LENGTH = 55
 MAX_WRAPPED_LENGTH = 82
 MAX_SPEAKER_TOKEN_COUNT = 4
 
@@ -71,15 +71,16 @@ def _is_wrapped(line: Line, following: Line) -> bool:
         return False
     if is_date_word(last) or last.word == ",":
         return True
-    starts_row = is_date_word(first) or first.node is not None
-    return (
-        not starts_row
-        and is_sentence([*line.tokens, *following.tokens])
-        and _has_sentence_end(following)
-    )
+    starts_row = (is_date_word(first) or first.node) and not is_sentence(following.tokens)
+    return not starts_row and _is_running_text(line) and _has_sentence_end(following)
 
 
 def _has_sentence_end(line: Line) -> bool:
     """Wrapped prose goes on to a period or fills another line, and separate notes do neither."""
     length = line.tokens[-1].end - line.tokens[0].start
     return length >= MIN_WRAPPED_LENGTH or any(token.word == "." for token in line.tokens)
+
+
+def _is_running_text(line: Line) -> bool:
+    function_word_count = sum(token.word in FUNCTION_WORDS for token in line.tokens)
+    return is_sentence(line.tokens) or function_word_count * 4 >= len(line.tokens)

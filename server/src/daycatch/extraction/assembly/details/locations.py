@@ -3,13 +3,13 @@
 from collections.abc import Container
 
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.assembly.defaults import list_covering_defaults
-from daycatch.extraction.assembly.mentions import Mention
-from daycatch.extraction.assembly.phrases import split_phrases
-from daycatch.extraction.assembly.surroundings import Surroundings
-from daycatch.extraction.assembly.venues import is_address, is_venue_name
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.details.surroundings import Surroundings
+from daycatch.extraction.assembly.linking.defaults import list_covering_defaults
+from daycatch.extraction.assembly.wording.phrases import split_phrases
+from daycatch.extraction.assembly.wording.venues import is_address, is_venue_name
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, NON_VENUES
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, NON_VENUES, PRACTICE_NOUNS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.nodes import Link
 from daycatch.extraction.tokens import join_text
@@ -50,7 +50,7 @@ def find_nearby_location(
 def find_shared_location(block: Surroundings, defaults: list[Mention]) -> str | None:
     """Return the venue that a schedule states once for all its rows."""
     candidate = block.candidate
-    section = [] if candidate.first.description.is_sentence else block.section
+    section = [] if candidate.first.is_prose else block.section
     for mention in list_covering_defaults(candidate, [*defaults, *section]):
         if mention.line.label is Label.LOCATION and len(section) > len(block.above):
             return _format_location_line(mention)
@@ -59,6 +59,20 @@ def find_shared_location(block: Surroundings, defaults: list[Mention]) -> str | 
         ):
             return mention.description.location
     return None
+
+
+def find_letterhead(headings: list[Mention], block: Surroundings) -> str | None:
+    """Return the practice whose name heads an appointment card."""
+    if not headings or headings[0].index > 0 or headings[0] not in block.section:
+        return None
+    tokens = headings[0].tokens
+    return (
+        join_text(tokens)
+        if tokens[-1].word in PRACTICE_NOUNS
+        and len(tokens) > 1
+        and join_text(tokens) != block.candidate.title
+        else None
+    )
 
 
 def _find_labelled_location(block: Surroundings, *, is_only_event: bool) -> str | None:
@@ -91,9 +105,7 @@ def _is_venue_line(mention: Mention) -> bool:
     if len(tokens) > MAX_VENUE_LINE_TOKEN_COUNT or mention.line.label or mention.anchors:
         return False
     phrases = split_phrases(tokens, ())[:2]
-    return not mention.description.is_sentence and any(
-        is_venue_name(item.tokens) for item in phrases
-    )
+    return not mention.is_prose and any(is_venue_name(item.tokens) for item in phrases)
 
 
 def _find_venue_line(block: Surroundings, title_sources: Container[Mention]) -> str | None:
@@ -112,7 +124,7 @@ def _find_venue_line(block: Surroundings, title_sources: Container[Mention]) -> 
         is_name = (
             not (mention.description.is_sentence or mention.line.label) and len(mention.tokens) <= 6
         )
-        if following and is_name and is_address(following.tokens):
+        if following and is_name and is_address(following.tokens) and not mention.is_prose:
             return f"{_format_location_line(mention)}, {_format_location_line(following)}"
         if _is_venue_line(mention):
             return _format_location_line(mention)

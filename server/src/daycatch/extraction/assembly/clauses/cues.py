@@ -53,11 +53,15 @@ def _precedes_date(tokens: Tokens, index: int) -> bool:
 
 
 def _is_negated(tokens: Tokens, start: int) -> bool:
-    """Reject "not cancelled", and the "bye" that ends a message."""
-    previous_word = get_token(tokens, start - 1).word
-    if tokens[start].word == "bye":
+    """Reject "not cancelled", "due to rain", and the "bye" that ends a message."""
+    word, previous_word = tokens[start].word, get_token(tokens, start - 1).word
+    if word == "bye":
         return previous_word in ("ok", "okay", "thanks", "you", "good")
-    return previous_word in ("not", "isn't", "hasn't")
+    if word == "due" and get_token(tokens, start + 1).word == "to":
+        return previous_word not in ("is", "are")
+    return previous_word in ("not", "isn't", "hasn't") or (
+        get_token(tokens, start + 1).word == "wait" and word != "no"
+    )
 
 
 def _find_cancelled_name_end(tokens: Tokens, start: int) -> int | None:

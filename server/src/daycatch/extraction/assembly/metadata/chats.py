@@ -3,8 +3,8 @@
 from collections import Counter
 from dataclasses import replace
 
-from daycatch.extraction.assembly import timestamps
-from daycatch.extraction.assembly.timestamps import Stamp, find_first_date, split_speaker
+from daycatch.extraction.assembly.metadata import timestamps
+from daycatch.extraction.assembly.metadata.timestamps import Stamp, find_first_date, split_speaker
 from daycatch.extraction.lexicon.grammar import TIME_PREPOSITIONS
 from daycatch.extraction.resolution.dates import DateContext, resolve_past_date
 from daycatch.extraction.segmentation.line import Line
@@ -20,7 +20,7 @@ def read_messages(lines: list[Line], context: DateContext) -> list[Line]:
     for index, line in enumerate(lines):
         stamp = None if line.label else _read_stamp(lines, index, context, is_in_chat=is_in_chat)
         if stamp:
-            is_in_chat = True
+            is_in_chat = is_in_chat or index > 0 or bool(stamp.date or stamp.body)
             sent_date = resolve_past_date(stamp.date, context) if stamp.date else sent_date
         tokens = stamp.body if stamp else line.tokens
         if is_in_chat and tokens:
@@ -89,7 +89,7 @@ def _remove_speakers(lines: list[Line]) -> list[Line]:
     conversational_count = sum(_is_conversational(body) for _, body in messages)
     is_chat = conversational_count * 2 >= len(messages) or len(name_counts) < len(messages)
     if (
-        len(name_counts) < 2
+        len(messages) < 2
         or len(messages) * 2 < len(lines)
         or not (is_chat and conversational_count)
     ):

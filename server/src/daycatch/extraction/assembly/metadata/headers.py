@@ -3,7 +3,9 @@
 from dataclasses import replace
 from datetime import date, timedelta
 
-from daycatch.extraction.assembly.timestamps import find_first_date
+from daycatch.extraction.assembly.clauses.cues import find_cues
+from daycatch.extraction.assembly.metadata.timestamps import find_first_date
+from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
 from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS, Label
 from daycatch.extraction.nodes import DateList, Repeat, TimeSpan
@@ -65,8 +67,8 @@ def _is_sent_header(lines: list[Line], index: int, context: DateContext) -> bool
 
 
 def _read_issue_date(line: Line, context: DateContext) -> date | None:
-    stated_date = find_first_date(line.tokens)
-    if stated_date is None or stated_date.day is None:
+    stated_date = find_first_date(line.tokens[::-1])
+    if stated_date is None or stated_date.month is None or _is_week_heading(line):
         return None
     if any(token.key is TimeSpan for token in line.tokens):
         return None
@@ -90,3 +92,7 @@ def _order_quoted_lines(lines: list[Line]) -> list[Line]:
     if any(item and (item.day or has_time) for item in reply_dates):
         return [*reply, *(line for line in quoted if not _has_day(line))]
     return [*quoted, *(replace(line, is_message=True) for line in reply)]
+
+
+def _is_week_heading(line: Line) -> bool:
+    return any(match.cue is Cue.WEEK_OF for match in find_cues(line.tokens))

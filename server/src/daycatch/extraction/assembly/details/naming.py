@@ -1,10 +1,15 @@
 """Gives each candidate its title, from its own words or from the text around it."""
 
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.assembly.mentions import Mention
-from daycatch.extraction.assembly.surroundings import Surroundings, is_heading
-from daycatch.extraction.assembly.title_format import format_subject, format_title
-from daycatch.extraction.assembly.titles import EVENT_NOUN_SCORE, GENERIC_NOUN_SCORE, Title
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
+from daycatch.extraction.assembly.details.title_format import format_subject, format_title
+from daycatch.extraction.assembly.wording.titles import (
+    EVENT_NOUN_SCORE,
+    GENERIC_NOUN_SCORE,
+    SUBJECT_SCORE,
+    Title,
+)
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import SCHEDULE_NOUNS
 from daycatch.extraction.lexicon.labels import Label
@@ -36,7 +41,7 @@ def assign_titles(blocks: list[Surroundings], headings: list[Mention]) -> set[Me
         elif own:
             candidate.title = format_title(own.tokens)
         candidate.title = candidate.title or _choose_fallback(block, previous, headings)
-        previous = candidate
+        previous = None if is_title_below else candidate
     return sources
 
 
@@ -47,31 +52,40 @@ def _get_best_title(candidate: Candidate) -> Title | None:
 
 
 def _get_own_title(candidate: Candidate) -> Title | None:
-    title = _get_best_title(candidate)
+    """Return the title in the candidate's own words, unless they say too little."""
+    title, mention = _get_best_title(candidate), candidate.first
     if title is None or title.score >= GENERIC_NOUN_SCORE:
         return title
-    description = candidate.first.description
-    if title is not description.title and (
-        description.is_sentence or candidate.last.line_index > candidate.first.line_index + 1
-    ):
+    is_far_below = candidate.last.line_index > mention.line_index + 1
+    if title is not mention.description.title and (mention.is_prose or is_far_below):
         return None
-    is_conversational = description.is_sentence or candidate.first.line.is_message
-    if candidate.first.line.label is Label.WHEN or (
-        Cue.DEPARTURE in candidate.cues and not candidate.first.timing.has_day
-    ):
-        return None
+    is_conversational = mention.is_prose or mention.line.is_message
     return title if title.score >= (MIN_SENTENCE_TITLE_SCORE if is_conversational else 0) else None
 
 
 def _find_expansion(block: Surroundings, own: Title) -> Mention | None:
-    """Prefer the heading "Outdoor Movie Night" to the "Movie" of "Movie starts at 7"."""
+    """Return a heading that names the event better than `own`, the words of its clause.
+
+    "Outdoor Movie Night" is better than the "Movie" of "Movie starts at 7", and "Spring Pictures"
+    is better than the "Lifetouch" of "Lifetouch will be here on Friday".
+    """
     own_words = {token.word for token in own.tokens}
+    is_vague = (
+        own.score < GENERIC_NOUN_SCORE + SUBJECT_SCORE / 2
+        and not block.candidate.event_nouns
+        and block.candidate.first.is_prose
+    )
     for mention in reversed(block.above):
         if mention.line.label is Label.TITLE:
             return mention
-        if len(own_words) == 1 and is_heading(mention) and (title := mention.description.title):
-            words = {token.word for token in title.tokens}
-            if own_words < words and len(words) <= MAX_EXPANDED_TITLE_TOKEN_COUNT:
+        title = mention.description.title if is_heading(mention) else None
+        if title and len(title.tokens) <= MAX_EXPANDED_TITLE_TOKEN_COUNT:
+            is_longer = len(own_words) == 1 and own_words < {token.word for token in title.tokens}
+            if is_longer or (
+                is_vague
+                and title.score >= EVENT_NOUN_SCORE
+                and Cue.DEADLINE not in block.candidate.cues
+            ):
                 return mention
     return None
 
@@ -88,7 +102,12 @@ def _find_source(block: Surroundings, candidate_count: int, is_title_below: bool
 
 def _score_source(mention: Mention, block: Surroundings, candidate_count: int) -> float:
     first, line, title = block.candidate.first, mention.line, mention.description.title
-    if title is None or line.label not in LABEL_SCORES or not _format_heading(title):
+    if (
+        title is None
+        or line.label not in LABEL_SCORES
+        or Cue.METADATA in mention.cues
+        or not _format_heading(title)
+    ):
         return float("-inf")
     distance = abs(mention.index - first.index)
     score = title.score + LABEL_SCORES[line.label] - DISTANCE_PENALTY * distance
@@ -124,6 +143,7 @@ def _score_neighbor(mention: Mention, block: Surroundings) -> float:
     is_before_time = candidate.first.index < mention.index < candidate.last.index
     return (
         1
+        + 2 * (is_in_paragraph and mention.line.starts_paragraph)
         + 2 * is_in_paragraph
         + bool(mention.description.event_nouns)
         + is_before_time

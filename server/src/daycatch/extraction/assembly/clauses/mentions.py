@@ -4,24 +4,31 @@ from bisect import bisect_right
 from collections.abc import Iterator
 from dataclasses import dataclass
 from functools import cached_property
+from itertools import islice
 
-from daycatch.extraction.assembly.anchors import Anchor, find_anchors
-from daycatch.extraction.assembly.clauses import find_clause_starts
-from daycatch.extraction.assembly.cues import find_cues
-from daycatch.extraction.assembly.description import Description, describe_clause
-from daycatch.extraction.assembly.moves import mark_moves
-from daycatch.extraction.assembly.timing import (
+from daycatch.extraction.assembly.clauses.anchors import Anchor, find_anchors
+from daycatch.extraction.assembly.clauses.boundaries import find_clause_starts
+from daycatch.extraction.assembly.clauses.cues import find_cues
+from daycatch.extraction.assembly.clauses.moves import mark_moves
+from daycatch.extraction.assembly.clauses.timing import (
     EMPTY_TIMING,
     Timing,
     build_timing,
     is_bare_time,
     to_end_timing,
 )
+from daycatch.extraction.assembly.wording.description import (
+    Description,
+    describe_clause,
+    describe_date_field,
+)
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.nodes import Repeat, TimeSpan
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.segmentation.sentences import split_sentences
 from daycatch.extraction.tokens import Tokens
+from daycatch.extraction.words import has_past_verb, is_sentence
 
 UNDATED_LABELS = (Label.LOCATION, Label.SENDER, Label.DETAIL)
 
@@ -52,13 +59,32 @@ class Mention:
     @cached_property
     def description(self) -> Description:
         """Computed on demand, since most sentences of a long text are far from any date."""
-        return describe_clause(self.tokens, {anchor.token_index for anchor in self.anchors})
+        if self.line.label in (Label.WHEN, Label.END):
+            return describe_date_field(self.tokens, self.anchor_indexes)
+        return describe_clause(self.tokens, self.anchor_indexes)
+
+    @property
+    def anchor_indexes(self) -> set[int]:
+        return {anchor.token_index for anchor in self.anchors}
+
+    @cached_property
+    def is_prose(self) -> bool:
+        """Whether the clause is a sentence, or a part of a long paragraph."""
+        return self.line.is_paragraph or is_sentence(self.tokens)
+
+    @cached_property
+    def is_past_tense(self) -> bool:
+        is_changed = self.timing.former_dates or self.timing.former_time
+        if is_changed or self.cues & {Cue.FUTURE, Cue.MOVE, Cue.CANCEL, Cue.CORRECTION}:
+            return False
+        return Cue.PAST in self.cues or (self.line.is_paragraph and has_past_verb(self.tokens))
 
     @property
     def is_cancellation(self) -> bool:
         if self.cues & {Cue.MOVE, Cue.CONDITION, Cue.CLOSURE}:
             return False
-        return bool(self.cues & {Cue.CANCEL, Cue.NO_EVENT})
+        is_withdrawal = Cue.WITHDRAWAL in self.cues and not self.anchors
+        return is_withdrawal or bool(self.cues & {Cue.CANCEL, Cue.NO_EVENT})
 
 
 def list_mentions(lines: list[Line]) -> list[Mention]:
@@ -105,18 +131,29 @@ def _split_clauses(tokens: Tokens, *, is_undated: bool) -> Iterator[Clause]:
             anchor._replace(token_index=anchor.token_index - starts[index])
         )
     for match in cue_matches:
-        cues = clauses[bisect_right(starts, match.start) - 1].cues
-        if match.cue not in (Cue.MOVE, Cue.NOW):
-            cues.add(match.cue)
-        elif match.start in move_indexes:
-            cues.add(Cue.MOVE)
+        index = bisect_right(starts, match.start) - 1
+        if match.start in move_indexes:
+            clauses[index].cues.add(Cue.MOVE)
+        elif _applies_to_clause(match.cue, match.start - starts[index], clauses[index]):
+            clauses[index].cues.add(match.cue)
     return (clause for clause in clauses if clause.tokens)
+
+
+def _applies_to_clause(cue: Cue, token_index: int, clause: Clause) -> bool:
+    """The "no class" of "Mondays at 4, no class on holidays" does not cancel its clause."""
+    if cue is not Cue.NO_EVENT:
+        return cue not in (Cue.MOVE, Cue.NOW)
+    timed = (item for item in clause.anchors if isinstance(item.node, TimeSpan | Repeat))
+    return not any(anchor.token_index < token_index for anchor in islice(timed, 1))
 
 
 def _read_timing(clause: Clause, line: Line) -> Timing:
     if not clause.anchors:
         return EMPTY_TIMING
     timing = build_timing(clause.anchors)
+    is_journey = clause.cues >= {Cue.DEPARTURE, Cue.ARRIVAL} and Cue.REQUEST not in clause.cues
+    if is_journey and timing.time and timing.secondary_time:
+        return timing._replace(end_time=timing.secondary_time, secondary_time=None)
     return to_end_timing(timing) if line.label is Label.END else timing
 
 

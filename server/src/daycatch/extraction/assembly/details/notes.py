@@ -1,8 +1,8 @@
 """Collects what to bring, when to arrive and links."""
 
-from daycatch.extraction.assembly.mentions import Mention
-from daycatch.extraction.assembly.surroundings import Surroundings
-from daycatch.extraction.assembly.title_format import capitalize_first
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.details.surroundings import Surroundings
+from daycatch.extraction.assembly.details.title_format import capitalize_first
 from daycatch.extraction.lexicon.events import NOTE_WORDS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.nodes import Link

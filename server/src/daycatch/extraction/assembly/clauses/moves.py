@@ -1,13 +1,14 @@
 """Separates the former time from the new one in "Friday's game moved from 5 to 6"."""
 
-from daycatch.extraction.assembly.anchors import Anchor, Role
-from daycatch.extraction.assembly.cues import CueMatch
+from daycatch.extraction.assembly.clauses.anchors import Anchor, Role
+from daycatch.extraction.assembly.clauses.cues import CueMatch
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.nodes import DateList, DateSpan, PartialDate, Repeat, TimeSpan
 from daycatch.extraction.tokens import Tokens
 from daycatch.extraction.words import find_event_nouns, is_topic_word
 
 TARGET_WORDS = frozenset({"to", "for", "until", "till", "til", "→", ":", "from"})
+MAX_TARGET_DISTANCE = 8
 CLAUSE_MARKS = frozenset({",", ";", "and", "but"})
 
 
@@ -48,6 +49,8 @@ def mark_moves(
         else:
             is_last = index == len(anchors) - 1
             output.append(_to_former(anchor) if is_after_from and not is_last else anchor)
+            if cue and cue.start in move_indexes and anchor.role is Role.END:
+                output[-1] = anchor._replace(role=Role.MAIN)
     return output, move_indexes
 
 
@@ -64,7 +67,12 @@ def _starts_new_subject(gap: Tokens) -> bool:
 def _introduces_new_time(cue: CueMatch, gap: Tokens) -> bool:
     if cue.cue is Cue.NOW:
         return not any(map(is_topic_word, gap))
-    return any(token.word in TARGET_WORDS for token in gap)
+    words = [token.word for token in gap]
+    return (
+        len(words) <= MAX_TARGET_DISTANCE
+        and words[:1] != ["off"]
+        and not TARGET_WORDS.isdisjoint(words)
+    )
 
 
 def _split_range(tokens: Tokens, anchors: list[Anchor]) -> tuple[object, object] | None:

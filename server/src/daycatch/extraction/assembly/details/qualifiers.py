@@ -1,20 +1,22 @@
 """Completes a title that says too little: "vs Comets", "Appointment", "Permission slips"."""
 
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.assembly.mentions import Mention
-from daycatch.extraction.assembly.surroundings import Surroundings, is_heading
-from daycatch.extraction.assembly.timestamps import read_prefix
-from daycatch.extraction.assembly.title_format import capitalize_first, format_subject
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
+from daycatch.extraction.assembly.details.title_format import capitalize_first, format_subject
+from daycatch.extraction.assembly.metadata.timestamps import read_prefix
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import (
     DEADLINE_TITLE_WORDS,
     GENERIC_EVENT_NOUNS,
     MATCH_NOUNS,
     MILESTONE_VERBS,
+    SCHEDULE_NOUNS,
     VENUE_NOUNS,
     VERSUS_WORDS,
 )
 from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.words import to_singular
 
 MAX_QUALIFIED_WORD_COUNT = 8
 
@@ -79,7 +81,7 @@ def _find_subject(block: Surroundings, headings: list[Mention]) -> str:
         if mention.description.event_nouns - GENERIC_EVENT_NOUNS - VERSUS_WORDS
     ]
     if not candidate.event_nouns and candidate.names_event:
-        mentions = []
+        mentions, named = [], [item for item in named if _is_list_heading(item)]
     senders = [item for item in block.above if item.line.label is Label.SENDER]
     titles = [mention.description.title for mention in [*named, *mentions, *senders]]
     names = [title.tokens for title in titles if title]
@@ -117,3 +119,9 @@ def _add_milestone_verb(candidate: Candidate) -> str:
         span.last for span in timing.dates
     )
     return f"{candidate.title} {verb}" if is_one_day else candidate.title
+
+
+def _is_list_heading(mention: Mention) -> bool:
+    """Whether `mention` says what every row is: "Snack schedule", "Games:"."""
+    words = [token.word for token in mention.tokens]
+    return any(word in SCHEDULE_NOUNS or to_singular(word) != word for word in words)

@@ -1,10 +1,10 @@
 """Applies a time, length or zone that a schedule states once: "All games start at 10"."""
 
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.assembly.mentions import Mention
-from daycatch.extraction.assembly.timing import Timing
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, MATCH_NOUNS
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, MATCH_NOUNS, SHOW_NOUNS
 from daycatch.extraction.nodes import Zone
 from daycatch.extraction.tokens import get_token
 from daycatch.extraction.words import find_event_nouns
@@ -75,7 +75,7 @@ def _is_default(mention: Mention, mentions: list[Mention], *, is_before_rows: bo
     timing = mention.timing
     if timing.repeat and timing.repeat.weekdays:
         return _precedes_unnamed_dates(mention, mentions)
-    if mention.line.is_message or timing.repeat or timing.excluded_dates:
+    if mention.line.is_message or timing.excluded_dates or mention.is_past_tense:
         return False
     if timing.time and timing.time.is_bare:
         return False
@@ -83,7 +83,8 @@ def _is_default(mention: Mention, mentions: list[Mention], *, is_before_rows: bo
         return _speaks_of_several(mention) or not mention.description.topic - {"kickoff", "ko"}
     if not (timing.time or timing.duration):
         return False
-    return is_before_rows or (
+    is_introduction = is_before_rows and (not mention.is_prose or _speaks_of_several(mention))
+    return is_introduction or (
         mention.description.is_sentence
         and _speaks_of_several(mention)
         and _follows_rows(mention, mentions)
@@ -131,6 +132,13 @@ def _covers(default: Mention, candidate: Candidate) -> bool:
         nouns & MATCH_NOUNS and candidate.event_nouns & MATCH_NOUNS
     ):
         return True
-    if candidate.first.description.is_sentence:
-        return not candidate.names_event or not nouns
+    if nouns & SHOW_NOUNS and candidate.event_nouns & SHOW_NOUNS:
+        return True
+    if candidate.first.is_prose:
+        return not candidate.names_event or (not nouns and Cue.DEFAULT in default.cues)
+    is_other_kind = candidate.event_nouns - MATCH_NOUNS or (
+        candidate.names_event and not nouns & MATCH_NOUNS
+    )
+    if nouns and is_other_kind and default.index > candidate.first.index:
+        return False
     return not (nouns - GENERIC_EVENT_NOUNS) or not candidate.specific_nouns - {"vs", "v"}

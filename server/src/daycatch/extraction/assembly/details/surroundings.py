@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.assembly.mentions import Mention
+from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.grammar import GREETINGS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.words import is_sentence

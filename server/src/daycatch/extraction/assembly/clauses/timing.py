@@ -3,12 +3,13 @@
 from dataclasses import replace
 from typing import Any, NamedTuple
 
-from daycatch.extraction.assembly.anchors import Anchor, Role
+from daycatch.extraction.assembly.clauses.anchors import Anchor, Role
 from daycatch.extraction.nodes import (
     DateList,
     DateSpan,
     Delay,
     Duration,
+    MonthRange,
     PartialDate,
     Reminder,
     Repeat,
@@ -17,6 +18,7 @@ from daycatch.extraction.nodes import (
     Unit,
     Week,
 )
+from daycatch.extraction.rules.recurrences import build_weekly
 
 
 class Timing(NamedTuple):
@@ -33,6 +35,7 @@ class Timing(NamedTuple):
     duration: Duration | None = None
     period: Duration | None = None
     session_count: int | None = None
+    months: MonthRange | None = None
     week: Week | None = None
     week_of: PartialDate | None = None
     excluded_dates: tuple[DateSpan, ...] = ()
@@ -53,12 +56,37 @@ class Timing(NamedTuple):
 
     @property
     def has_calendar_date(self) -> bool:
-        dates = [self.first_date, self.last_date, *(span.first for span in self.dates)]
-        return any(date and (date.day or date.month) for date in dates)
+        return any(date.day or date.month for date in self.list_dates())
+
+    @property
+    def has_calendar_range(self) -> bool:
+        return len(self.dates) == 1 and bool(self.dates[0].last and self.dates[0].first.day)
+
+    @property
+    def has_only_weekdays(self) -> bool:
+        return bool(self.dates) and all(span.first.is_weekday_only for span in self.dates)
 
     @property
     def has_time(self) -> bool:
         return bool(self.time or self.secondary_time or self.end_time or self.delay)
+
+    @property
+    def has_definite_time(self) -> bool:
+        return self.has_time and not (self.time and self.time.is_bare)
+
+    def list_dates(self) -> list[PartialDate]:
+        bounds = [date for date in (self.first_date, self.last_date) if date]
+        return [*(span.first for span in self.dates), *bounds]
+
+    def get_days(self) -> "Timing":
+        """Return only the fields that say on which days the event happens."""
+        return Timing(
+            self.dates,
+            repeat=self.repeat,
+            first_date=self.first_date,
+            last_date=self.last_date,
+            week=self.week,
+        )
 
     def fill_from(self, other: "Timing") -> "Timing":
         """Return this timing with each unstated field taken from `other`."""
@@ -110,6 +138,8 @@ def _read_fields(anchor: Anchor) -> dict[str, Any]:
             return {"excluded_dates": (to_week_span(PartialDate(weekday=0, week_offset=offset)),)}
         case Week():
             return {"week": anchor.node}
+        case MonthRange():
+            return {"months": anchor.node}
         case Duration(unit=unit):
             return {"duration" if unit < Unit.DAY else "period": anchor.node}
         case Delay():
@@ -156,3 +186,11 @@ def to_end_timing(timing: Timing) -> Timing:
     return Timing(
         last_date=last_date, end_time=timing.time or timing.secondary_time or timing.end_time
     )
+
+
+def to_weekly_timing(timing: Timing) -> Timing:
+    """Read the weekdays of `timing`, if it has no other dates, as a weekly series."""
+    if not timing.has_only_weekdays:
+        return timing
+    weekly = Timing(repeat=build_weekly(DateList(timing.dates)))
+    return timing._replace(dates=()).fill_from(weekly)

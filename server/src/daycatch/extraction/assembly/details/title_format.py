@@ -25,7 +25,7 @@ def format_title(tokens: Tokens) -> str:
 def format_subject(tokens: Tokens) -> str:
     """Reduce a heading such as "Fall 2027 Hornets game schedule" to "Hornets game"."""
     kept = [token for token in tokens if not _is_heading_word(token)]
-    while kept and (kept[-1].is_punctuation or kept[-1].word in FUNCTION_WORDS):
+    while kept and (kept[-1].is_punctuation or kept[-1].word in FUNCTION_WORDS - {"u"}):
         kept.pop()
     while kept and (kept[0].is_punctuation or kept[0].word in FUNCTION_WORDS - {"u"}):
         del kept[0]

@@ -4,7 +4,7 @@ from collections.abc import Container, Iterator
 from enum import Enum, auto
 from typing import NamedTuple
 
-from daycatch.extraction.assembly.venues import find_venue_span
+from daycatch.extraction.assembly.wording.venues import find_venue_span
 from daycatch.extraction.lexicon.events import NOTE_WORDS
 from daycatch.extraction.lexicon.labels import FIELD_LABELS, Label
 from daycatch.extraction.nodes import Link, Literal

@@ -1,6 +1,12 @@
 """Recognizes the names of venues and street addresses."""
 
+from itertools import takewhile
+
 from daycatch.extraction.lexicon.events import (
+    ACTIVITY_NOUNS,
+    BUSINESS_NOUNS,
+    EVENT_NOUNS,
+    EVENT_WORD_PAIRS,
     NON_VENUES,
     STREET_NOUNS,
     VENUE_NOUNS,
@@ -17,6 +23,15 @@ OPEN_PREPOSITIONS = frozenset({"at", "@"})
 RESTRICTED_PREPOSITIONS = frozenset({"in", "on", "outside", "inside"})
 
 
+DESTINATION_WORDS = frozenset({"to", "in", "visit", "visiting"})
+NON_NAME_WORDS = (FUNCTION_WORDS | VERSUS_WORDS | {"no", "same", "usual"}) - {
+    "the",
+    "and",
+    "a",
+    "of",
+}
+
+
 def is_venue_noun(token: Token) -> bool:
     return to_singular(token.word) in VENUE_NOUNS
 
@@ -28,21 +43,30 @@ def is_address(tokens: Tokens) -> bool:
 
 def is_venue_name(tokens: Tokens) -> bool:
     """Whether a phrase without a preposition reads as a venue: "Heron Park #3", "Room 12"."""
-    if len(tokens) > MAX_VENUE_TOKEN_COUNT or tokens[0].word in VERSUS_WORDS | {"no"}:
-        return False
-    if any(token.word in FUNCTION_WORDS - {"the", "and", "a", "of"} for token in tokens):
+    if len(tokens) > MAX_VENUE_TOKEN_COUNT or any(token.word in NON_NAME_WORDS for token in tokens):
         return False
     words = [token for token in tokens if len(token.word) > 1 and token.word[0].isalpha()]
-    ends_with_street = len(words) > 1 and words[-1].word in ("street", "road", "avenue", "lane")
-    return (
-        is_address(tokens)
-        or ends_with_street
-        or (
-            bool(words)
-            and is_venue_noun(words[-1])
-            and get_token(words, len(words) - 2).word != "of"
-        )
+    if is_address(tokens) or (
+        len(words) > 1 and words[-1].word in ("street", "road", "avenue", "lane")
+    ):
+        return True
+    # "Last day of school" and "Open House" end with a venue noun, but name events.
+    is_event = len(words) > 1 and (
+        words[-2].word == "of" or (words[-2].word, words[-1].word) in EVENT_WORD_PAIRS
     )
+    return bool(words) and is_venue_noun(words[-1]) and not is_event
+
+
+def find_destination(tokens: Tokens) -> str | None:
+    """Return the proper name in "a trip to the City Zoo" or "a tournament in Rockford"."""
+    for index, token in enumerate(tokens):
+        if token.word in DESTINATION_WORDS:
+            name = _strip_article(_read_name(tokens[index + 1 : index + MAX_VENUE_TOKEN_COUNT]))
+            name = list(takewhile(lambda word: word.node is None and word.text.istitle(), name))
+            is_town = token.word == "in" and index > 0 and not find_event_nouns(name)
+            if name and name[0].word != "school" and (is_town or is_venue_noun(name[-1])):
+                return join_text(name)
+    return None
 
 
 def find_venue_span(tokens: Tokens, start: int, end: int) -> range | None:
@@ -51,7 +75,10 @@ def find_venue_span(tokens: Tokens, start: int, end: int) -> range | None:
         word = tokens[index].word
         if word in OPEN_PREPOSITIONS or word in RESTRICTED_PREPOSITIONS:
             name = _read_name(tokens[index + 1 : min(index + 1 + MAX_VENUE_TOKEN_COUNT, end)])
-            if name and (word in OPEN_PREPOSITIONS or is_venue_name(_strip_article(name))):
+            if name and (
+                is_venue_name(_strip_article(name))
+                or (word in OPEN_PREPOSITIONS and not _is_event_name(name))
+            ):
                 return range(index, index + 1 + len(name))
     return None
 
@@ -66,6 +93,12 @@ def format_venue(tokens: Tokens, *, is_in_sentence: bool) -> str | None:
     is_certain = is_proper_name or is_address(name) or any(map(is_venue_noun, name))
     is_likely = not is_in_sentence or (tokens[1].word == "the" and not find_event_nouns(name))
     return join_text(name) if is_certain or is_likely else None
+
+
+def _is_event_name(tokens: Tokens) -> bool:
+    """ "At the Spring Classic" says what happens, while "at Elite Gymnastics" says where."""
+    noun = to_singular(tokens[-1].word)
+    return noun in EVENT_NOUNS - ACTIVITY_NOUNS - BUSINESS_NOUNS
 
 
 def _strip_article(tokens: Tokens) -> Tokens:

@@ -2,7 +2,7 @@
 
 from itertools import groupby
 
-from daycatch.extraction.assembly.mentions import Mention
+from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
 from daycatch.extraction.tokens import get_token
@@ -45,4 +45,7 @@ def _is_hours_row(mention: Mention) -> bool:
 
 def _can_be_hours(mention: Mention) -> bool:
     nouns = mention.description.event_nouns - GENERIC_EVENT_NOUNS - {"closed", "call", "service"}
-    return not mention.timing.has_calendar_date and not (nouns and mention.timing.dates)
+    has_date = any(date.month for date in mention.timing.list_dates()) or bool(
+        mention.line.heading_month and nouns
+    )
+    return not has_date and not (nouns and mention.timing.dates)

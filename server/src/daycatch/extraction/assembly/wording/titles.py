@@ -1,14 +1,20 @@
 """Chooses the words of a clause that a person would write as the event's title."""
 
 from collections.abc import Iterator
+from itertools import pairwise
 from typing import NamedTuple
 
-from daycatch.extraction.assembly.phrases import Phrase, PhraseKind
-from daycatch.extraction.assembly.venues import is_venue_name
+from daycatch.extraction.assembly.wording.phrases import Phrase, PhraseKind
+from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon import grammar
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, NON_VENUES, VERSUS_WORDS
-from daycatch.extraction.nodes import DayPart, Holiday
-from daycatch.extraction.tokens import Token, Tokens, get_token, join_words
+from daycatch.extraction.lexicon.events import (
+    GENERIC_EVENT_NOUNS,
+    NON_VENUES,
+    STAGE_WORDS,
+    VERSUS_WORDS,
+)
+from daycatch.extraction.nodes import DayPart, Holiday, Number
+from daycatch.extraction.tokens import Tokens, get_token, join_words
 from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
 
 MAX_FRAGMENT_TOKEN_COUNT = 10
@@ -24,11 +30,12 @@ ASIDE_PENALTY = 2.5
 
 EDGE_WORDS = (
     grammar.FUNCTION_WORDS | grammar.FILLER_WORDS | grammar.SCHEDULING_VERBS | grammar.COMMAND_WORDS
-)
+) - {"run", "falls"}
 BREAK_WORDS = (
     grammar.NON_TOPIC_WORDS - grammar.ARTICLES - grammar.PREPOSITIONS - grammar.AUDIENCE_WORDS
 ) - {"and"} | {"that"}
 PREDICATE_WORDS = grammar.AUXILIARIES | grammar.SCHEDULING_VERBS
+STAGE_SCORE = -0.1
 
 
 class Title(NamedTuple):
@@ -38,7 +45,8 @@ class Title(NamedTuple):
     score: float
 
 
-def choose_title(clause: Tokens, phrases: list[Phrase]) -> Title | None:
+def choose_title(clause: Tokens, phrases: list[Phrase], anchor_index: int | None) -> Title | None:
+    """`anchor_index` is the index of the clause's first date or time."""
     names = [
         name for phrase in phrases if phrase.kind is PhraseKind.TEXT for name in _list_names(phrase)
     ]
@@ -47,11 +55,31 @@ def choose_title(clause: Tokens, phrases: list[Phrase]) -> Title | None:
         names = [name for phrase in notes[:1] if (name := _trim_edges(phrase, EDGE_WORDS))]
     if not names:
         return None
+    subject = _find_subject(clause, names, anchor_index)
     scores = [
-        _score_name(clause, name) - POSITION_PENALTY * min(i, 4) for i, name in enumerate(names)
+        _score_name(clause, name)
+        + SUBJECT_SCORE * (name is subject)
+        - POSITION_PENALTY * min(index, 3)
+        for index, name in enumerate(names)
     ]
     index = scores.index(max(scores))
     return Title(_extend_name(clause, names, index), scores[index])
+
+
+def _find_subject(clause: Tokens, names: list[Phrase], anchor_index: int | None) -> Phrase | None:
+    """Return the X of "X will be held on Friday" or of "Friday is X"."""
+    end = len(clause) if anchor_index is None else anchor_index
+    verb_indexes = [index for index in range(end) if clause[index].word in PREDICATE_WORDS]
+    if not verb_indexes:
+        is_inverted = get_token(clause, end + 1).word in ("is", "will")
+        return next((name for name in names if is_inverted and name.start > end), None)
+    subjects = [
+        name
+        for name in names
+        if name.end <= verb_indexes[-1] and get_token(clause, name.start - 1).word != "("
+    ]
+    has_object = any(verb_indexes[-1] < name.start < end for name in names)
+    return subjects[-1] if subjects and not has_object else None
 
 
 def _list_names(phrase: Phrase) -> Iterator[Phrase]:
@@ -105,7 +133,10 @@ def _trim_edges(phrase: Phrase, edge_words: frozenset[str]) -> Phrase | None:
     if not kept_indexes:
         return None
     name = _slice_phrase(phrase, kept_indexes[0], kept_indexes[-1] + 1)
-    has_topic = any(is_topic_word(token) and token.key is not DayPart for token in name.tokens)
+    has_topic = any(
+        token.key is Holiday or (is_topic_word(token) and token.key is not DayPart)
+        for token in name.tokens
+    )
     is_mark = join_words(name.tokens) in NON_VENUES and not nouns
     return name if (has_topic or len(nouns) > 1) and not is_mark else None
 
@@ -135,33 +166,35 @@ def _starts_noun_phrase(tokens: Tokens, index: int) -> bool:
 def _score_name(clause: Tokens, name: Phrase) -> float:
     tokens = name.tokens
     nouns = set(find_event_nouns(tokens).values())
-    previous, following = get_token(clause, name.start - 1), get_token(clause, name.end)
-    word_count = sum(map(is_topic_word, tokens))
-    score = WORD_SCORE * min(word_count, 3)
-    if nouns - GENERIC_EVENT_NOUNS or (nouns and word_count > 1) or _has_event_mark(tokens):
+    words = [token.word for token in tokens if is_topic_word(token)]
+    if words and STAGE_WORDS.issuperset(words):
+        return STAGE_SCORE
+    score = WORD_SCORE * min(len(words), 3)
+    if nouns - GENERIC_EVENT_NOUNS or (nouns and len(words) > 1) or _has_event_mark(tokens):
         score += EVENT_NOUN_SCORE
     elif nouns:
         score += GENERIC_NOUN_SCORE
-    if (
-        following.word in PREDICATE_WORDS - {"has", "have"}
-        or get_token(clause, name.end + 1).word == "been"
-    ):
-        score += SUBJECT_SCORE
     if sum(token.text.istitle() for token in tokens) > 1:
         score += PROPER_NAME_SCORE
-    is_aside = previous.word == "(" or previous.word in grammar.GREETINGS
-    is_person = tokens[0].word in grammar.HONORIFICS or tokens[-1].word in grammar.AUDIENCE_WORDS
+    return score - ASIDE_PENALTY * _is_aside(clause, name)
+
+
+def _is_aside(clause: Tokens, name: Phrase) -> bool:
+    """Whether `name` is a parenthesis, a person, a venue or a head count such as "party of 6"."""
+    tokens, previous = name.tokens, get_token(clause, name.start - 1)
     if (
-        is_aside
-        or (is_person and not nouns)
-        or (
-            is_venue_name(tokens)
-            and tokens[-1].word not in nouns
-            and len(find_event_nouns(tokens[-2:])) < 2
-        )
+        previous.word == "("
+        or previous.word in grammar.GREETINGS
+        or tokens[-1].word in ("presents", "follow")
     ):
-        score -= ASIDE_PENALTY
-    return score
+        return True
+    if [token.key for token in tokens[1:]] in (["of", Number], ["for", Number], [Literal]):
+        return True
+    is_person = tokens[0].word in grammar.HONORIFICS or tokens[-1].word in grammar.AUDIENCE_WORDS
+    is_venue = is_venue_name(tokens) and get_token(clause, name.end).word not in PREDICATE_WORDS
+    return (is_person and not find_event_nouns(tokens)) or (
+        is_venue and not find_event_nouns(tokens[-1:])
+    )
 
 
 def _has_event_mark(tokens: Tokens) -> bool:
@@ -170,22 +203,31 @@ def _has_event_mark(tokens: Tokens) -> bool:
 
 def _extend_name(clause: Tokens, names: list[Phrase], index: int) -> Tokens:
     """Join "Vet - Biscuit shots" across its dash, and put the owner before "has a lesson"."""
-    for first, second in zip(
-        names[max(index - 1, 0) : index + 1], names[max(index, 1) : index + 2], strict=False
-    ):
-        between = [token.word for token in clause[first.end : second.start]]
-        if len(first.tokens) + len(second.tokens) >= MAX_TITLE_TOKEN_COUNT:
-            continue
+    for first, second in pairwise(names[max(index - 1, 0) : index + 2]):
         other = first if second is names[index] else second
-        if is_venue_name(other.tokens) and not find_event_nouns(other.tokens[-2:]):
+        is_short = len(first.tokens) + len(second.tokens) < MAX_TITLE_TOKEN_COUNT
+        if not is_short or is_venue_name(other.tokens):
             continue
-        if between in (["-"], [":"]) and not is_sentence(clause):
+        between = [token.word for token in clause[first.end : second.start]]
+        if (
+            between in (["-"], [":"])
+            and not is_sentence(clause)
+            and not _may_be_venue(second, other)
+        ):
             return clause[first.start : second.end]
-        is_owner = between[:1] == ["has"] and len(between) <= 2 and len(first.tokens) <= 2
-        if (is_owner and other is first) or second.tokens[0].word in VERSUS_WORDS:
-            return [*first.tokens, _add_space(second.tokens[0]), *second.tokens[1:]]
+        is_owner = other is first and between[:1] == ["has"] and len(first.tokens) <= 2
+        is_attendee = other is second and len(second.tokens) == 1 and between[-1:] == [":"]
+        if (is_owner and len(between) <= 2) or is_attendee or second.tokens[0].word in VERSUS_WORDS:
+            return [*first.tokens, second.tokens[0]._replace(space_count=1), *second.tokens[1:]]
     return names[index].tokens
 
 
-def _add_space(token: Token) -> Token:
-    return token._replace(space_count=1)
+def _may_be_venue(last: Phrase, other: Phrase) -> bool:
+    """Whether the last phrase of "Team dinner - Barley & Vine" is a proper name of its own."""
+    is_proper_name = sum(token.text.istitle() for token in last.tokens) > 1
+    return (
+        other is last
+        and is_proper_name
+        and not find_event_nouns(last.tokens)
+        and last.tokens[0].word not in VERSUS_WORDS | grammar.HONORIFICS
+    )

@@ -1,15 +1,16 @@
 """Splits a sentence into clauses that each describe at most one event."""
 
 from collections.abc import Iterator
+from itertools import pairwise
 
-from daycatch.extraction.assembly.anchors import Anchor, Role
-from daycatch.extraction.assembly.cues import CueMatch
+from daycatch.extraction.assembly.clauses.anchors import Anchor, Role
+from daycatch.extraction.assembly.clauses.cues import CueMatch
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
 from daycatch.extraction.lexicon.grammar import LINKING_WORDS
 from daycatch.extraction.nodes import DateList, Delay, Repeat, TimeSpan
 from daycatch.extraction.tokens import CELL_BREAK, Tokens, is_inside_word
-from daycatch.extraction.words import find_event_nouns, is_topic_word
+from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
 
 # These always start a clause.
 HARD_SEPARATORS = frozenset({";", "but", "so", "because", "however", "although"})
@@ -29,7 +30,7 @@ def find_clause_starts(tokens: Tokens, anchors: list[Anchor], cues: list[CueMatc
     """Return the ascending token indexes at which clauses start; the first is 0."""
     if not anchors:
         return [0]
-    starts = {0, *(index for index, token in enumerate(tokens) if token.word in HARD_SEPARATORS)}
+    starts = {0, *(index for index in range(len(tokens)) if _is_hard_separator(tokens, index))}
     starts.update(_find_status_ends(tokens, anchors, cues))
     correction_starts = {match.start for match in cues if match.cue is Cue.CORRECTION}
     clause: list[Anchor] = []
@@ -46,6 +47,14 @@ def find_clause_starts(tokens: Tokens, anchors: list[Anchor], cues: list[CueMatc
             clause = [item for item in clause if item.token_index >= clause_start]
         clause.append(anchor)
     return sorted(starts)
+
+
+def _is_hard_separator(tokens: Tokens, index: int) -> bool:
+    """Accept "but", and a ", and" before a subject and its verb."""
+    word = tokens[index].word
+    if word == "and" and tokens[index - 1].word == ",":
+        return is_sentence(tokens[index + 1 : index + 4])
+    return word in HARD_SEPARATORS
 
 
 def _get_slot(anchor: Anchor) -> tuple[type, Role] | None:
@@ -105,13 +114,17 @@ def _names_other_event(between: Tokens) -> bool:
 def _choose_gap(tokens: Tokens, anchors: list[Anchor]) -> range:
     """Return the last gap between `anchors` that has a separator and a word, or either."""
     indexes = [anchor.token_index for anchor in anchors]
-    gaps = [range(start + 1, end) for start, end in zip(indexes, indexes[1:], strict=False)]
+    gaps = [range(start + 1, end) for start, end in pairwise(indexes)]
 
     def rank_gap(gap: range) -> tuple[int, int]:
         words = {tokens[index].word for index in gap}
         has_topic = any(is_topic_word(tokens[index]) for index in gap)
         has_conjunction = bool(words & CONJUNCTION_SEPARATORS)
-        return 2 * has_conjunction + 2 * has_topic + bool(words & SOFT_SEPARATORS), gap.start
+        has_separator = bool(words & SOFT_SEPARATORS)
+        has_name = has_topic and (
+            has_separator or bool(find_event_nouns(tokens[gap.start : gap.stop]))
+        )
+        return 2 * has_conjunction + 2 * has_name + has_separator, gap.start
 
     return max(gaps, key=rank_gap)
 

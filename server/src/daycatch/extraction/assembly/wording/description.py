@@ -1,12 +1,17 @@
 """What a clause says besides its dates and times."""
 
-from collections.abc import Container
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 
-from daycatch.extraction.assembly.phrases import Phrase, PhraseKind, split_phrases
-from daycatch.extraction.assembly.titles import Title, choose_title
-from daycatch.extraction.assembly.venues import format_venue, is_address, is_venue_name
-from daycatch.extraction.lexicon.events import NON_VENUES, VERSUS_WORDS
+from daycatch.extraction.assembly.wording.phrases import Phrase, PhraseKind, split_phrases
+from daycatch.extraction.assembly.wording.titles import Title, choose_title
+from daycatch.extraction.assembly.wording.venues import (
+    find_destination,
+    format_venue,
+    is_address,
+    is_venue_name,
+)
+from daycatch.extraction.lexicon.events import NON_VENUES, STAGE_WORDS, VERSUS_WORDS
+from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS, HONORIFICS
 from daycatch.extraction.nodes import Holiday
 from daycatch.extraction.tokens import Tokens, get_token, join_text
 from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word, to_singular
@@ -18,7 +23,7 @@ MAX_UNMARKED_VENUE_TOKEN_COUNT = 5
 class Description:
     """`topic` and `event_nouns` ignore letter case, so schedules may depend on them.
 
-    `spare_name` is a proper name that is the location if neighboring rows have one.
+    `spare_name` is a proper name after the date and time, the location if there is no other.
     """
 
     topic: frozenset[str]
@@ -34,10 +39,10 @@ class Description:
         return bool(self.event_nouns or (self.topic and not self.is_sentence))
 
 
-def describe_clause(tokens: Tokens, anchor_indexes: Container[int]) -> Description:
+def describe_clause(tokens: Tokens, anchor_indexes: set[int]) -> Description:
     phrases = split_phrases(tokens, anchor_indexes)
     texts = [phrase for phrase in phrases if phrase.kind is PhraseKind.TEXT]
-    title = choose_title(tokens, phrases)
+    title = choose_title(tokens, phrases, min(anchor_indexes, default=None))
     title_offsets = {token.start for token in title.tokens} if title else set()
     others = [
         item for item in texts if title_offsets.isdisjoint(token.start for token in item.tokens)
@@ -48,15 +53,28 @@ def describe_clause(tokens: Tokens, anchor_indexes: Container[int]) -> Descripti
         event_nouns=frozenset(noun for phrase in texts for noun in _list_nouns(phrase.tokens)),
         is_sentence=is_in_sentence,
         title=title,
-        location=_find_location(tokens, phrases, others, is_in_sentence=is_in_sentence),
-        spare_name=None if is_in_sentence else _find_spare_name(others),
+        location=_find_location(tokens, phrases, others, is_in_sentence=is_in_sentence)
+        or find_destination(tokens),
+        spare_name=None
+        if is_in_sentence
+        else _find_spare_name(
+            [item for item in others if item.start > max(anchor_indexes, default=len(tokens))]
+        ),
         notes=tuple(_list_notes(tokens, phrases, title_offsets)),
     )
 
 
+def describe_date_field(tokens: Tokens, anchor_indexes: set[int]) -> Description:
+    """The other words of a "When:" field may give a location, but never name the event."""
+    description = describe_clause(tokens, anchor_indexes)
+    return replace(description, topic=frozenset(), event_nouns=frozenset(), title=None)
+
+
 def _list_topic_words(tokens: Tokens) -> list[str]:
     words = [token.word for token in tokens if token.node is None and is_topic_word(token)]
-    return [to_singular(word) for word in words if word not in ("no", "last", "one")]
+    if STAGE_WORDS.issuperset(words):
+        return []
+    return [to_singular(word) for word in words if word not in ("no", "last")]
 
 
 def _list_nouns(tokens: Tokens) -> list[str]:
@@ -77,7 +95,7 @@ def _find_location(
     unmarked = {
         item.start: item
         for item in others
-        if is_venue_name(item.tokens) and len(find_event_nouns(item.tokens[-3:])) < 2
+        if is_venue_name(item.tokens) and get_token(tokens, item.end).word != ":"
     }
     marked = [
         (phrase, format_venue(phrase.tokens, is_in_sentence=is_in_sentence))
@@ -97,7 +115,14 @@ def _find_spare_name(others: list[Phrase]) -> str | None:
         first, last = phrase.tokens[0], phrase.tokens[-1]
         is_proper_name = first.text[0].isupper() and not last.text[0].islower()
         is_short = len(phrase.tokens) <= MAX_UNMARKED_VENUE_TOKEN_COUNT
-        if is_proper_name and is_short and first.word not in NON_VENUES and first.node is None:
+        is_person = first.word in HONORIFICS or first.word in FUNCTION_WORDS - {"the"}
+        if (
+            is_proper_name
+            and is_short
+            and len(phrase.tokens) > 1
+            and not is_person
+            and first.word not in NON_VENUES
+        ):
             return join_text(phrase.tokens)
     return None
 

@@ -1,0 +1,1 @@
+"""Splits sentences into mentions, and gives each date and time its role."""

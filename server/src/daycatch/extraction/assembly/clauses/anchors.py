@@ -1,0 +1,177 @@
+"""Gives each date and time in a sentence its role, from the cue before it."""
+
+from collections import Counter
+from enum import Enum, auto
+from typing import NamedTuple
+
+from daycatch.extraction.assembly.clauses.cues import CueMatch
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.grammar import LINKING_WORDS, RANGE_WORDS
+from daycatch.extraction.lexicon.times import NON_LENGTH_PREFIXES, NON_LENGTH_SUFFIXES
+from daycatch.extraction.nodes import (
+    DateList,
+    Delay,
+    Duration,
+    MonthRange,
+    Reminder,
+    Repeat,
+    SessionCount,
+    TimeSpan,
+    Week,
+)
+from daycatch.extraction.tokens import Token, Tokens, get_token
+
+ANCHOR_KEYS = frozenset(
+    {DateList, TimeSpan, Repeat, Delay, Duration, SessionCount, Reminder, Week, MonthRange}
+)
+MAX_LINKING_WORD_COUNT = 4
+MAX_QUOTED_NAME_LENGTH = 7
+
+
+class Role(Enum):
+    MAIN = auto()
+    START = auto()
+    END = auto()
+    EXCLUDED = auto()
+    FORMER = auto()
+    SECONDARY = auto()
+    METADATA = auto()
+
+
+class Anchor(NamedTuple):
+    """A date, time or recurrence node at `token_index` of its sentence."""
+
+    token_index: int
+    node: object
+    role: Role = Role.MAIN
+    is_whole_week: bool = False
+
+
+# How many anchors of each node type and role the sentence has had so far.
+RoleCounts = Counter[tuple[object, Role]]
+
+# Each table is in order of precedence.
+_ROLES_BY_KEY: dict[object, dict[Cue, Role]] = {
+    DateList: {
+        Cue.METADATA: Role.METADATA,
+        Cue.FORMER: Role.FORMER,
+        Cue.EXCEPT: Role.EXCLUDED,
+        Cue.END: Role.END,
+        Cue.START: Role.START,
+    },
+    TimeSpan: {
+        Cue.METADATA: Role.METADATA,
+        Cue.FORMER: Role.FORMER,
+        Cue.EXCEPT: Role.FORMER,
+        Cue.END: Role.END,
+        Cue.SECONDARY: Role.SECONDARY,
+    },
+    Repeat: {Cue.FORMER: Role.FORMER, Cue.EXCEPT: Role.EXCLUDED},
+    Week: {Cue.EXCEPT: Role.EXCLUDED},
+}
+
+
+def find_anchors(tokens: Tokens, cue_matches: list[CueMatch]) -> list[Anchor]:
+    cues_by_end: dict[int, set[Cue]] = {}
+    for match in cue_matches:
+        cues_by_end.setdefault(match.end, set()).add(match.cue)
+        if _is_time_suffix(tokens, match):
+            cues_by_end.setdefault(match.start - 1, set()).add(match.cue)
+    anchors: list[Anchor] = []
+    counts: RoleCounts = Counter()
+    for index, token in enumerate(tokens):
+        if token.key in ANCHOR_KEYS and _is_anchor(tokens, index):
+            cues, previous_index = _collect_preceding_cues(tokens, index, cues_by_end)
+            role = _choose_role(token, cues | _infer_cues(tokens, index, cues, counts))
+            if role is Role.MAIN and anchors and anchors[-1].token_index == previous_index:
+                role = _inherit_role(token, anchors[-1], counts)
+            counts[token.key, Role.MAIN if role is Role.START else role] += 1
+            anchors.append(Anchor(index, token.node, role, is_whole_week=Cue.WEEK_OF in cues))
+    return anchors
+
+
+def _is_anchor(tokens: Tokens, index: int) -> bool:
+    if tokens[index].key is Duration:
+        return _is_length(tokens, index)
+    return not _is_in_quoted_name(tokens, index)
+
+
+def _is_in_quoted_name(tokens: Tokens, index: int) -> bool:
+    """Whether the word at `index` is part of a title such as "Freaky Friday"."""
+    before = tokens[max(index - MAX_QUOTED_NAME_LENGTH, 0) : index]
+    after = tokens[index + 1 : index + MAX_QUOTED_NAME_LENGTH]
+    opening = next((token for token in reversed(before) if token.word == '"'), None)
+    closing = next((token for token in after if token.word == '"'), None)
+    if opening is None or closing is None or not tokens[index].word.isalpha():
+        return False
+    return opening.space_count > 0 and closing.space_count == 0
+
+
+def _choose_role(token: Token, cues: set[Cue]) -> Role:
+    roles = _ROLES_BY_KEY.get(token.key, {})
+    return next((role for cue, role in roles.items() if cue in cues), Role.MAIN)
+
+
+def _is_time_suffix(tokens: Tokens, match: CueMatch) -> bool:
+    """Whether the cue describes the time before it, as in "5:30 arrival, 6:00 show"."""
+    if match.cue is not Cue.SECONDARY or get_token(tokens, match.start - 1).key is not TimeSpan:
+        return False
+    return get_token(tokens, match.end).word in (",", ")", "/", "for")
+
+
+def _collect_preceding_cues(
+    tokens: Tokens, index: int, cues_by_end: dict[int, set[Cue]]
+) -> tuple[set[Cue], int]:
+    """Return the cues that only linking words separate from `index`, and the index before them."""
+    cues = set(cues_by_end.get(index, ()))
+    end = index
+    while index - end < MAX_LINKING_WORD_COUNT and get_token(tokens, end - 1).word in LINKING_WORDS:
+        end -= 1
+        if tokens[end].word != ",":
+            cues.update(cues_by_end.get(end, ()))
+    return cues, end - 1
+
+
+def _infer_cues(tokens: Tokens, index: int, cues: set[Cue], counts: RoleCounts) -> set[Cue]:
+    """Return the cues that depend on what the sentence has already said."""
+    key = tokens[index].key
+    main_time_count = counts[TimeSpan, Role.MAIN]
+    # "Mondays at 4, no class Feb 15"
+    if Cue.NO_EVENT in cues and counts[Repeat, Role.MAIN]:
+        return {Cue.EXCEPT}
+    # "except March 23 or April 6"
+    if key is DateList and counts[key, Role.EXCLUDED] and tokens[index - 1].word in ("or", "and"):
+        return {Cue.EXCEPT}
+    # "drop off at 5, pick up at 8"
+    if Cue.PICKUP in cues and (
+        counts[TimeSpan, Role.SECONDARY] or (key is TimeSpan and main_time_count == 1)
+    ):
+        return {Cue.END}
+    # "Friday 6pm to Saturday 10am"
+    is_after_range_word = get_token(tokens, index - 1).word in RANGE_WORDS
+    is_mixed_range = {key, get_token(tokens, index - 2).key} == {DateList, TimeSpan}
+    has_start = main_time_count == 1 and counts[DateList, Role.MAIN] == 1
+    return {Cue.END} if is_after_range_word and is_mixed_range and has_start else set()
+
+
+def _inherit_role(token: Token, previous: Anchor, counts: RoleCounts) -> Role:
+    """In "instead of Friday at 5", the time shares the role of the date beside it."""
+    if {type(previous.node), token.key} != {DateList, TimeSpan}:
+        return Role.MAIN
+    has_main = counts[token.key, Role.MAIN] or counts[token.key, Role.SECONDARY]
+    if previous.role in (Role.FORMER, Role.METADATA) and (has_main or token.key is TimeSpan):
+        return previous.role
+    if previous.role is Role.EXCLUDED and has_main:
+        return Role.FORMER
+    return Role.END if previous.role is Role.END and has_main else Role.MAIN
+
+
+def _is_length(tokens: Tokens, index: int) -> bool:
+    """Reject a duration that is not the event's length: "15 minutes early", "6 month checkup"."""
+    following = get_token(tokens, index + 1)
+    return not (
+        get_token(tokens, index - 1).word in NON_LENGTH_PREFIXES
+        or following.word in NON_LENGTH_SUFFIXES
+        or following.key is Duration
+        or get_token(tokens, index + 2).word == "advance"
+    )

@@ -1,0 +1,1 @@
+"""Completes the title, location and notes of a candidate from the text around it."""

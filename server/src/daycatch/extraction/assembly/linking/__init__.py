@@ -1,0 +1,1 @@
+"""Groups mentions into candidates. Nothing here depends on letter case."""

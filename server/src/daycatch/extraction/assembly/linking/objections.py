@@ -1,0 +1,59 @@
+"""A mention that calls off the event before it, or puts its time in doubt."""
+
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.linking.proximity import (
+    has_same_subject,
+    is_in_same_line,
+    is_in_same_sentence,
+    is_near,
+)
+from daycatch.extraction.assumptions import Assumption
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
+
+
+def apply_cancellation(mention: Mention, candidate: Candidate) -> bool:
+    """Read an "it's cancelled" that has no date of its own."""
+    if not mention.is_cancellation or mention.timing.has_day or mention.timing.week:
+        return False
+    if Cue.NO_EVENT in mention.cues or Cue.CLOSURE in candidate.cues or candidate.timing.repeat:
+        # "I'm away Oct 15, so no lesson"
+        is_cancelled = is_in_same_sentence(mention, candidate) and not candidate.event_nouns
+    else:
+        is_cancelled = is_near(mention, candidate) and has_same_subject(mention, candidate)
+    candidate.is_cancelled = candidate.is_cancelled or is_cancelled
+    return is_cancelled
+
+
+def apply_excuse(mention: Mention, candidate: Candidate) -> bool:
+    """Read "can't do Tuesday" and "we have piano Tuesday" as replies, not as events."""
+    is_excuse = Cue.DECLINE in mention.cues or _is_other_commitment(mention, candidate)
+    if not is_excuse or mention.is_cancellation or not is_near(mention, candidate):
+        return False
+    candidate.is_declined = candidate.last.is_question and not is_in_same_line(mention, candidate)
+    candidate.assumptions.add(Assumption.TENTATIVE)
+    return True
+
+
+def apply_alternative(mention: Mention, candidate: Candidate) -> bool:
+    """Keep the first choice of "Tuesday or Wednesday"; "no class May 3 or 10" cancels both."""
+    if mention.tokens[0].word != "or" or not is_in_same_sentence(mention, candidate):
+        return False
+    if candidate.is_cancelled or Cue.CLOSURE in candidate.cues:
+        dates = candidate.timing.dates + mention.timing.dates
+        candidate.timing = candidate.timing._replace(dates=dates)
+    else:
+        candidate.assumptions.add(Assumption.TENTATIVE)
+    return True
+
+
+def _is_other_commitment(mention: Mention, candidate: Candidate) -> bool:
+    weekdays = [
+        {span.first.weekday for span in item.dates} for item in (mention.timing, candidate.timing)
+    ]
+    if Cue.COMMITMENT not in mention.cues or mention.is_question or weekdays[0] - weekdays[1]:
+        return False
+    is_answer = candidate.last.is_question and not is_in_same_line(mention, candidate)
+    other_nouns = mention.description.event_nouns - candidate.event_nouns - GENERIC_EVENT_NOUNS
+    return bool(other_nouns - {"opening"}) and is_answer

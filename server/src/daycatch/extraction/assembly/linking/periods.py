@@ -1,0 +1,119 @@
+"""Shares the dates of a season or term with the series that it covers."""
+
+from itertools import pairwise
+
+from daycatch.core.recurrence import Frequency
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.clauses.timing import Timing, to_weekly_timing
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import (
+    GENERIC_EVENT_NOUNS,
+    PERIOD_NOUNS,
+    SCHEDULE_NOUNS,
+    SERIES_NOUNS,
+)
+
+MAX_SERIES_DISTANCE = 12
+MAX_ADJACENT_SENTENCE_DISTANCE = 2
+
+
+def apply_periods(candidates: list[Candidate]) -> list[Candidate]:
+    """Bound each series by "the season runs April 5 - May 28", which is then no event itself."""
+    periods = set()
+    for index, period in enumerate(candidates):
+        if _is_period(period):
+            for series in _list_covered_series(candidates, index):
+                series.timing = to_weekly_timing(series.timing).fill_from(
+                    _get_bounds(period.timing)
+                )
+                series.context += period.mentions
+                periods.add(period)
+    all_series = [candidate for candidate in candidates if candidate.timing.repeat]
+    for source, target in [*pairwise(all_series), *pairwise(reversed(all_series))]:
+        if _shares_bounds(source, target):
+            target.fill_timing(_get_bounds(source.timing))
+    return [candidate for candidate in candidates if candidate not in periods]
+
+
+def _is_period(candidate: Candidate) -> bool:
+    timing = candidate.timing
+    if candidate.is_cancelled or timing.time or candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}:
+        return False
+    if timing.repeat and timing.repeat.weekdays:
+        return False
+    return timing.has_calendar_range or bool(timing.first_date or timing.last_date or timing.repeat)
+
+
+def _list_covered_series(candidates: list[Candidate], index: int) -> list[Candidate]:
+    """Return the series around the period at `index`, up to the next period that names a term."""
+    period = candidates[index]
+    neighbors = candidates[max(index - MAX_SERIES_DISTANCE, 0) : index]
+    for candidate in candidates[index + 1 : index + 1 + MAX_SERIES_DISTANCE]:
+        if candidate.timing.has_calendar_range and _is_period(candidate) and _names_term(candidate):
+            break
+        neighbors.append(candidate)
+    return [item for item in neighbors if _lacks_bounds(item, period) and _covers(period, item)]
+
+
+def _get_bounds(timing: Timing) -> Timing:
+    span = timing.dates[0] if len(timing.dates) == 1 and timing.dates[0].first.day else None
+    return Timing(
+        first_date=span.first if span else timing.first_date,
+        last_date=span.last if span and span.last else timing.last_date,
+        months=timing.months,
+        period=timing.period,
+        excluded_dates=timing.excluded_dates,
+        reminder_minutes=timing.reminder_minutes,
+    )
+
+
+def _lacks_bounds(series: Candidate, period: Candidate) -> bool:
+    bounds, own_bounds = _get_bounds(period.timing), _get_bounds(series.timing)
+    has_first_date = bounds.first_date and own_bounds.first_date
+    return not (has_first_date or (bounds.last_date and own_bounds.last_date))
+
+
+def _names_term(period: Candidate) -> bool:
+    words = {token.word for mention in period.mentions for token in mention.tokens}
+    return bool(period.topic & PERIOD_NOUNS or words & SERIES_NOUNS) and not period.event_nouns & {
+        "break",
+        "halfterm",
+        "holiday",
+    }
+
+
+def _covers(period: Candidate, series: Candidate) -> bool:
+    if not series.timing.repeat:
+        # Under "Classes run March 9 - May 13", the row "Ballet, Tuesday 4:00" is a series.
+        is_weekday_row = series.timing.has_only_weekdays and series.timing.has_time
+        is_weekly = (
+            period.timing.repeat is not None
+            and period.timing.repeat.frequency is Frequency.WEEKLY
+            and not period.first.is_prose
+        )
+        return (
+            is_weekday_row
+            and not series.first.is_prose
+            and (
+                _names_term(period)
+                or (is_weekly and not period.topic - SCHEDULE_NOUNS - period.event_nouns)
+            )
+        )
+    if period.timing.repeat and not period.timing.has_calendar_date:
+        return False
+    if _names_term(period) or period.specific_nouns & series.specific_nouns:
+        return True
+    distance = abs(series.first.sentence_index - period.last.sentence_index)
+    is_only_name = distance <= MAX_ADJACENT_SENTENCE_DISTANCE and not series.names_event
+    return is_only_name or period.topic <= series.topic | GENERIC_EVENT_NOUNS
+
+
+def _shares_bounds(source: Candidate, target: Candidate) -> bool:
+    """In "Wednesdays at 6 and Saturdays at 10 until May", the end applies to both series."""
+    if source.first.sentence_index == target.first.sentence_index:
+        return not (source.names_event and target.names_event)
+    is_in_same_paragraph = source.first.line.paragraph_index == target.first.line.paragraph_index
+    has_bounds_apart = any(
+        item.timing.has_calendar_date and not item.timing.repeat for item in source.mentions
+    )
+    return is_in_same_paragraph and has_bounds_apart and not target.timing.has_calendar_date

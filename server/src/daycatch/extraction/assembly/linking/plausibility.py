@@ -1,0 +1,113 @@
+"""Decides whether a candidate is an event, or a date that the text only mentions."""
+
+from itertools import pairwise
+
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.grammar import ANNOUNCING_WORDS, RANGE_WORDS
+
+MAX_NOTE_TOKEN_COUNT = 24
+ANNOUNCEMENT_DISTANCE = 4
+EVENT_CUES = frozenset({Cue.DEADLINE, Cue.CLOSURE, Cue.MOVE, Cue.NO_TIME})
+
+
+def find_empty_days(mentions: list[Mention]) -> list[Mention]:
+    """Return the day numbers of a month grid that have no entry under them."""
+    is_day = [
+        bool(mention.line.heading_month and mention.timing.dates)
+        and len(mention.line.tokens) == 1
+        and mention.timing.dates[0].first.month is None
+        and len(mention.timing.dates) == 1
+        for mention in mentions
+    ]
+    pairs = zip(mentions, pairwise([*is_day, True]), strict=True)
+    return [mention for mention, (is_own_day, is_next_day) in pairs if is_own_day and is_next_day]
+
+
+def is_plausible(candidate: Candidate, *, document_token_count: int) -> bool:
+    """A short note needs less evidence, since the user wrote it to get an event."""
+    timing = candidate.timing
+    is_note = document_token_count <= MAX_NOTE_TOKEN_COUNT
+    if candidate.is_cancelled:
+        return True
+    if Cue.CONDITION in candidate.first.cues and not (
+        timing.has_definite_time and candidate.event_nouns
+    ):
+        return False
+    if timing.has_day or timing.former_dates:
+        return _is_plausible_with_day(candidate, is_note=is_note)
+    if timing.last_date and not timing.repeat:
+        return _is_plausible_ending(candidate)
+    return _is_plausible_without_day(candidate, is_note=is_note)
+
+
+def _is_plausible_with_day(candidate: Candidate, *, is_note: bool) -> bool:
+    timing, mention = candidate.timing, candidate.first
+    if timing.repeat and (mention.is_past_tense or _is_habit(candidate)):
+        return False
+    if timing.has_definite_time or _has_definite_date(candidate):
+        return True
+    if candidate.event_nouns or candidate.cues & EVENT_CUES:
+        return True
+    if not candidate.topic:
+        return (timing.has_calendar_date and not mention.description.is_sentence) or bool(
+            timing.time and timing.time.end
+        )
+    if mention.description.is_sentence:
+        return bool(timing.time) or (not mention.is_question and _is_announced(candidate))
+    return (
+        is_note
+        or bool(timing.time)
+        or mention.line.is_row
+        or (not mention.is_prose and _has_date_at_edge(candidate))
+    )
+
+
+def _is_habit(candidate: Candidate) -> bool:
+    """A newsletter's "we have spelling on Fridays" has no time and no dates to put in a calendar."""
+    timing = candidate.timing
+    return candidate.first.line.is_paragraph and not (timing.has_time or timing.has_calendar_date)
+
+
+def _is_plausible_ending(candidate: Candidate) -> bool:
+    """Accept "school ends June 10", but not "returns accepted through April 3"."""
+    words = {token.word for token in candidate.first.tokens}
+    return not words & RANGE_WORDS - {"-", "to"} or bool(candidate.event_nouns)
+
+
+def _is_plausible_without_day(candidate: Candidate, *, is_note: bool) -> bool:
+    timing = candidate.timing
+    if Cue.MOVE in candidate.cues:
+        return timing.has_definite_time
+    if candidate.first.is_past_tense or not candidate.names_event:
+        return False
+    if timing.repeat and (timing.period or timing.last_date or timing.week):
+        return True
+    return is_note and timing.has_definite_time
+
+
+def _has_definite_date(candidate: Candidate) -> bool:
+    """Whether a date has a month name, a year or a weekday, unlike "3/4" and "the 5th"."""
+    return any(
+        date.month and (not date.is_numeric or date.year or date.weekday is not None)
+        for date in candidate.timing.list_dates()
+    )
+
+
+def _has_date_at_edge(candidate: Candidate) -> bool:
+    mention = candidate.first
+    indexes = [anchor.token_index for anchor in mention.anchors]
+    before, after = mention.tokens[: min(indexes)], mention.tokens[max(indexes) + 1 :]
+    return not before or not after or before[-1].is_punctuation or after[0].is_punctuation
+
+
+def _is_announced(candidate: Candidate) -> bool:
+    """Whether the sentence has the form of "X is on Friday" or "On Friday we have X"."""
+    mention = candidate.first
+    index = mention.anchors[0].token_index
+    nearby = mention.tokens[max(index - ANNOUNCEMENT_DISTANCE, 0) : index + ANNOUNCEMENT_DISTANCE]
+    return any(token.word in ANNOUNCING_WORDS for token in nearby) or mention.tokens[0].word in (
+        "remind",
+        "please",
+    )

@@ -1,0 +1,100 @@
+"""A mention that replaces a day or time: a correction, a move or a counterproposal."""
+
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.clauses.timing import Timing
+from daycatch.extraction.assembly.linking.proximity import (
+    has_same_subject,
+    is_in_same_line,
+    is_in_same_sentence,
+    is_near,
+    list_new_words,
+)
+from daycatch.extraction.assumptions import Assumption
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.grammar import ADDITION_WORDS, DENIALS
+
+
+def apply_move(mention: Mention, candidate: Candidate) -> bool:
+    """Read "Friday's game is off. It has moved to Sunday." as one move."""
+    new, old = mention.timing, candidate.timing
+    if Cue.MOVE not in mention.cues or old.repeat or not _refers_back(mention, candidate):
+        return False
+    if (
+        new.former_dates
+        and old.dates
+        and not candidate.is_cancelled
+        and not mention.line.is_message
+    ):
+        return False
+    former = Timing(former_dates=old.dates, former_time=old.time)
+    candidate.timing = new.fill_from(former).fill_from(old._replace(dates=(), time=None))
+    candidate.is_cancelled = False
+    return True
+
+
+def apply_correction(mention: Mention, candidate: Candidate) -> bool:
+    new, old = mention.timing, candidate.timing
+    overlaps = (new.has_day and old.has_day) or (new.time and old.time)
+    if not overlaps or Cue.DEADLINE in mention.cues - candidate.cues:
+        return False
+    is_correction = _is_correction(mention) and _refers_back(mention, candidate)
+    if not (is_correction or _is_counterproposal(mention, candidate)):
+        return False
+    kept = old._replace(first_date=None) if new.dates else old
+    if candidate.is_cancelled:
+        kept = kept._replace(former_dates=old.dates)
+    candidate.timing = _remove_repetitions(new, old).fill_from(kept)
+    candidate.is_cancelled = False
+    if candidate.timing != old.fill_from(candidate.timing):
+        candidate.assumptions.add(Assumption.REVISED)
+    return True
+
+
+def _refers_back(mention: Mention, candidate: Candidate) -> bool:
+    is_other_row = mention.line.is_row and not is_in_same_line(mention, candidate)
+    return not is_other_row and is_near(mention, candidate) and has_same_subject(mention, candidate)
+
+
+def _is_correction(mention: Mention) -> bool:
+    """Accept "sorry, Thursday", "no, 5:30", "5 not 4" and "*2:30"."""
+    first_word, last_word = mention.tokens[0].word, mention.tokens[-1].word
+    if Cue.CORRECTION in mention.cues or mention.timing.former_time:
+        return True
+    if first_word in DENIALS:
+        return Cue.CLOSURE not in mention.cues
+    return (first_word == "*") != (last_word == "*") and not mention.description.topic
+
+
+def _is_counterproposal(mention: Mention, candidate: Candidate) -> bool:
+    """In a conversation, the last day and time that anyone suggests for an event count."""
+    is_reply = mention.line.is_message or candidate.first.is_question or candidate.last.is_question
+    if not is_reply or is_in_same_sentence(mention, candidate) or mention.is_past_tense:
+        return False
+    if any(token.word in ADDITION_WORDS for token in mention.tokens[:2]):
+        return False
+    is_proposal = mention.is_question or Cue.PROPOSAL in mention.cues
+    if candidate.is_cancelled or candidate.first.is_past_tense:
+        return is_proposal and candidate.is_cancelled and has_same_subject(mention, candidate)
+    if mention.description.event_nouns and candidate.event_nouns:
+        return not list_new_words(mention, candidate) or (
+            is_proposal and has_same_subject(mention, candidate)
+        )
+    is_answer = candidate.last.is_question and len(list_new_words(mention, candidate)) <= 1
+    return is_proposal or is_answer or not list_new_words(mention, candidate)
+
+
+def _remove_repetitions(new: Timing, old: Timing) -> Timing:
+    """Drop from `new` what only repeats `old` in less detail: "Saturday at 1 it is"."""
+    if new.time and old.time and new.time.end is None and new.time.start.meridiem is None:
+        start, old_start = new.time.start, old.time.start
+        if (start.hour, start.minute) == (old_start.hour, old_start.minute):
+            new = new._replace(time=None)
+    if len(new.dates) != 1 or len(old.dates) != 1:
+        return new
+    date, old_date = new.dates[0].first, old.dates[0].first
+    is_same_weekday = (
+        date.is_weekday_only and date.week_offset is None and date.weekday == old_date.weekday
+    )
+    is_same_day_number = date.month is None and date.day is not None and date.day == old_date.day
+    return new._replace(dates=()) if is_same_weekday or is_same_day_number else new

@@ -1,0 +1,1 @@
+"""Reads the title, location and notes from the words of one clause."""
