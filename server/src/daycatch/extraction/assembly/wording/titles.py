@@ -13,7 +13,7 @@ from daycatch.extraction.lexicon.events import (
     STAGE_WORDS,
     VERSUS_WORDS,
 )
-from daycatch.extraction.nodes import DayPart, Holiday, Number
+from daycatch.extraction.nodes import DayPart, Holiday, Literal, Number
 from daycatch.extraction.tokens import Tokens, get_token, join_words
 from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
 
