@@ -21,7 +21,12 @@ export function CaptureSheet({ isOpen, onClose }: Pick<ModalSheetProps, "isOpen"
   const router = useRouter();
 
   return (
-    <ModalSheet isOpen={isOpen} onClose={onClose} title="Capture events" subtitle="One date, or a whole term’s worth.">
+    <ModalSheet
+      isOpen={isOpen}
+      onClose={onClose}
+      title="Capture events"
+      subtitle="One date, or a whole term’s worth."
+    >
       <ButtonRow>
         {CAPTURE_OPTIONS.map(({ path, label, hint, icon }) => (
           <AppPressable
@@ -47,7 +52,15 @@ export function CaptureSheet({ isOpen, onClose }: Pick<ModalSheetProps, "isOpen"
       <View className="flex-row items-center gap-3 px-2 pb-1">
         <Icon icon={Share} tone="secondary" />
         <AppText variant="detail" tone="secondary" className="flex-1">
-          In another app? Tap <TextSpan tone="primary" weight="semibold">Share</TextSpan>, then <TextSpan tone="primary" weight="semibold">Daycatch</TextSpan> to send an email, message or page.
+          In another app? Tap{" "}
+          <TextSpan tone="primary" weight="semibold">
+            Share
+          </TextSpan>
+          , then{" "}
+          <TextSpan tone="primary" weight="semibold">
+            Daycatch
+          </TextSpan>{" "}
+          to send an email, message or page.
         </AppText>
       </View>
     </ModalSheet>

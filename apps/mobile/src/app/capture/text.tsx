@@ -1,0 +1,1 @@
+export { TextCaptureScreen as default } from "~/components/capture/TextCaptureScreen";

@@ -1,0 +1,1 @@
+export { VoiceCaptureScreen as default } from "~/components/capture/VoiceCaptureScreen";
