@@ -1,4 +1,4 @@
-import { QueryClient } from "@tanstack/react-query";
+import { QueryClient, type QueryKey } from "@tanstack/react-query";
 
 import { isTransientError } from "./api-error";
 
@@ -18,9 +18,16 @@ export const queryClient = new QueryClient({
   },
 });
 
+/**
+ * Refetches from the start. On its own, `invalidateQueries` accepts the result of a first load
+ * that is still in progress, which may predate the change.
+ */
+async function restartQueries(queryKey: QueryKey): Promise<void> {
+  await queryClient.cancelQueries({ queryKey, type: "active" });
+  await queryClient.invalidateQueries({ queryKey });
+}
+
 /** Invalidates every query whose route has one of the OpenAPI `tags`. */
 export async function invalidateTags(...tags: string[]): Promise<void> {
-  await Promise.all(
-    tags.map((tag) => queryClient.invalidateQueries({ queryKey: [{ tags: [tag] }] })),
-  );
+  await Promise.all(tags.map((tag) => restartQueries([{ tags: [tag] }])));
 }

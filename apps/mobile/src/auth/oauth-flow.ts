@@ -1,8 +1,8 @@
 import { z } from "zod";
 
+import { invalidateAccountData } from "~/api/account-cache";
 import { ApiError } from "~/api/api-error";
 import { connectAccount, startOauth, type OAuthStartRequest } from "~/api/generated";
-import { invalidateAccountData } from "~/api/invalidate-account-data";
 import type { DeviceServices } from "~/device/device-services";
 import { signIn } from "./sign-in";
 

@@ -1,7 +1,7 @@
 import { useMutation } from "@tanstack/react-query";
 
+import { invalidateAccountData } from "~/api/account-cache";
 import { removeAccount } from "~/api/generated";
-import { invalidateAccountData } from "~/api/invalidate-account-data";
 
 export function useRemoveAccount(accountId: string) {
   return useMutation({

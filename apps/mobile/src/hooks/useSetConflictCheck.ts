@@ -1,8 +1,8 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
+import { invalidateAccountData } from "~/api/account-cache";
 import { updateCalendar } from "~/api/generated";
 import { listAccountsOptions } from "~/api/generated/@tanstack/react-query.gen";
-import { invalidateAccountData } from "~/api/invalidate-account-data";
 import { playHaptic } from "~/theme/haptics";
 
 const MUTATION_ID = "setConflictCheck";

@@ -1,5 +1,6 @@
 import { useMutation, useQueryClient } from "@tanstack/react-query";
 
+import { invalidateAccountData } from "~/api/account-cache";
 import { updateMe, type UserChanges, type UserResponse } from "~/api/generated";
 import { getMeOptions } from "~/api/generated/@tanstack/react-query.gen";
 import { playHaptic } from "~/theme/haptics";
@@ -31,8 +32,7 @@ export function useUpdateMe() {
     onSettled: () => {
       // An earlier refetch would undo the changes that are still waiting to be sent.
       const isLastChange = queryClient.isMutating({ mutationKey: [MUTATION_ID] }) === 1;
-      // Drafts, events and the partner's target depend on the user's settings too.
-      if (isLastChange) void queryClient.invalidateQueries();
+      if (isLastChange) void invalidateAccountData();
     },
   });
 }

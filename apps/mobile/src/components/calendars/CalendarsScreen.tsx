@@ -3,6 +3,7 @@ import Plus from "lucide-react-native/icons/plus";
 import { useCallback, useState } from "react";
 import { View } from "react-native";
 
+import { syncAccounts } from "~/api/account-cache";
 import { ActionButton } from "~/components/ui/ActionButton";
 import { AppText } from "~/components/ui/AppText";
 import { EnterView } from "~/components/ui/EnterView";
@@ -15,7 +16,6 @@ import { SkeletonGroup } from "~/components/ui/SkeletonRow";
 import { TabHeader } from "~/components/ui/TabHeader";
 import { useAccounts } from "~/hooks/useAccounts";
 import { useConnectAccount } from "~/hooks/useConnectAccount";
-import { useRefreshAccounts } from "~/hooks/useRefreshAccounts";
 import { formatCount } from "~/utils/text";
 import { AccountGroup } from "./AccountGroup";
 import { AccountOptionList } from "./AccountOptionList";
@@ -27,8 +27,7 @@ export function CalendarsScreen() {
   const accounts = accountsQuery.data;
   const hasAccounts = accounts !== undefined && accounts.length > 0;
 
-  const refreshAccounts = useRefreshAccounts();
-  useFocusEffect(useCallback(() => void refreshAccounts(), [refreshAccounts]));
+  useFocusEffect(useCallback(() => void syncAccounts(), []));
 
   return (
     <ScreenFrame
@@ -52,7 +51,7 @@ export function CalendarsScreen() {
           }
         />
       }
-      onRefresh={refreshAccounts}
+      onRefresh={syncAccounts}
       contentClassName="gap-2"
     >
       <QueryStatusBanner query={accountsQuery} subject="your calendars" />

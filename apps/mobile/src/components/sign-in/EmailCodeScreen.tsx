@@ -26,10 +26,19 @@ export function EmailCodeScreen({ email }: { email: string }) {
   const [code, setCode] = useState("");
   const canRetry = isTransientError(signIn.error);
 
+  function submitCode(completeCode: string) {
+    signIn.mutate(completeCode, {
+      onError: (error) => {
+        // A rejected code is cleared, so that the next one can be typed or autofilled.
+        if (!isTransientError(error)) setCode("");
+      },
+    });
+  }
+
   function changeCode(nextCode: string) {
     if (signIn.isPending || nextCode === code) return;
     setCode(nextCode);
-    if (nextCode.length === DIGIT_COUNT) signIn.mutate(nextCode);
+    if (nextCode.length === DIGIT_COUNT) submitCode(nextCode);
     else signIn.reset();
   }
 
@@ -49,14 +58,20 @@ export function EmailCodeScreen({ email }: { email: string }) {
         />
       </View>
       <OfflineBanner detail="Connect to sign in" />
-      {canRetry && <ErrorBanner error={signIn.error} onRetry={() => signIn.mutate(code)} />}
+      {canRetry && <ErrorBanner error={signIn.error} onRetry={() => submitCode(code)} />}
       {signIn.isPending && (
         <View className="items-center">
           <Spinner label="Checking the code" />
         </View>
       )}
       <View>
-        <ResendButton email={email} onSent={() => changeCode("")} />
+        <ResendButton
+          email={email}
+          onSent={() => {
+            setCode("");
+            signIn.reset();
+          }}
+        />
         <ActionButton label="Use a different email" variant="brandText" onPress={goBack} />
       </View>
     </ScreenFrame>

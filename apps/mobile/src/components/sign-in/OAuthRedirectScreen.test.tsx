@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { connectAccount } from "~/api/generated";
 import { runOAuthFlow, type OAuthRedirect } from "~/auth/oauth-flow";
@@ -18,6 +18,7 @@ async function renderRedirect(redirect: OAuthRedirect, { reachesBrowserSession =
   renderWithProviders(<OAuthRedirectScreen state={getLastOAuthState()} {...redirect} />, {
     services,
   });
+  await act(() => Promise.resolve());
 }
 
 test("goes back once the account is connected", async () => {
