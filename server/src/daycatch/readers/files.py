@@ -34,10 +34,10 @@ def read_content(
         return read_pdf(data)
     if media_type.startswith("audio/"):
         return read_audio(data)
+    if media_type == CALENDAR_MEDIA_TYPE:
+        return read_icalendar(data, context, charset)
 
     text = decode_text(data, charset)
-    if media_type == CALENDAR_MEDIA_TYPE:
-        return read_icalendar(text, context)
     is_html = media_type == HTML_MEDIA_TYPE
     document = read_html(text, context) if is_html else SourceDocument.from_text(text)
     _validate_text_length(document.text)

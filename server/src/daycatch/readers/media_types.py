@@ -1,11 +1,11 @@
 """Identifies a file by its content, since the names and types that apps report are unreliable."""
 
 import re
+from codecs import BOM_UTF16_BE, BOM_UTF16_LE
 
 import filetype
 
 from daycatch.readers.errors import ReaderError, ReaderErrorCode
-from daycatch.readers.text import decode_text
 
 PDF_MEDIA_TYPE = "application/pdf"
 CALENDAR_MEDIA_TYPE = "text/calendar"
@@ -38,10 +38,11 @@ _MEDIA_TYPES_BY_SIGNATURE = {
     "video/webm": "audio/webm",
 }
 
-_CONTROL_CHARACTER_PATTERN = re.compile(r"[\x00-\x08\x0e-\x19]")
+_NON_TEXT_PATTERN = re.compile(r"[\x00-\x08\x0e-\x19]|^\{\\rtf")
 _CALENDAR_PATTERN = re.compile(r"\s*BEGIN:VCALENDAR", re.IGNORECASE)
 _HTML_PATTERN = re.compile(
-    r"\s*<(!doctype html|!--|\?xml|(html|head|body|meta|title|style|script|div|table|p|h1)[\s>])",
+    r"\s*<(!doctype\s+html|!--|\?xml"
+    r"|(html|head|body|meta|title|style|script|main|article|section|div|table|[uod]l|p|h\d)[\s>])",
     re.IGNORECASE,
 )
 
@@ -50,7 +51,8 @@ def detect_media_type(data: bytes) -> str:
     """Return the media type of a file that some reader accepts, or raise `ReaderError`."""
     if not data:
         raise ReaderError(ReaderErrorCode.EMPTY_FILE, "data has 0 bytes")
-    header = decode_text(data[:_HEADER_SIZE])
+    encoding = "utf-16" if data.startswith((BOM_UTF16_LE, BOM_UTF16_BE)) else "utf-8-sig"
+    header = data[:_HEADER_SIZE].decode(encoding, errors="ignore")
     if _CALENDAR_PATTERN.match(header):
         return CALENDAR_MEDIA_TYPE
     if _HTML_PATTERN.match(header):
@@ -58,7 +60,7 @@ def detect_media_type(data: bytes) -> str:
     if header.lstrip().startswith("%PDF-"):
         return PDF_MEDIA_TYPE
     # Text comes before signatures, since some are ordinary letters: "BMX race" starts like a BMP.
-    if not _CONTROL_CHARACTER_PATTERN.search(header):
+    if not _NON_TEXT_PATTERN.search(header):
         return TEXT_MEDIA_TYPE
     signature_type = filetype.guess_mime(data)
     if signature_type not in _MEDIA_TYPES_BY_SIGNATURE:

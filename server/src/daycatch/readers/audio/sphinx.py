@@ -10,7 +10,9 @@ from daycatch.readers.audio.model_cache import ensure_speech_model
 from daycatch.readers.audio.preprocessing import contains_speech, prepare_samples
 from daycatch.readers.audio.pronunciations import strip_variant_number
 from daycatch.readers.audio.transcriber import RecognizedWord
+from daycatch.readers.audio.word_scores import WordScores
 
+FRAMES_PER_SECOND = 100
 MAX_ACTIVE_HMM_COUNT = 3000
 
 # The decoder reports silence and noise as words such as "<sil>" and "[NOISE]".
@@ -39,12 +41,15 @@ class SphinxTranscriber:
             self._decoder.start_utt()
             self._decoder.process_raw(prepare_samples(samples).tobytes(), full_utt=True)
             self._decoder.end_utt()
-            return [
-                RecognizedWord(self._get_spelling(segment.word), min(segment.prob, 1.0))
-                for segment in self._decoder.seg() or ()
-                if not segment.word.startswith(_FILLER_PREFIXES)
-            ]
+            return self._collect_words() if self._decoder.hyp() else []
 
-    def _get_spelling(self, dictionary_entry: str) -> str:
-        word = strip_variant_number(dictionary_entry)
-        return self._proper_nouns.get(word, word)
+    def _collect_words(self) -> list[RecognizedWord]:
+        scores = WordScores(self._decoder.get_lattice())
+        words = []
+        for segment in self._decoder.seg():
+            if not segment.word.startswith(_FILLER_PREFIXES):
+                word = strip_variant_number(segment.word)
+                middle_frame = (segment.start_frame + segment.end_frame) / 2
+                score = scores.get_score(word, middle_frame / FRAMES_PER_SECOND)
+                words.append(RecognizedWord(self._proper_nouns.get(word, word), score))
+        return words

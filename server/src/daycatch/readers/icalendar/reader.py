@@ -1,33 +1,42 @@
 """Reads the upcoming events of an iCalendar file."""
 
+import re
 import time
 from collections import defaultdict
 from collections.abc import Iterator
 from datetime import date, datetime, timedelta
+from zoneinfo import ZoneInfo
 
 from daycatch.core.schedule import Schedule, Span
 from daycatch.extraction.document import ExtractionContext, SourceDocument, StructuredEvent
 from daycatch.readers.errors import ReaderError, ReaderErrorCode
-from daycatch.readers.icalendar.parsing import Entry, parse_entries
+from daycatch.readers.icalendar.entries import Entry, parse_entries
 from daycatch.readers.icalendar.series import Expansion, build_series, expand_entry
 from daycatch.readers.structured_events import EMPTY_RANGE, build_structured_document, is_upcoming
+from daycatch.readers.text import decode_text
 
-MAX_CALENDAR_LENGTH = 3_000_000
+MAX_CALENDAR_BYTES = 3 * 1024 * 1024
 MAX_EXPANSION_CPU_SECONDS = 5
 EXPANSION_PERIOD = timedelta(days=2 * 366)
 NO_EVENTS_TEXT = "This calendar has no upcoming events."
 
+# Lines are folded by byte count, which can split a UTF-8 character.
+_FOLD_IN_CHARACTER_PATTERN = re.compile(rb"\r?\n[ \t](?=[\x80-\xbf])")
 
-def read_icalendar(text: str, context: ExtractionContext) -> SourceDocument:
-    if len(text) > MAX_CALENDAR_LENGTH:
+
+def read_icalendar(
+    data: bytes, context: ExtractionContext, charset: str | None = None
+) -> SourceDocument:
+    if len(data) > MAX_CALENDAR_BYTES:
         raise ReaderError(
             ReaderErrorCode.TEXT_TOO_LONG,
-            f"calendar length is {len(text)}, limit is {MAX_CALENDAR_LENGTH}",
+            f"calendar has {len(data)} bytes, limit is {MAX_CALENDAR_BYTES}",
         )
+    text = decode_text(_FOLD_IN_CHARACTER_PATTERN.sub(b"", data), charset)
     try:
         events = _convert_entries(parse_entries(text, context.time_zone), context)
-    except (ValueError, TypeError, LookupError, AttributeError, OverflowError, OSError) as error:
-        # icalendar and dateutil raise all of these for malformed values, and quote the content.
+    except (ValueError, TypeError, LookupError, OverflowError) as error:
+        # dateutil raises all of these for malformed rules, and its messages quote the content.
         raise ReaderError(
             ReaderErrorCode.CORRUPT_FILE, f"calendar parsing raised {type(error).__name__}"
         ) from None
@@ -54,7 +63,10 @@ def _convert_entries(entries: list[Entry], context: ExtractionContext) -> list[S
     # An update for one occurrence arrives without its series.
     for overrides in overrides_by_uid.values():
         for original_start, override in overrides.items():
-            events += _convert_occurrence(override, override.span, original_start.date(), context)
+            is_utc = original_start.tzname() == "UTC"
+            zone = ZoneInfo(context.time_zone) if is_utc else original_start.tzinfo
+            original_date = original_start.astimezone(zone).date()
+            events += _convert_occurrence(override, override.span, original_date, context)
     return events
 
 

@@ -12,7 +12,7 @@ from dateutil.rrule import rrulestr
 from daycatch.core.recurrence import UnsupportedRecurrenceError, parse_rrule
 from daycatch.core.schedule import Schedule, Span, build_schedule
 from daycatch.extraction.document import ExtractionContext
-from daycatch.readers.icalendar.parsing import Entry
+from daycatch.readers.icalendar.entries import Entry
 from daycatch.readers.icalendar.time_zones import find_iana_name
 from daycatch.readers.structured_events import is_upcoming
 

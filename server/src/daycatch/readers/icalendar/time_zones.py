@@ -1,8 +1,4 @@
-"""Resolves the time zone names of one iCalendar file.
-
-The icalendar library caches VTIMEZONE definitions by name for the whole process, so one file's
-"Customized Time Zone" would shift the times of every later file. It never sees a definition.
-"""
+"""Resolves the time zone names of one iCalendar file."""
 
 import re
 from datetime import datetime, timedelta, tzinfo
@@ -13,21 +9,19 @@ from zoneinfo import ZoneInfo, available_timezones
 from dateutil.tz import tzical
 from icalendar.timezone.windows_to_olson import WINDOWS_TO_OLSON
 
+from daycatch.readers.icalendar.components import Component
+
 MAX_DEFINITION_LINE_COUNT = 500
 
-# dateutil rejects every other property, and the extensions that calendar programs add.
-_OBSERVANCE_LINE_PATTERN = re.compile(r"(BEGIN|END|DTSTART|TZOFFSET(FROM|TO)|RRULE|RDATE):")
-_FREQUENT_RULE_PATTERN = re.compile(r"FREQ=(?!YEARLY)|BY(HOUR|MINUTE|SECOND)=\d+,")
+# dateutil rejects the other properties that calendar programs add.
+_OBSERVANCE_PROPERTIES = ("DTSTART", "TZOFFSETFROM", "TZOFFSETTO", "RRULE", "RDATE")
+_FREQUENT_RULE_PATTERN = re.compile(r"FREQ=(?!YEARLY)|INTERVAL=0|BY(HOUR|MINUTE|SECOND)=\d+,")
 
 
 class TimeZoneResolver:
-    def __init__(self, definitions: list[list[str]]) -> None:
-        """Each item of `definitions` holds the content lines of one VTIMEZONE."""
+    def __init__(self, definitions: list[Component]) -> None:
         self._definitions = {
-            _normalize_name(line.partition(":")[2]): lines
-            for lines in definitions
-            for line in lines
-            if line.upper().startswith("TZID")
+            _normalize_name(definition.get_value("TZID")): definition for definition in definitions
         }
         self._defined_zones: dict[str, tzinfo | None] = {}
 
@@ -35,9 +29,10 @@ class TimeZoneResolver:
         """Prefer the IANA database to the file's definition, which is often out of date."""
         key = _normalize_name(name)
         # A vendor prefix, as in "/mozilla.org/20050126_1/Europe/London", precedes an IANA name.
-        unprefixed_key = "/".join(key.split("/")[-2:])
-        if iana_name := _load_iana_names().get(key) or _load_iana_names().get(unprefixed_key):
-            return ZoneInfo(iana_name)
+        segments = key.split("/")
+        for segment_count in (3, 2, 1):
+            if iana_name := _load_iana_names().get("/".join(segments[-segment_count:])):
+                return ZoneInfo(iana_name)
         if key in self._definitions and key not in self._defined_zones:
             self._defined_zones[key] = _parse_definition(self._definitions[key])
         return self._defined_zones.get(key)
@@ -62,12 +57,17 @@ def _load_iana_names() -> dict[str, str]:
 
 
 def _normalize_name(name: str) -> str:
-    return name.replace("\\", "").strip(' "').lower()
+    return name.strip(' "').lower()
 
 
-def _parse_definition(lines: list[str]) -> tzinfo | None:
-    begin_line, *other_lines = filter(_OBSERVANCE_LINE_PATTERN.match, map(str.upper, lines))
-    definition = "\n".join([begin_line, "TZID:custom", *other_lines])
+def _parse_definition(component: Component) -> tzinfo | None:
+    lines = ["BEGIN:VTIMEZONE", "TZID:custom"]
+    for observance in component.children:
+        lines.append(f"BEGIN:{observance.name}")
+        for name in _OBSERVANCE_PROPERTIES:
+            lines += [f"{name}:{item.value}" for item in observance.list_properties(name)]
+        lines.append(f"END:{observance.name}")
+    definition = "\n".join([*lines, "END:VTIMEZONE"]).upper()
     if len(lines) > MAX_DEFINITION_LINE_COUNT or _FREQUENT_RULE_PATTERN.search(definition):
         raise ValueError("VTIMEZONE has too many transitions")
     zone: tzinfo | None = tzical(StringIO(definition)).get()

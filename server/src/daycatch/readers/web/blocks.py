@@ -9,6 +9,8 @@ from daycatch.extraction.document import Block, BlockKind
 from daycatch.readers.text import collapse_whitespace
 from daycatch.readers.web.tables import build_table_blocks, is_data_table
 
+MAX_LABEL_WORD_COUNT = 2
+
 _KINDS_BY_TAG = {
     "li": BlockKind.LIST_ITEM,
     **dict.fromkeys(("h1", "h2", "h3", "h4", "h5", "h6", "summary"), BlockKind.HEADING),
@@ -77,7 +79,8 @@ class _BlockWriter:
 
     def _write_boundary(self, element: HtmlElement) -> None:
         class_names = element.get("class", "").lower()
-        if _is_block(element):
+        is_item_line = self._kinds[-1] is BlockKind.LIST_ITEM and element.tag in ("p", "div")
+        if _is_block(element) and not is_item_line:
             self.end_block()
         elif _breaks_line(element):
             self._end_line()
@@ -91,7 +94,7 @@ class _BlockWriter:
     def _end_line(self) -> None:
         """Keep a label such as "When:" on the line of its value."""
         line = "".join(self._lines[-1]).strip()
-        if line.endswith(":") and " " not in line:
+        if line.endswith(":") and len(line.split()) <= MAX_LABEL_WORD_COUNT:
             self.write_text(" ")
         elif line:
             self._lines.append([])

@@ -15,6 +15,7 @@ _LINK_PATTERN = re.compile(
     re.VERBOSE,
 )
 _SCHEME_PATTERN = re.compile(r"[a-z][a-z0-9+.-]*://", re.IGNORECASE)
+_WEBCAL_SCHEME_PATTERN = re.compile(r"^webcals?://", re.IGNORECASE)
 _INVISIBLE_CHARACTER_PATTERN = re.compile("[\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
 _TRAILING_PUNCTUATION = ".,;:!?'’*…"
 _BRACKET_PAIRS = ("()", "[]")
@@ -23,7 +24,7 @@ _BRACKET_PAIRS = ("()", "[]")
 def find_links(text: str) -> list[str]:
     """Return the distinct links of `text` in order, each with a scheme."""
     matches = _LINK_PATTERN.findall(_INVISIBLE_CHARACTER_PATTERN.sub("", text))
-    return list(dict.fromkeys(add_default_scheme(_strip_punctuation(link)) for link in matches))
+    return list(dict.fromkeys(_add_default_scheme(_strip_punctuation(link)) for link in matches))
 
 
 def is_only_link(text: str) -> bool:
@@ -32,7 +33,11 @@ def is_only_link(text: str) -> bool:
     return len(find_links(text)) == 1 and not any(map(str.isalnum, remainder))
 
 
-def add_default_scheme(link: str) -> str:
+def to_http_url(link: str) -> str:
+    return _WEBCAL_SCHEME_PATTERN.sub("https://", _add_default_scheme(link.strip()))
+
+
+def _add_default_scheme(link: str) -> str:
     return link if _SCHEME_PATTERN.match(link) else f"https://{link}"
 
 

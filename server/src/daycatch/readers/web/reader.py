@@ -1,24 +1,19 @@
 """Reads whatever a link leads to."""
 
-import re
-
 from daycatch.extraction.document import ExtractionContext, SourceDocument
 from daycatch.readers.errors import ReaderError, ReaderErrorCode
 from daycatch.readers.files import read_content
 from daycatch.readers.media_types import HTML_MEDIA_TYPE, TEXT_MEDIA_TYPE, detect_media_type
 from daycatch.readers.web.fetching import FetchPolicy, fetch_page
-from daycatch.readers.web.links import add_default_scheme
+from daycatch.readers.web.links import to_http_url
 from daycatch.readers.web.login import is_login_path
-
-_WEBCAL_SCHEME_PATTERN = re.compile(r"^webcals?://", re.IGNORECASE)
 
 
 def read_url(
     url: str, context: ExtractionContext, policy: FetchPolicy | None = None
 ) -> SourceDocument:
     """Read a web page, text, PDF, image or calendar, or raise `ReaderError`."""
-    http_url = _WEBCAL_SCHEME_PATTERN.sub("https://", add_default_scheme(url.strip()))
-    page = fetch_page(http_url, policy or FetchPolicy())
+    page = fetch_page(to_http_url(url), policy or FetchPolicy())
     if page.redirect_path and is_login_path(page.redirect_path):
         raise ReaderError(ReaderErrorCode.PAGE_NEEDS_LOGIN, "redirect leads to a login path")
     if not page.content:

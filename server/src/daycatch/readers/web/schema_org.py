@@ -3,7 +3,7 @@
 import json
 from collections.abc import Iterator
 from contextlib import suppress
-from datetime import datetime, time
+from datetime import datetime, time, timedelta
 from typing import Any
 from zoneinfo import ZoneInfo
 
@@ -16,6 +16,8 @@ from daycatch.readers.structured_events import DEFAULT_DURATION, EMPTY_RANGE, ON
 from daycatch.readers.text import strip_markup
 
 Item = dict[str, Any]
+
+MAX_TIMED_DURATION = timedelta(days=3)
 
 _EVENT_TYPE_SUFFIXES = ("Event", "EventSeries", "Festival", "CourseInstance", "Hackathon")
 _CANCELLED_STATUS_SUFFIXES = ("EventCancelled", "EventPostponed")
@@ -98,6 +100,8 @@ def _parse_span(item: Item, user_zone: ZoneInfo) -> Span:
     end_value = _get_text(item, "endDate").upper() or start_value
     start, end = datetime.fromisoformat(start_value), datetime.fromisoformat(end_value)
     has_end_time = ":" in end_value
+    if start == end and start.time() == time.min and start.tzinfo:
+        raise ValueError("startDate may be a date or a time converted to UTC")
     # Publishing tools write an all-day event as dates, or as 00:00 to 23:59 or to a later 00:00.
     if start.time() == time.min and not time.min < end.time() < _LAST_MINUTE:
         is_exclusive = has_end_time and end.time() == time.min
@@ -108,6 +112,8 @@ def _parse_span(item: Item, user_zone: ZoneInfo) -> Span:
 
     start = start.replace(tzinfo=start.tzinfo or user_zone)
     end = end.replace(tzinfo=end.tzinfo or start.tzinfo)
+    if end - start > MAX_TIMED_DURATION:
+        raise ValueError("startDate and endDate bound a series, not one event")
     return Span.from_times(start, end if end > start else start + DEFAULT_DURATION)
 
 
