@@ -1,5 +1,6 @@
 import type { ComponentType } from "react";
 
+import type { HighlightedTextInputProps } from "~/components/capture/HighlightedTextInput";
 import type { DeviceCalendarService } from "./calendar-types";
 
 export type PermissionName = "calendar" | "camera" | "microphone" | "notifications";
@@ -170,4 +171,6 @@ export interface DeviceServices {
 
   /** A pill that shows a date or a time and opens the system picker. */
   DateTimePicker: ComponentType<DateTimePickerProps>;
+  /** A multiline input that colors parts of its value. */
+  HighlightedTextInput: ComponentType<HighlightedTextInputProps>;
 }

@@ -1,7 +1,7 @@
 import { onlineManager } from "@tanstack/react-query";
 
 import { ApiError, hasErrorCode } from "~/api/api-error";
-import { createCapture } from "~/api/generated";
+import { createCapture, deleteCapture } from "~/api/generated";
 import { invalidateTags } from "~/api/query-client";
 import { fetchWithRequestTimeout, fetchWithUploadTimeout } from "~/api/timeout-fetch";
 import type { DeviceServices } from "~/device/device-services";
@@ -64,12 +64,15 @@ async function sendCapture(services: DeviceServices, capture: QueuedCapture, use
   }
   const body = await buildCaptureBody(services, capture);
   if (getSignedInUserId() !== userId) throw new Error(`userId=${userId} is no longer signed in`);
-  if (!findQueuedCapture(capture.id)) return;
+
+  const wasDiscarded = () => findQueuedCapture(capture.id) === undefined;
+  if (wasDiscarded()) return;
   await createCapture({
     body,
     bodySerializer: () => serializeCaptureBody(body),
     fetch: capture.files.length > 0 ? fetchWithUploadTimeout : fetchWithRequestTimeout,
   });
+  if (wasDiscarded()) await deleteCapture({ path: { capture_id: capture.id } });
 }
 
 /** Does nothing while offline, signed out or already uploading. Records a failure on the capture. */

@@ -2,6 +2,7 @@ import type { DeviceServices } from "~/device/device-services";
 import { createPkcePair } from "~/device/expo/pkce";
 import { AuthBrowser } from "../system/AuthBrowser";
 import { DateTimePicker } from "../system/DateTimePicker";
+import { HighlightedTextInput } from "../system/HighlightedTextInput";
 import { SettingsDialog } from "../system/SettingsDialog";
 import { ShareDialog } from "../system/ShareDialog";
 import { openSystemDialog } from "../system/SystemDialogHost";
@@ -62,4 +63,5 @@ export const browserServices: DeviceServices = {
   registerBackgroundTask: () => undefined,
   calendars,
   DateTimePicker,
+  HighlightedTextInput,
 };

@@ -3,6 +3,7 @@ import { randomUUID } from "expo-crypto";
 import { openSettings } from "expo-linking";
 import { BackHandler, Platform, Share } from "react-native";
 
+import { HighlightedTextInput } from "~/components/capture/HighlightedTextInput";
 import type { DeviceServices } from "../device-services";
 import { getApiBaseUrl } from "./api-base-url";
 import { registerBackgroundTask } from "./background-task";
@@ -51,4 +52,5 @@ export const expoServices: DeviceServices = {
   registerBackgroundTask,
   calendars,
   DateTimePicker,
+  HighlightedTextInput,
 };

@@ -1,5 +1,6 @@
 import { Pressable, Text } from "react-native";
 
+import { HighlightedTextInput } from "~/components/capture/HighlightedTextInput";
 import type { DateTimePickerProps, DeviceServices, LocalFile } from "../device-services";
 import { createFakeCalendarService } from "./fake-calendar-service";
 
@@ -90,6 +91,7 @@ export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}
     registerBackgroundTask: jest.fn(),
     calendars: createFakeCalendarService(),
     DateTimePicker: FakeDateTimePicker,
+    HighlightedTextInput,
     ...overrides,
   };
 }
