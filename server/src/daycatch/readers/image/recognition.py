@@ -1,7 +1,6 @@
 """Finds and transcribes the text lines of an image."""
 
-from itertools import pairwise
-from statistics import fmean, median
+from statistics import fmean
 
 import numpy as np
 from PIL import Image
@@ -16,13 +15,16 @@ from daycatch.readers.image.engine import (
 )
 from daycatch.readers.image.rectification import rectify_image
 from daycatch.readers.layout.lines import Line, Word
+from daycatch.readers.layout.typography import estimate_em_width
 
 MAX_RECOGNITION_PIXEL_COUNT = 2048 * 2048
-DETECTION_PIXEL_COUNT = 1_300_000
+DETECTION_PIXEL_COUNT = 1_000_000
 MIN_LINE_SCORE = 0.5
 # The slope of a shorter quad is noise, so it is replaced by its bounding rectangle.
 MIN_SLOPED_ASPECT_RATIO = 2
-DEFAULT_CHARACTER_ASPECT_RATIO = 0.45
+# The detector pads small text most. Layout expects the height of a font, so padding is cut off.
+LINE_HEIGHT_IN_EM = 1.3
+MIN_HEIGHT_SHARE = 0.7
 
 
 def recognize_lines(image: Image.Image) -> list[Line]:
@@ -33,32 +35,38 @@ def recognize_lines(image: Image.Image) -> list[Line]:
 
 
 def _recognize_line(image: Image.Image, quad: FloatArray) -> Line | None:
-    (left, top), (right, bottom) = quad.min(axis=0), quad.max(axis=0)
+    (left, top), (right, bottom) = quad.min(axis=0).tolist(), quad.max(axis=0).tolist()
     if right - left < MIN_SLOPED_ASPECT_RATIO * (bottom - top):
         quad = np.array([[left, top], [right, top], [right, bottom], [left, bottom]])
     line_image = crop_quad(image, quad)
     words = recognize_words(line_image)
-    if not words or np.mean([score for word in words for score in word.scores]) < MIN_LINE_SCORE:
+    if not words or fmean(score for word in words for score in word.scores) < MIN_LINE_SCORE:
         return None
-    half_width = _estimate_character_width(words, line_image.height) / 2
+    em_size = _estimate_em_size(words) or line_image.height / LINE_HEIGHT_IN_EM
+    height_share = min(1, max(MIN_HEIGHT_SHARE, LINE_HEIGHT_IN_EM * em_size / line_image.height))
+    center_y, half_height = (top + bottom) / 2, height_share * line_image.height / 2
     return Line(
-        words=tuple(
-            Word(
-                text=correct_word(word.text),
-                left=float(left + word.centers[0] - half_width),
-                right=float(left + word.centers[-1] + half_width),
-                recognition_score=_score_word(word),
-            )
-            for word in words
-        ),
-        top=float(top + bottom - line_image.height) / 2,
-        bottom=float(top + bottom + line_image.height) / 2,
+        words=tuple(_build_word(word, left, em_size) for word in words),
+        top=center_y - half_height,
+        bottom=center_y + half_height,
     )
 
 
-def _estimate_character_width(words: list[RecognizedWord], line_height: float) -> float:
-    pitches = [right - left for word in words for left, right in pairwise(word.centers)]
-    return median(pitches) if pitches else DEFAULT_CHARACTER_ASPECT_RATIO * line_height
+def _estimate_em_size(words: list[RecognizedWord]) -> float | None:
+    """Measure from each word's first character to its last. Single characters give None."""
+    words = [word for word in words if len(word.text) > 1]
+    pixel_distance = sum(word.centers[-1] - word.centers[0] for word in words)
+    em_distance = sum(estimate_em_width(word.text[:-1] + word.text[1:]) / 2 for word in words)
+    return pixel_distance / em_distance if words else None
+
+
+def _build_word(word: RecognizedWord, line_left: float, em_size: float) -> Word:
+    return Word(
+        text=correct_word(word.text),
+        left=line_left + word.centers[0] - em_size * estimate_em_width(word.text[0]) / 2,
+        right=line_left + word.centers[-1] + em_size * estimate_em_width(word.text[-1]) / 2,
+        recognition_score=_score_word(word),
+    )
 
 
 def _score_word(word: RecognizedWord) -> float:

@@ -11,9 +11,18 @@ from daycatch.readers.layout.wrapping import (
     join_wrapped_lines,
 )
 
+# If this share of a page's lines is hard to read, a whole event may be missing from its text.
+ILLEGIBLE_LINE_SHARE = 0.2
 
-def build_block(element: Element) -> Block:
-    score = compute_recognition_score(element.lines)
+
+def build_blocks(page: list[Element]) -> list[Block]:
+    scores = sorted(compute_recognition_score([line]) for element in page for line in element.lines)
+    page_score = scores[int(ILLEGIBLE_LINE_SHARE * len(scores))] if scores else 0
+    return [_build_block(element, page_score) for element in page]
+
+
+def _build_block(element: Element, page_score: float) -> Block:
+    score = min(page_score, compute_recognition_score(element.lines))
     match element:
         case Heading(lines):
             return Block(BlockKind.HEADING, join_wrapped_lines(lines), score)

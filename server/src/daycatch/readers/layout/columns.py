@@ -65,11 +65,11 @@ def is_temporal_column(column: Sequence[Line]) -> bool:
 
 
 def is_date_column(column: Sequence[Line]) -> bool:
-    return is_temporal_column(column) and _has_date(column)
+    return is_temporal_column(column) and any(map(_has_date, column))
 
 
-def _has_date(column: Sequence[Line]) -> bool:
-    return any(line.cues.fields & (Field.MONTH | Field.WEEKDAY) for line in column)
+def _has_date(line: Line) -> bool:
+    return bool(line.cues.fields & (Field.MONTH | Field.WEEKDAY))
 
 
 def _is_majority(flags: list[bool]) -> bool:
@@ -78,7 +78,7 @@ def _is_majority(flags: list[bool]) -> bool:
 
 def _is_plain_table(columns: list[list[Line]], bands: list[list[Line]]) -> bool:
     """Decide for columns of which none holds only dates or times."""
-    dated_counts = [sum(bool(line.cues.fields & Field.DATE) for line in c) for c in columns]
+    dated_counts = [sum(map(_has_date, column)) for column in columns]
     if is_header(bands[0]):
         return max(dated_counts) > 1 or sum(len(band) == len(columns) for band in bands) > 3
     has_prose = any(sum(map(is_prose, column)) >= MIN_PROSE_LINE_COUNT for column in columns)

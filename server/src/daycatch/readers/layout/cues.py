@@ -62,7 +62,8 @@ class Cues:
 def find_cues(text: str) -> Cues:
     raw_tokens = tokenize_text(text)
     tokens = [token for token in parse_tokens(raw_tokens) if not token.is_punctuation]
-    fields = [Field.DAY] if _is_day_number(tokens) else [_get_fields(t.node) for t in tokens]
+    is_day_number = _is_day_number(raw_tokens)
+    fields = [Field.DAY if is_day_number else _get_fields(token.node) for token in tokens]
     lengths = [len(token.text) for token in tokens]
     temporal_length = sum(length for length, field in zip(lengths, fields, strict=True) if field)
     label = join_words(raw_tokens).rstrip(" :.")
@@ -90,10 +91,12 @@ def _is_connector(token: Token) -> bool:
 
 
 def _is_day_number(tokens: Sequence[Token]) -> bool:
-    match [token.node for token in tokens]:
-        case [Number(value=value) | Ordinal(value=value)]:
-            return 1 <= value <= MAX_DAY_NUMBER and tokens[0].text[0].isdigit()
-    return False
+    """Whether the whole text is a number or a range that can be days: "6", "6th", "21-22"."""
+    return all(
+        isinstance(token.node, Number | Ordinal) and 1 <= token.node.value <= MAX_DAY_NUMBER
+        for token in tokens
+        if not token.is_punctuation
+    )
 
 
 def _get_fields(node: object) -> Field:

@@ -4,7 +4,8 @@ from collections.abc import Sequence
 
 from daycatch.extraction.document import Block, Medium, SourceDocument
 from daycatch.readers.errors import ReaderError, ReaderErrorCode
-from daycatch.readers.layout.blocks import build_block
+from daycatch.readers.layout.blocks import build_blocks
+from daycatch.readers.layout.date_badges import merge_date_badges
 from daycatch.readers.layout.elements import Element
 from daycatch.readers.layout.forms import resolve_options
 from daycatch.readers.layout.fragments import repair_fragments
@@ -30,8 +31,12 @@ def _build_page_blocks(lines: list[Line]) -> list[Block]:
         lines = grid.other_lines
         # A grid without entries, as on a year's overview, must not split the text beside it.
         if grid.rows:
-            elements += build_elements([line for line in lines if line.center_y < grid.top])
+            elements += _build_flow([line for line in lines if line.center_y < grid.top])
             elements += grid.rows
             lines = [line for line in lines if line.center_y >= grid.top]
-    elements += build_elements(resolve_options(lines))
-    return [build_block(element) for element in mark_headings(elements)]
+    elements += _build_flow(lines)
+    return build_blocks(mark_headings(elements))
+
+
+def _build_flow(lines: list[Line]) -> list[Element]:
+    return build_elements(merge_date_badges(resolve_options(lines)))

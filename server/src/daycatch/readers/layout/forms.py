@@ -9,7 +9,7 @@ EMPTY_BOXES = "☐□口○◯"
 TICKED_BOXES = "☒☑✓✔√×■●区"
 
 _BOX = rf"(?:[{EMPTY_BOXES}{TICKED_BOXES}]\s*)?"
-_WEEKDAY = r"(?<![a-z])(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*\.?"
+_WEEKDAY = r"(?:mon|tues?|wed(?:nes)?|thu(?:rs?)?|fri|sat(?:ur)?|sun)(?:day)?\.?"
 _OPTION_LIST_PATTERN = re.compile(
     rf"{_BOX}(?<![a-z])a\.?m\.?[\s/]*{_BOX}p\.?m\b\.?|(?:{_BOX}{_WEEKDAY}\s*){{5,7}}", re.IGNORECASE
 )

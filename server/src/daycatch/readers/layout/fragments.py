@@ -21,7 +21,7 @@ def repair_fragments(lines: list[Line]) -> list[Line]:
         cell_starts = [line.left for neighbor in neighbors for line in neighbor[1:]]
         for line in band:
             repaired += _split_cells(line, cell_starts)
-    return [line for line in repaired if any(map(str.isalnum, line.text)) or line.text == "#"]
+    return [line for line in repaired if any(map(str.isalnum, line.text)) or line.text in "#&"]
 
 
 def _merge_fragments(band: Band) -> Band:

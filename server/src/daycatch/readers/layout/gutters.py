@@ -2,6 +2,7 @@
 
 from bisect import bisect
 from collections.abc import Sequence
+from heapq import nlargest
 from itertools import pairwise
 from typing import NamedTuple
 
@@ -11,6 +12,7 @@ from daycatch.readers.layout.lines import Line, compute_median_height, group_ban
 MIN_GUTTER_WIDTH = 0.3
 # The share of a table's bands that may span a gutter, as "No game: spring break" does.
 MAX_SPANNING_SHARE = 0.25
+SAMPLE_BAND_COUNT = 5
 
 
 class Gutter(NamedTuple):
@@ -42,15 +44,19 @@ def find_gutters(lines: Sequence[Line]) -> list[Gutter]:
 def find_cell_gutters(lines: Sequence[Line]) -> list[Gutter]:
     """Return the gutters of a table, ignoring the few lines that span several of its columns."""
     bands = group_bands(lines)
-    gaps = [Gutter(left.right, right.left) for band in bands for left, right in pairwise(band)]
+    gaps = [gap for band in bands for gap in _find_gaps(band)]
     spanning_lines: set[Line] = set()
-    for gap in gaps:
-        crossing = [line for line in lines if is_spanning(line, gap)]
-        aligned_count = sum(other.left < gap.center < other.right for other in gaps)
-        max_count = min(aligned_count - 1, max(1, MAX_SPANNING_SHARE * len(bands)))
-        if len(crossing) <= max_count:
-            spanning_lines.update(crossing)
+    for band in nlargest(SAMPLE_BAND_COUNT, bands, key=len):
+        for gap in _find_gaps(band):
+            crossing = [line for line in lines if is_spanning(line, gap)]
+            aligned_count = sum(other.left < gap.center < other.right for other in gaps)
+            if len(crossing) <= min(aligned_count - 1, max(1, MAX_SPANNING_SHARE * len(bands))):
+                spanning_lines.update(crossing)
     return find_gutters([line for line in lines if line not in spanning_lines] or lines)
+
+
+def _find_gaps(band: Sequence[Line]) -> list[Gutter]:
+    return [Gutter(left.right, right.left) for left, right in pairwise(band)]
 
 
 def is_spanning(line: Line, gutter: Gutter) -> bool:

@@ -7,6 +7,7 @@ from functools import cached_property
 from statistics import fmean, median
 
 from daycatch.readers.layout.cues import Cues, find_cues
+from daycatch.readers.layout.typography import estimate_em_width
 
 # Lines share a band when they overlap vertically by this share of the smaller height.
 MIN_BAND_OVERLAP = 0.55
@@ -55,7 +56,7 @@ class Line:
     @cached_property
     def font_size(self) -> float:
         """A relative size. Character width steadies the noisy height, and grows with weight."""
-        return math.sqrt(self.height * abs(compute_character_width(self.words)))
+        return math.sqrt(self.height * estimate_em_size(self.words))
 
     @property
     def center_x(self) -> float:
@@ -96,8 +97,10 @@ def merge_lines(band: Band) -> Line:
     return Line(tuple(word for line in band for word in line.words), widest.top, widest.bottom)
 
 
-def compute_character_width(words: Sequence[Word]) -> float:
-    return sum(word.right - word.left for word in words) / sum(len(word.text) for word in words)
+def estimate_em_size(words: Sequence[Word]) -> float:
+    """Return the font size at which a typical typeface gives `words` their width."""
+    width = sum(abs(word.right - word.left) for word in words)
+    return width / sum(estimate_em_width(word.text) for word in words)
 
 
 def compute_median_height(lines: Sequence[Line]) -> float:

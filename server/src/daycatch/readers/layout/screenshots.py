@@ -2,14 +2,13 @@
 
 import re
 from dataclasses import replace
-from statistics import median
 
 from daycatch.readers.layout.cues import Field, find_cues
 from daycatch.readers.layout.lines import (
     Band,
     Line,
     Word,
-    compute_character_width,
+    estimate_em_size,
     flatten_bands,
     group_bands,
     replace_text,
@@ -18,8 +17,8 @@ from daycatch.readers.layout.lines import (
 # In line heights, from the top of the image.
 MAX_STATUS_BAR_OFFSET = 1.5
 MAX_STATUS_ITEM_LENGTH = 20
-# A timestamp's characters are narrower than this share of the message's.
-MAX_TIMESTAMP_WIDTH_RATIO = 0.95
+# Relative to the font size of the messages.
+MAX_TIMESTAMP_SIZE_RATIO = 0.92
 MAX_TIMESTAMP_WORD_COUNT = 3
 EVENT_MINUTE_STEP = 5
 
@@ -35,6 +34,8 @@ _RECEIPT_PATTERN = re.compile(
 
 
 def remove_screenshot_controls(lines: list[Line]) -> list[Line]:
+    if not lines:
+        return []
     bands = group_bands(lines)
     has_status_bar = len(bands) > 1 and _is_status_bar(bands[0])
     lines = flatten_bands(bands[1:] if has_status_bar else bands)
@@ -72,17 +73,20 @@ def _is_receipt(line: Line, has_status_bar: bool) -> bool:
     return bool(_RECEIPT_PATTERN.fullmatch(line.text)) and (has_status_bar or line.text != "Read")
 
 
+def _compute_max_timestamp_size(lines: list[Line]) -> float:
+    """Measure the messages by the longest line, because names and controls are short."""
+    longest = max(lines, key=lambda line: (not line.cues.is_temporal, len(line.words)))
+    return MAX_TIMESTAMP_SIZE_RATIO * estimate_em_size(longest.words)
+
+
 def _find_timestamps(lines: list[Line]) -> dict[Line, tuple[Word, ...]]:
     """Return the last words of each line that ends in a time in smaller type than the messages."""
-    widths = [compute_character_width(line.words) for line in lines if not line.cues.is_temporal]
-    if not widths:
-        return {}
-    max_width = MAX_TIMESTAMP_WIDTH_RATIO * median(widths)
+    max_size = _compute_max_timestamp_size(lines)
     timestamps = {}
     for line in lines:
         for word_count in range(1, MAX_TIMESTAMP_WORD_COUNT + 1):
             message, suffix = line.words[:-word_count], line.words[-word_count:]
-            if _match_timestamp(suffix) and compute_character_width(suffix[:1]) < max_width:
+            if _match_timestamp(suffix) and estimate_em_size(suffix[:1]) < max_size:
                 if not (message and find_cues(message[-1].text).ends_with_connector):
                     timestamps[line] = suffix
                 break
@@ -115,5 +119,5 @@ def _is_day_separator(line: Line, lines: list[Line]) -> bool:
         other is not line and abs(other.center_y - line.center_y) < 1.3 * line.height
         for other in lines
     )
-    message_width = median(compute_character_width(other.words) for other in lines)
-    return is_indented and is_isolated and compute_character_width(line.words) < message_width
+    is_small = estimate_em_size(line.words) < _compute_max_timestamp_size(lines)
+    return is_indented and is_isolated and is_small

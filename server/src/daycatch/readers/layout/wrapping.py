@@ -10,9 +10,11 @@ from daycatch.readers.layout.sequences import group_adjacent
 MAX_LINE_GAP = 0.6
 MAX_MID_SENTENCE_GAP = 1.2
 MAX_HEIGHT_RATIO = 1.45
-MIN_CELL_TITLE_RATIO = 1.18
+MIN_CELL_TITLE_RATIO = 1.14
 MIN_PROSE_WORD_COUNT = 4
 MIN_PROSE_LOWERCASE_SHARE = 0.25
+
+SENTENCE_ENDS = (".", "!", "?")
 
 BULLET_PATTERN = re.compile(r"[•●▪■◦·‣➤►★✓✔]\s*|[-–*]\s+")
 _ITEM_START_PATTERN = re.compile(r"\d{1,2}[.)]\s|[A-Z][\w'’/& ]{0,24}[a-zA-Z]:\s")
@@ -31,15 +33,8 @@ def group_wrapped_lines(paragraph: list[Line]) -> list[list[Line]]:
 
 
 def group_cell_phrases(cell: list[Line]) -> list[list[Line]]:
-    """A cell's lines wrap unless the type gets smaller, as from a title to its details."""
-    return group_adjacent(
-        cell,
-        lambda upper, lower: (
-            upper.font_size < MIN_CELL_TITLE_RATIO * lower.font_size
-            or upper.cues.is_temporal
-            or _is_mid_sentence(upper, lower)
-        ),
-    )
+    """A cell's lines wrap, except after a time and from a title to its details in smaller type."""
+    return group_adjacent(cell, _is_same_cell_phrase)
 
 
 def join_wrapped_lines(lines: list[Line]) -> str:
@@ -55,10 +50,24 @@ def join_wrapped_lines(lines: list[Line]) -> str:
 
 
 def is_prose(line: Line) -> bool:
+    if len(line.words) < MIN_PROSE_WORD_COUNT or line.cues.is_temporal:
+        return False
     lowercase_count = sum(word.text[0].islower() for word in line.words)
-    return len(
-        line.words
-    ) >= MIN_PROSE_WORD_COUNT and lowercase_count >= MIN_PROSE_LOWERCASE_SHARE * len(line.words)
+    return lowercase_count >= MIN_PROSE_LOWERCASE_SHARE * len(line.words)
+
+
+def is_continued_in_next_column(upper: list[Line], lower: list[Line]) -> bool:
+    """Whether the sentence that ends paragraph `upper` goes on in paragraph `lower`."""
+    is_unfinished = is_prose(upper[-1]) and not upper[-1].text.endswith(SENTENCE_ENDS)
+    has_sentence_end = any(line.text.endswith(SENTENCE_ENDS) for line in lower)
+    return is_unfinished and len(upper) > 1 and has_sentence_end
+
+
+def _is_same_cell_phrase(upper: Line, lower: Line) -> bool:
+    if _is_mid_sentence(upper, lower) or (upper.cues.ends_temporal and lower.cues.starts_temporal):
+        return True
+    ends_with_time = upper.cues.ends_temporal and Field.TIME in upper.cues.fields
+    return not ends_with_time and upper.font_size < MIN_CELL_TITLE_RATIO * lower.font_size
 
 
 def _is_same_paragraph(upper: Line, lower: Line) -> bool:

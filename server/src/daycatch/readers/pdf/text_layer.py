@@ -86,7 +86,7 @@ def _build_line(characters: list[_Character]) -> Line:
     words = []
     for _, group in groupby(characters, key=lambda character: character.word_index):
         letters = list(group)
-        text = "".join(letter.text for letter in letters)
+        text = unicodedata.normalize("NFKC", "".join(letter.text for letter in letters))
         words.append(Word(text, letters[0].left, letters[-1].right))
     top = median(character.top for character in characters)
     bottom = median(character.bottom for character in characters)
