@@ -38,9 +38,12 @@ export function formatConflictHeading(groups: readonly ConflictGroup[]): string 
 }
 
 /** Returns undefined when every calendar was checked. */
-export function describeUnverifiedCalendars(check: ConflictCheckResponse): string | undefined {
-  const names = check.calendars
+export function describeUnverifiedCalendars({
+  calendars,
+}: Pick<ConflictCheckResponse, "calendars">): string | undefined {
+  const names = calendars
     .filter(({ status }) => status === "unverified")
     .map(({ calendar }) => formatCalendarName(calendar));
-  return names.length > 0 ? `Couldn’t check ${formatList(names)} for conflicts` : undefined;
+  if (names.length === 0) return undefined;
+  return `Couldn’t check ${formatList([...new Set(names)])} for conflicts`;
 }

@@ -18,9 +18,13 @@ const WEEK_ORDINAL_NAMES = ["first", "second", "third", "fourth"];
 const DAYS_PER_WEEK = 7;
 const MONDAY_TO_FRIDAY = "1,2,3,4,5";
 
-/** `Weekly until 1 Jun`, for a chip. */
+/** `Weekly until 1 Jun`, for a chip. Names the days only where the start date does not imply them. */
 export function summarizeRecurrence(rule: RecurrenceRule | null, formatter: DateFormatter): string {
-  return rule ? formatFrequency(rule) + describeEnd(rule, formatter) : "No repeat";
+  if (!rule) return "No repeat";
+  const days = convertToDayIndexes(rule.weekdays);
+  const pattern =
+    days.length > 1 ? describeWeeklyPattern(rule, days, formatter) : formatFrequency(rule);
+  return pattern + describeEnd(rule, formatter);
 }
 
 /** `Weekly` or `Every 2 weeks` */
@@ -91,7 +95,15 @@ function describePattern(rule: RecurrenceRule, start: Date, formatter: DateForma
     return `${describeInterval(rule)} on ${describeRuleDay(rule, start, formatter)}`;
   }
   const days = rule.weekdays.length > 0 ? convertToDayIndexes(rule.weekdays) : [start.getDay()];
-  const width = days.length > 2 ? "short" : "long";
+  return describeWeeklyPattern(rule, days, formatter);
+}
+
+function describeWeeklyPattern(
+  rule: RecurrenceRule,
+  days: number[],
+  formatter: DateFormatter,
+): string {
+  const width = days.length > 1 ? "short" : "long";
   const dayNames = formatList(days.map((day) => formatter.formatWeekday(day, width)));
   if (rule.interval > 1) return `${describeInterval(rule)} on ${dayNames}`;
   if (days.length === DAYS_PER_WEEK) return "Every day";

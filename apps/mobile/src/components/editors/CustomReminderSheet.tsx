@@ -34,7 +34,7 @@ interface CustomReminderSheetProps {
 export function CustomReminderSheet({ onAdd, onClose }: CustomReminderSheetProps) {
   const { control, handleSubmit } = useForm({
     resolver: zodResolver(reminderSchema),
-    defaultValues: { amount: "2", unit: "hour" },
+    defaultValues: { amount: "2", unit: "hour" as const },
   });
   const submitForm = () => void handleSubmit(({ offsetMinutes }) => onAdd(offsetMinutes))();
 

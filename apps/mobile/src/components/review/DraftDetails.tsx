@@ -1,0 +1,84 @@
+import Bell from "lucide-react-native/icons/bell";
+import CalendarOff from "lucide-react-native/icons/calendar-off";
+import Clock from "lucide-react-native/icons/clock";
+import CloudOff from "lucide-react-native/icons/cloud-off";
+import Repeat from "lucide-react-native/icons/repeat";
+import StickyNote from "lucide-react-native/icons/sticky-note";
+import { View } from "react-native";
+
+import type { DraftResponse } from "~/api/generated";
+import { SingleReminderNotice } from "~/components/editors/SingleReminderNotice";
+import { Chip } from "~/components/ui/Chip";
+import { InlineMessage } from "~/components/ui/InlineMessage";
+import { useCalendars } from "~/hooks/useCalendars";
+import { useDateFormatter } from "~/hooks/useDateFormatter";
+import { useIsOnline } from "~/hooks/useIsOnline";
+import { parseApiDate } from "~/utils/event-times";
+import { summarizeRecurrence } from "~/utils/recurrence";
+import { summarizeReminders } from "~/utils/reminders";
+import { formatList } from "~/utils/text";
+import type { DraftEditorName } from "./DraftEditor";
+import { SourceQuote } from "./SourceQuote";
+
+interface DraftDetailsProps {
+  draft: DraftResponse;
+  onOpenEditor: (name: DraftEditorName) => void;
+}
+
+export function DraftDetails({ draft, onOpenEditor }: DraftDetailsProps) {
+  const formatter = useDateFormatter();
+  const isOnline = useIsOnline();
+  const calendar = useCalendars().getCalendar(draft.targetCalendarId);
+  const excludedDates = draft.excludedDates.map((date) =>
+    formatter.formatDayMonth(parseApiDate(date)),
+  );
+
+  const getChipProps = (name: DraftEditorName, fieldLabel: string, label: string) => ({
+    label,
+    accessibilityLabel: `${fieldLabel}: ${label}`,
+    onPress: () => onOpenEditor(name),
+  });
+
+  return (
+    <View className="gap-3 px-4 pb-2">
+      {draft.sourceQuote !== null && <SourceQuote quote={draft.sourceQuote} />}
+      <View className="flex-row flex-wrap gap-2">
+        <Chip
+          icon={Clock}
+          {...getChipProps("time", "Time", formatter.formatEventDateTime(draft))}
+        />
+        {calendar && (
+          <Chip
+            variant="outlined"
+            dotColor={calendar.color}
+            {...getChipProps("calendar", "Calendar", calendar.name)}
+          />
+        )}
+        <Chip
+          variant="outlined"
+          icon={Repeat}
+          {...getChipProps(
+            "recurrence",
+            "Repeat",
+            summarizeRecurrence(draft.recurrence, formatter),
+          )}
+        />
+        <Chip
+          variant="outlined"
+          icon={Bell}
+          {...getChipProps("reminders", "Reminders", summarizeReminders(draft.reminderMinutes))}
+        />
+      </View>
+      {excludedDates.length > 0 && (
+        <InlineMessage icon={CalendarOff}>Except {formatList(excludedDates)}</InlineMessage>
+      )}
+      {draft.notes !== null && <InlineMessage icon={StickyNote}>{draft.notes}</InlineMessage>}
+      {calendar?.account.provider === "microsoft" && (
+        <SingleReminderNotice reminderMinutes={draft.reminderMinutes} />
+      )}
+      {!isOnline && !draft.check && !draft.duplicate && (
+        <InlineMessage icon={CloudOff}>Not checked for conflicts yet</InlineMessage>
+      )}
+    </View>
+  );
+}

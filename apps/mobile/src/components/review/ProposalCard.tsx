@@ -1,0 +1,104 @@
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
+import CalendarX from "lucide-react-native/icons/calendar-x";
+import { View } from "react-native";
+
+import type { ProposalResponse } from "~/api/generated";
+import { ActionButton } from "~/components/ui/ActionButton";
+import { AppText } from "~/components/ui/AppText";
+import { ButtonRow } from "~/components/ui/ButtonRow";
+import { ErrorBanner } from "~/components/ui/ErrorBanner";
+import { IconTile } from "~/components/ui/IconTile";
+import { Card } from "~/components/ui/ListGroup";
+import { useDateFormatter } from "~/hooks/useDateFormatter";
+import { useIsOnline } from "~/hooks/useIsOnline";
+import { useAnswerProposal } from "~/hooks/useReviewActions";
+import type { Tone } from "~/theme/tokens";
+import type { EventTimes } from "~/utils/event-times";
+import { SourceQuote } from "./SourceQuote";
+
+const KINDS = {
+  move: { verb: "Move", icon: CalendarClock, tone: "warning", buttonVariant: "warning" },
+  cancel: { verb: "Remove", icon: CalendarX, tone: "danger", buttonVariant: "danger" },
+} as const;
+
+interface ProposalCardProps {
+  captureId: string;
+  proposal: ProposalResponse;
+}
+
+export function ProposalCard({ captureId, proposal }: ProposalCardProps) {
+  const {
+    mutate,
+    isPending,
+    variables: isAccepted,
+    error,
+  } = useAnswerProposal(captureId, proposal.id);
+  const isOnline = useIsOnline();
+  const { title, isSeries, previousSpan, newSpan, sourceQuote } = proposal;
+  const { verb, icon, tone, buttonVariant } = KINDS[proposal.kind];
+  const heading = `${verb} ${title}?`;
+
+  const getButtonProps = (accept: boolean) => ({
+    loading: isPending && isAccepted === accept,
+    disabled: !isOnline || (isPending && isAccepted !== accept),
+    onPress: () => mutate(accept),
+  });
+
+  return (
+    <Card role="group" aria-label={heading} className="gap-2 p-2">
+      <View className="gap-3 p-2">
+        <View className="flex-row items-center gap-3">
+          <IconTile icon={icon} tone={tone} />
+          <View className="flex-1">
+            <AppText variant="subheading" numberOfLines={3}>
+              {heading}
+            </AppText>
+            <AppText variant="detail" tone="secondary">
+              {isSeries ? "Every time it repeats" : "Only this date"}
+            </AppText>
+          </View>
+        </View>
+        {sourceQuote !== null && <SourceQuote quote={sourceQuote} />}
+      </View>
+      <View className="gap-1.5 rounded-field bg-canvas p-3">
+        {newSpan ? (
+          <>
+            <SpanLine label="From" span={previousSpan} tone="secondary" />
+            <SpanLine label="To" span={newSpan} tone="primary" />
+          </>
+        ) : (
+          <SpanLine label="Was" span={previousSpan} tone="primary" />
+        )}
+      </View>
+      <ErrorBanner error={error} />
+      <ButtonRow>
+        <ActionButton
+          label="Keep as is"
+          variant="secondary"
+          size="compact"
+          {...getButtonProps(false)}
+        />
+        <ActionButton
+          label={`${verb} ${isSeries ? "all" : "it"}`}
+          variant={buttonVariant}
+          size="compact"
+          {...getButtonProps(true)}
+        />
+      </ButtonRow>
+    </Card>
+  );
+}
+
+function SpanLine({ label, span, tone }: { label: string; span: EventTimes; tone: Tone }) {
+  const { formatEventDateTime } = useDateFormatter();
+  return (
+    <View accessible className="flex-row items-baseline gap-2">
+      <AppText variant="detail" tone="tertiary" className="min-w-10">
+        {label}
+      </AppText>
+      <AppText variant="subtitle" weight="medium" tone={tone} className="flex-1">
+        {formatEventDateTime(span)}
+      </AppText>
+    </View>
+  );
+}

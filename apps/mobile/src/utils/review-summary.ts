@@ -1,0 +1,50 @@
+import { isToday } from "date-fns/isToday";
+
+import type { CaptureResponse } from "~/api/generated";
+import { getSourceLabel } from "./capture-sources";
+import type { DateFormatter } from "./date-formatter";
+import { isOpenDraft } from "./drafts";
+import { formatTimer } from "./durations";
+import { parseApiDate } from "./event-times";
+import { formatCount } from "./text";
+
+export function getReviewHeading({ drafts, proposals, source }: CaptureResponse): string {
+  const openCount = drafts.filter(isOpenDraft).length;
+  const changeCount = proposals.filter(({ state }) => state === "pending").length;
+  const events = formatCount(openCount, "event");
+  const changes = formatCount(changeCount, "change");
+
+  if (changeCount > 0) return openCount > 0 ? `${events}, ${changes}` : `${changes} found`;
+  if (openCount < drafts.length) return `${events} left`;
+  return source === "routine" ? `${events} to add` : `${events} found`;
+}
+
+/** `Swim club flyer · Photo, 9:38 AM` or `Voice note · 0:14` */
+export function describeSource(capture: CaptureResponse, formatter: DateFormatter): string {
+  const { source, title, drafts, durationSeconds } = capture;
+  const label = getSourceLabel(source);
+  if (durationSeconds !== null) return `${label} · ${formatTimer(durationSeconds * 1000)}`;
+
+  const capturedAt = parseApiDate(capture.capturedAt);
+  const time = isToday(capturedAt)
+    ? formatter.formatTime(capturedAt)
+    : formatter.formatDayMonth(capturedAt);
+  // Content without a heading of its own is named after its first event.
+  const hasOwnTitle = title !== null && drafts.length > 1 && title !== drafts[0]?.title;
+  return hasOwnTitle ? `${title} · ${label}, ${time}` : `${label}, ${time}`;
+}
+
+export function getSourceTextTitle({ source, linkUrl }: CaptureResponse): string {
+  if (source === "voice") return "What we heard";
+  return source === "text" && linkUrl === null ? "What you wrote" : "What we read";
+}
+
+export function hasRecording({ source, fileMediaTypes }: CaptureResponse): boolean {
+  return source === "voice" && fileMediaTypes.length > 0;
+}
+
+export function listImageFileIndexes({ fileMediaTypes }: CaptureResponse): number[] {
+  return fileMediaTypes.flatMap((mediaType, index) =>
+    mediaType.startsWith("image/") ? [index] : [],
+  );
+}
