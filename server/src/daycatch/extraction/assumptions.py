@@ -17,6 +17,7 @@ class Assumption(StrEnum):
     DATE_INHERITED = auto()
     TIME_FROM_OTHER_SENTENCE = auto()
     REVISED = auto()
+    PIECED_FROM_CONVERSATION = auto()
     TENTATIVE = auto()
     PAST_TENSE = auto()
     TITLE_UNCERTAIN = auto()

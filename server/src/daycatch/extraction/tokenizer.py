@@ -101,7 +101,7 @@ def _read_token(kind: str, text: str) -> tuple[str | type, str, object]:
     if kind == "word":
         word = _correct_spelling(word) if len(word) >= MIN_SPELL_CHECKED_LENGTH else word
     elif kind == "symbol":
-        word = word[0]
+        word = "→" if word.endswith("->") else word[0]
     elif kind == "line_break":
         word = LINE_BREAK
     else:

@@ -1,7 +1,5 @@
 """Classifies words by the lexicon. Nothing here depends on letter case."""
 
-from itertools import pairwise
-
 from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS, RELATIVE_DAYS
 from daycatch.extraction.lexicon.entries import to_plural
 from daycatch.extraction.lexicon.events import (
@@ -10,10 +8,26 @@ from daycatch.extraction.lexicon.events import (
     EVENT_WORD_PAIRS,
     VENUE_NOUNS,
 )
-from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS, NON_TOPIC_WORDS, SENTENCE_WORDS
+from daycatch.extraction.lexicon.grammar import (
+    FUNCTION_WORDS,
+    NON_TOPIC_WORDS,
+    SCHEDULING_VERBS,
+    SENTENCE_WORDS,
+)
 from daycatch.extraction.tokens import Token, Tokens, get_token
 
-_NON_PAST_WORDS = NON_TOPIC_WORDS | {"closed", "dismissed", "need", "needed", "red", "bed"}
+_NON_PAST_WORDS = SCHEDULING_VERBS | {
+    "invited",
+    "excited",
+    "wanted",
+    "signed",
+    "closed",
+    "dismissed",
+    "need",
+    "needed",
+    "red",
+    "bed",
+}
 _SINGULARS = {
     to_plural(noun): noun for noun in (EVENT_NOUNS | VENUE_NOUNS) - ACTIVITY_NOUNS if len(noun) > 2
 }
@@ -44,13 +58,14 @@ def is_sentence(tokens: Tokens) -> bool:
 
 
 def has_past_verb(tokens: Tokens) -> bool:
-    """Whether a regular past form has an object or a preposition after it: "passed their test"."""
+    """Whether a regular past form stands between a subject and an object: "we passed the test"."""
     return any(
         token.word.endswith("ed")
-        and token.word not in _NON_PAST_WORDS
         and token.node is None
+        and token.word not in _NON_PAST_WORDS
+        and previous.word not in ("be", "been", "being", "get")
         and following.word in FUNCTION_WORDS
-        for token, following in pairwise(tokens)
+        for previous, token, following in zip(tokens, tokens[1:], tokens[2:], strict=False)
     )
 
 

@@ -22,7 +22,11 @@ from daycatch.extraction.assembly.linking.defaults import (
 from daycatch.extraction.assembly.linking.linker import link_mentions
 from daycatch.extraction.assembly.linking.opening_hours import find_opening_hours
 from daycatch.extraction.assembly.linking.periods import apply_periods
-from daycatch.extraction.assembly.linking.plausibility import find_empty_days, is_plausible
+from daycatch.extraction.assembly.linking.plausibility import (
+    find_empty_days,
+    is_plausible,
+    is_short_note,
+)
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import join_text
@@ -46,11 +50,11 @@ def assemble_candidates(lines: list[Line]) -> Assembly:
     skipped = opening_hours.union(defaults, find_empty_days(mentions))
     linked = apply_periods(link_mentions([item for item in mentions if item not in skipped]))
 
-    token_count = sum(len(line.tokens) for line in lines)
+    is_note = is_short_note(lines)
     candidates: list[Candidate] = []
     rejected: list[Candidate] = []
     for candidate in linked:
-        is_event = is_plausible(candidate, document_token_count=token_count)
+        is_event = is_plausible(candidate, is_note=is_note)
         (candidates if is_event else rejected).append(candidate)
     apply_defaults(candidates, defaults)
 

@@ -8,9 +8,11 @@ from daycatch.extraction.lexicon.entries import split_words
 class Cue(Enum):
     # These apply to the date or time that follows them.
     START = auto()
+    FROM = auto()
     END = auto()
     PICKUP = auto()
     EXCEPT = auto()
+    NOT = auto()
     FORMER = auto()
     SECONDARY = auto()
     METADATA = auto()
@@ -33,6 +35,7 @@ class Cue(Enum):
     PROPOSAL = auto()
     TENTATIVE = auto()
     CONDITION = auto()
+    CONTINGENCY = auto()
     NO_TIME = auto()
     SAME_TIME = auto()
     LENGTH = auto()
@@ -43,17 +46,19 @@ class Cue(Enum):
 
 
 CUE_PHRASES = {
-    Cue.START: """start, starts, starting, begin, begins, beginning, commencing, commences, from,
+    Cue.START: """start, starts, starting, begin, begins, beginning, commencing, commences,
         first one, first class, first session, first lesson, first practice, first meeting,
         resumes, resuming, restarts, kicks off, effective, starts back""",
+    Cue.FROM: "from",
     Cue.END: """until, untill, til, till, thru, through, end, ends, ending, finish, finishes,
         finishing, finished, last one, last class, last session, last lesson, last practice,
-        final session, final class, wraps up, wrap up, concludes, done by, over by,
-        return, returning""",
+        final session, final class, wraps up, wrap up, concludes, done by, over by""",
     Cue.PICKUP: """back, back at school, back to school by, home by, return to school,
-        returning to school, pick up, pick-up, pickup, collect, collection, collected""",
-    Cue.EXCEPT: """except, excluding, excl, skip, skipping, skips, not, apart from, other than,
-        minus, none, break for""",
+        returning to school, pick up, pick-up, pickup, collect, collection, collected, return,
+        returning, returns, leaving, home""",
+    Cue.EXCEPT: """except, excluding, excl, skip, skipping, skips, apart from, other than,
+        minus, break for, off for, break on""",
+    Cue.NOT: "not, none, nothing",
     Cue.FORMER: """instead of, rather than, originally, previously, formerly, was going to be,
         was supposed to be, was scheduled, was planned, originally planned, originally scheduled,
         originally set, old time, old date, original date, original time, previous time, usual,
@@ -62,7 +67,7 @@ CUE_PHRASES = {
         arriving, be there, get there, be here, check in, check-in, checkin, sign in, sign-in,
         warm up, warm-up, warm-ups, warm ups, warmup, warmups, call time, line up, report,
         boarding, boards, set up, setup, set-up, seating, registration, drop off, drop-off,
-        dropoff, meet""",
+        dropoff, meet, there by, here by, there for, call, meeting at, gather, assemble""",
     Cue.METADATA: """updated on, last updated, as of, issued, printed, posted, published, revised,
         generated, sent, booked on, ordered, placed, purchased, order date, purchase date,
         booking date, invoice date, statement date, issue date, paid on, received on, dob, born,
@@ -90,7 +95,8 @@ CUE_PHRASES = {
         not free, busy, is full, fully booked, is tricky, is tough, won't make, won't be able,
         doesn't suit, unavailable, can't, cant, working, not great, not good, no can do""",
     Cue.CLOSURE: """no school, no classes, closed, closure, no preschool, no daycare, no nursery,
-        no kindergarten, no kinder, no childcare, no aftercare, no students""",
+        no kindergarten, no kinder, no childcare, no aftercare, no students, close early,
+        closes early, closing early""",
     Cue.DEADLINE: "due, deadline, rsvp, no later than, closes, expires, last day to, cutoff",
     Cue.PAST: """was, were, had, did, went, came, won, lost, beat, drew, scored, raised, took, saw,
         enjoyed, loved, visited, attended, joined, played, helped, travelled, traveled, celebrated,
@@ -101,19 +107,21 @@ CUE_PHRASES = {
         gave, sold, brought, left""",
     Cue.FUTURE: """will, we'll, i'll, is, are, it's, going to, upcoming, coming, next, booked,
         scheduled, confirmed, see you, due, wondering, thinking, hoping, booking, registering,
-        signing up, tomorrow""",
+        signing up, tomorrow, we're, you're, i'm, we've, has, have, please, join""",
     Cue.OPENING_HOURS: """hours, opening times, is open, are open, we're open, now open, lines open,
         open daily, open from, office open, shop open, staffed, in the office, call us,
         reach us, contact us, customer service, helpline""",
-    Cue.DEFAULT: "all, each, every, both, unless, always",
+    Cue.DEFAULT: """all, each, every, both, unless, always, everything""",
     Cue.PROPOSAL: """how about, what about, how's, hows, could do, can do, can we do, could we do,
         works, suits, let's do, lets do, let's say, it is, see you, deal""",
     Cue.TENTATIVE: """maybe, might, possibly, probably, tentative, tentatively, perhaps, or,
         sometime""",
-    Cue.CONDITION: """if it rains, in case of, in the event of, if cancelled, if canceled,
-        backup date, to cancel, cancellation, cancellations, if you need to, if you can't,
-        if you cannot, if unable, must be cancelled, must be canceled, if you need, if you would,
-        if you'd, if your child is""",
+    Cue.CONTINGENCY: """if it rains, in case of, in the event of, if cancelled, if canceled,
+        backup date, back-up date, snow date, if wet, if the weather""",
+    Cue.CONDITION: """to cancel, free cancellation, cancellation policy, cancellation fee,
+        cancellations, cancel by, cancel before, if you need to, if you can't, if you cannot,
+        if unable, must be cancelled, must be canceled, if you need, if you would, if you'd,
+        if your child is""",
     Cue.NO_TIME: "all day, all-day, whole day, tbd, tba, tbc",
     Cue.SAME_TIME: "same time, same times",
     Cue.LENGTH: "lasts, last, takes, take, runs, run, duration, length, long, allow, be about",
@@ -125,3 +133,7 @@ CUE_PHRASES = {
 NON_CANCELLING_WORDS = split_words(
     "required needed necessary experience day fee fees payment deposit call calls photos"
 )
+
+
+# "No" before one of these nouns is a closure, which is an event.
+CLOSED_NOUNS = split_words("school classes daycare")

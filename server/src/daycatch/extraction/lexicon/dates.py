@@ -50,6 +50,9 @@ RELATIVE_DAYS = index_phrases(
         PartialDate(day_offset=1): """tomorrow, tomorrow's, tomorrows, tmrw, tmrw's, tmr, tmw, tmro,
             tmrow, tomo, tomoz, tomoro, tomorro, tomm, tomrw, 2moro, 2morro, 2morrow, 2mrw, 2moz""",
         PartialDate(day_offset=0, is_relative_to_previous=True): "same day",
+        PartialDate(
+            day_offset=0, meridiem=Meridiem.AM, is_relative_to_previous=True
+        ): "that morning",
         PartialDate(day_offset=0, meridiem=Meridiem.PM, is_relative_to_previous=True): """that
             night, that evening, that afternoon, same night, same evening""",
         PartialDate(day_offset=1, is_relative_to_previous=True): "next day, following day",

@@ -6,7 +6,7 @@ from daycatch.extraction.lexicon.entries import split_words
 GENERIC_EVENT_NOUNS = split_words(
     """appointment appt apt booking reservation visit session event class lesson meeting day night
     evening morning afternoon week weekend round slot table rsvp deadline register registration
-    program programme course activity stay"""
+    program programme course activity stay eve"""
 )
 
 ACTIVITY_NOUNS = split_words(
@@ -46,8 +46,12 @@ EVENT_NOUNS = (
         babysit babysitting nanny call facetime club council committee pta pto agm volunteering
         duty shift cleanup kickoff launch opening rally roundup swap wash booth payment fee deposit
         balance tuition dues subs rent bill form slip application order enrollment enrolment signup
-        homework project essay report assignment renewal pay consent viewing talk lecture demo
-        awards sing singalong mot iep"""
+        homework project essay report assignment renewal pay consent challenge blitz testing
+        hearing forum summit conf mtg spectacular extravaganza bash blast fiesta jubilee mingle
+        soiree sendoff farewell dedication blessing vigil procession carol caroling trick tailgate
+        outreach readathon walkathon qualifier regional sectional doubleheader opener shootout
+        adjustment extraction injection referral intake photoshoot tasting sledding viewing talk
+        lecture demo awards sing singalong mot iep"""
     )
 )
 
@@ -59,7 +63,14 @@ EVENT_WORD_PAIRS = frozenset(
         *[("clean", "up"), ("dress", "up"), ("catch", "up"), ("make", "up"), ("meet", "up")],
         *[("fun", "run"), ("color", "run"), ("colour", "run"), ("get", "together")],
         *[("swim", "meet"), ("track", "meet"), ("home", "meet"), ("country", "meet")],
-        *[("meet", "the"), ("back", "to"), ("night", "out"), ("day", "off"), ("lock", "in")],
+        *[
+            ("meet", "the"),
+            ("the", "meet"),
+            ("back", "to"),
+            ("night", "out"),
+            ("day", "off"),
+            ("lock", "in"),
+        ],
         *[("play", "date"), ("date", "night"), ("story", "time"), ("run", "through")],
     }
 )
@@ -75,19 +86,21 @@ VENUE_NOUNS = split_words(
     gymnasium fieldhouse dojo studio center centre ctr hall auditorium theater theatre amphitheater
     cinema cafeteria canteen library room rm classroom lab lobby foyer office commons mpr lounge
     playground blacktop courtyard quad lawn garden terrace patio pavilion clubhouse boathouse barn
-    ballroom school elementary primary academy college university campus hs preschool church
-    chapel cathedral temple synagogue mosque hospital surgery clinic pediatrics dentistry
-    orthodontics museum zoo aquarium gallery farm orchard ranch beach lake reserve preserve meadow
-    green woods trailhead campground fairgrounds restaurant cafe café diner pizzeria bakery grill
-    bistro pub hotel inn lodge resort house mall plaza store shop salon airport station terminal
-    ymca y building annex lot alley entrance suite shelter turf natatorium sportsplex rec high
-    middle dome bay hub"""
+    ballroom school elementary primary academy college university campus hs preschool church chapel
+    cathedral temple synagogue mosque hospital surgery clinic pediatrics dentistry orthodontics
+    museum zoo aquarium gallery farm orchard ranch beach lake reserve preserve meadow woods
+    trailhead campground fairgrounds restaurant cafe café diner pizzeria bakery grill bistro pub
+    hotel inn lodge resort house mall plaza store shop salon airport station terminal ymca y
+    building annex lot alley entrance suite shelter turf natatorium sportsplex rec high middle dome
+    bay hub dojang cottage cabin pier marina wharf square gardens estate manor castle vineyard
+    winery brewery tavern kitchen bar arms stables range lanes institute conservatory outpatients
+    ward nursery"""
 )
 
 # Where an event is when it has no physical location.
 NON_VENUES = split_words(
     """home away h a zoom online virtual teams skype webex facetime phone tbd tba tbc least latest
-    earliest once all first last lunch recess pickup dismissal noon night risk work end start
+    earliest once all lunch recess pickup dismissal noon night risk work end start
     cost ours mine yours theirs"""
 )
 

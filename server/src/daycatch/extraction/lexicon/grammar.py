@@ -47,7 +47,7 @@ FILLER_WORDS = split_words(
     date dates next upcoming every each all both not tbd tba tbc re fw fwd wait meant mean
     correction make anyway otherwise noted unless originally previously said says like either
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
-    completed am duration length"""
+    completed am duration length everything ur k np hey yo gotta thousand much"""
 )
 
 # Words that end a name inside a sentence, although a fragment may use them: "get haircut".
@@ -60,7 +60,7 @@ SENTENCE_VERBS = split_words(
     expect expected required supposed able free available ready send sent return returned submit
     submitted bring give giving making made use keep stay miss help try like meet leave arrive
     receive received paid may place down out up back off presents compete present provided
-    reserved told wondering fancy visiting"""
+    reserved told wondering fancy visiting thought missed swing stop pop grab"""
 )
 
 # Who a message addresses, and where it asks to put the event.
@@ -106,7 +106,7 @@ COMMAND_WORDS = split_words("add put schedule remind calendar calendars diary ma
 GREETINGS = split_words("hi hey hiya hello dear thanks cheers")
 
 # Filler words that can also begin or end a name: "Great Pumpkin Run", "Rhyme Time".
-NAME_MODIFIERS = split_words("great good fine best all time")
+NAME_MODIFIERS = split_words("""great good fine best all time well""")
 
 
 ADDITION_WORDS = split_words("and also plus then & afterwards afterward")
@@ -114,3 +114,7 @@ DENIALS = split_words("no nope nah wait")
 
 # Near a weekday, these words show that a sentence announces something.
 ANNOUNCING_WORDS = split_words("is are have has will i'm we're we'll i'll going need needs forget")
+
+
+# A sentence that starts with one of these words names its event only after the first comma.
+INTRODUCTORY_WORDS = split_words("as because since if for to in with due after although while when")

@@ -34,7 +34,9 @@ NUMBER_LABELS = split_words(
 )
 
 # "3/4" is not a date after a fraction label or before a measure.
-FRACTION_LABELS = split_words("grade grades gr year years yr size sizes ages combo scored got went")
+FRACTION_LABELS = split_words(
+    "grade grades gr year years yr size sizes ages combo scored got went youth rated"
+)
 MEASURE_NOUNS = split_words(
     """cup cups tsp tbsp teaspoon teaspoons tablespoon tablespoons oz lb lbs pound pounds kg g mg ml
     gal gallon gallons inch inches ft feet foot cm mm km mile miles mph degrees percent dollars

@@ -59,6 +59,7 @@ NAMED_REPEATS = index_phrases(
         Repeat(Frequency.WEEKLY, weekdays=_WORKING_DAYS, is_range=True, is_implied=True): "m-f",
         Repeat(Frequency.WEEKLY, weekdays=(0, 1, 2, 3), is_range=True, is_implied=True): "m-th",
         Repeat(Frequency.WEEKLY, weekdays=(5, 6), is_range=True): "every weekend",
+        Repeat(Frequency.WEEKLY, 2, weekdays=(5, 6), is_range=True): "every other weekend",
         Repeat(Frequency.WEEKLY, weekdays=(0, 2, 4)): "mwf, m/w/f",
         Repeat(Frequency.WEEKLY, weekdays=(0, 2)): "m/w, m&w",
         Repeat(Frequency.WEEKLY, weekdays=(1, 3)): "tth, t/th, tu/th, t&th",
@@ -108,7 +109,7 @@ MERIDIEM_CONTEXT = index_phrases(
 
 # Events that make 7, 8 or 9 o'clock more likely in the evening, without settling it.
 EVENING_EVENTS = split_words(
-    """concert movie movies film show party disco dance prom gala recital musical performance play
+    """concert movie movies film show party disco dance prom recital musical performance play
     theater theatre trivia quiz bingo poker pub bar sitter babysitter babysit babysitting banquet
     auction campfire bonfire pta pto agm curtain carols pizza bbq potluck date book"""
 )

@@ -1,5 +1,6 @@
 """Resolves a partial date to a calendar date."""
 
+from calendar import SATURDAY
 from dataclasses import dataclass, replace
 from datetime import date, timedelta
 from typing import NamedTuple
@@ -197,6 +198,9 @@ def _resolve_weekday(stated: PartialDate, day_index: int, context: DateContext) 
     in_this_week = today + timedelta(days=day_index - today.weekday())
     if stated.week_offset is not None:
         value = in_this_week + WEEK * stated.week_offset
+        # On a weekend, "this week" is the week that is about to start.
+        if stated.week_offset == 0 and value < today and today.weekday() >= SATURDAY:
+            value += WEEK
         is_ambiguous = stated.is_next and in_this_week > today
         return (
             ResolvedDate(value, Assumption.WEEK_GUESSED, in_this_week)

@@ -70,7 +70,7 @@ def _build_context(
 
 def _is_next_row(candidate: Candidate, previous: Resolution) -> bool:
     mentions = (candidate.first, previous.candidate.first)
-    if any(mention.description.is_sentence for mention in mentions) and not previous.timing.week_of:
+    if any(mention.is_prose for mention in mentions) and not previous.timing.week_of:
         return False
     if candidate.timing.has_calendar_date:
         return True

@@ -81,8 +81,12 @@ def is_possible_time(match: Match) -> bool:
         return bool(match.first.space_count) and previous.word not in ("for", "of")
     if previous.word in ("for", "of") and match.get_previous(2).word not in ("booked", "instead"):
         return False
-    starts_reply = not previous.word or previous.word in REPLY_PREFIXES
-    return starts_reply and ends_phrase(following) and following.word != ")"
+    starts_reply = (
+        not previous.word
+        or (previous.word == "," and following.word == "?")
+        or previous.word in REPLY_PREFIXES
+    )
+    return starts_reply and ends_phrase(following) and following.word not in (")", "x", "&", "/")
 
 
 def is_corrected_time(match: Match) -> bool:

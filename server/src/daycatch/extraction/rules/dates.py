@@ -100,7 +100,9 @@ def is_day_of_month(match: Match) -> bool:
         return True
     if has_article:
         return ends_phrase or (previous.word == "on" and following.word != "floor")
-    return ends_phrase and (previous.word in DATE_PREPOSITIONS or following.word in ("of", "at"))
+    return ends_phrase and (
+        previous.word in DATE_PREPOSITIONS or following.word in ("of", "at", "is", "works")
+    )
 
 
 def is_day_after_day_name(match: Match) -> bool:

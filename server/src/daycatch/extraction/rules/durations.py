@@ -1,5 +1,7 @@
 """Lengths of time: "45 min", "an hour", "2h 15m", "6 sessions"."""
 
+from functools import partial
+
 from daycatch.extraction.lexicon.numbers import NUMBER_LABELS
 from daycatch.extraction.nodes import (
     ClockTime,
@@ -14,6 +16,7 @@ from daycatch.extraction.nodes import (
 )
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 from daycatch.extraction.rules.times import build_definite_time, is_suffix_attached
+from daycatch.extraction.words import is_topic_word
 
 AMOUNT = match_any(Number, Fraction)
 SESSIONS = match_any("sessions", "classes", "lessons", "practices", "meetings", "visits", "times")
@@ -47,6 +50,13 @@ def is_length(match: Match) -> bool:
     return not (following.word in ("old", "olds") or is_label or match.get_previous().key is Month)
 
 
+def is_abbreviated_minutes(match: Match) -> bool:
+    """Accept "45m", but not "50m freestyle"."""
+    following = match.get_next()
+    ends_phrase = following.space_count > 1 or not is_topic_word(following)
+    return is_suffix_attached(match) and len(match.first.word) == 2 and ends_phrase
+
+
 DURATION_RULES = (
     Rule((AMOUNT, Maybe(match_any("-", "more")), Unit), build_duration, is_length),
     Rule(
@@ -60,6 +70,7 @@ DURATION_RULES = (
         lambda match: match.last.word == "nights",
     ),
     Rule((match_any("a", "an"), Unit), lambda unit: Duration(1, unit)),
+    Rule((Number, "m"), partial(build_duration, unit=Unit.MINUTE), is_abbreviated_minutes),
     Rule((AMOUNT, "h"), build_abbreviated_hours, is_suffix_attached),
     Rule((Number, SESSIONS), lambda count: SessionCount(count.value), is_length),
     Rule(
@@ -72,12 +83,13 @@ DURATION_RULES = (
 COMPOUND_DURATION_RULES = (
     Rule((Duration, Duration), build_compound_duration),
     Rule(
+        (Duration, Number),
+        lambda hours, minutes: build_compound_duration(hours, Duration(minutes.value, Unit.MINUTE)),
+        is_suffix_attached,
+    ),
+    Rule(
         (Duration, "and", Duration),
         build_compound_duration,
         lambda match: match.get_next().word != "before",
-    ),
-    Rule(
-        (Duration, Number, "m"),
-        lambda hours, minutes: build_compound_duration(hours, Duration(minutes.value, Unit.MINUTE)),
     ),
 )

@@ -22,7 +22,7 @@ MONTH_RANGE_RULES = (
         lambda match: has_no_day(match) and match.get_next(2).key is not Month,
     ),
     Rule(
-        (match_any("starting", "beginning", "from"), Maybe("in"), Month),
+        (match_any("starts", "starting", "begins", "beginning", "from"), Maybe("in"), Month),
         lambda month: MonthRange(month.value, None),
         has_no_day,
     ),

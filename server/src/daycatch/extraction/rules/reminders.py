@@ -1,8 +1,8 @@
 """Requests for a reminder: "remind me 30 min before", "1 hour alert"."""
 
 from daycatch.core.limits import MAX_REMINDER_MINUTES
-from daycatch.extraction.nodes import Duration, Reminder, Unit
-from daycatch.extraction.rules.engine import Maybe, Rule, match_any
+from daycatch.extraction.nodes import DayPart, Duration, Reminder, Unit
+from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 
 REMINDER_NOUN = match_any(
     "reminder", "reminders", "alert", "alerts", "alarm", "notification", "warning"
@@ -18,12 +18,17 @@ def build_reminder(*durations: Duration) -> Reminder:
     return Reminder(tuple(offset for offset in offsets if offset <= MAX_REMINDER_MINUTES))
 
 
-# "The day before" is one day.
+def precedes_before(match: Match) -> bool:
+    return match.get_next().word in ("before", "b4", "prior")
+
+
+# "The day before" and "the night before" are one day.
 REMINDER_OFFSET_RULES = (
+    Rule((Maybe("the"), DayPart), lambda _part: Duration(1, Unit.DAY), precedes_before),
     Rule(
         (Maybe("the"), Unit),
         lambda unit: Duration(1, unit),
-        lambda match: match.get_next().word in ("before", "b4", "prior"),
+        precedes_before,
     ),
 )
 

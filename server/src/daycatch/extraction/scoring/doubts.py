@@ -11,6 +11,7 @@ from daycatch.extraction.nodes import Month, Number, Ordinal
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.resolution.resolver import Resolution
 from daycatch.extraction.result import FALLBACK_TITLE
+from daycatch.extraction.rules.bare_times import build_possible_time
 from daycatch.extraction.tokens import Tokens, get_token
 
 MIN_RECOGNITION_SCORES = {Medium.TEXT: 0.9, Medium.IMAGE: 0.9, Medium.SPEECH: 0.8}
@@ -26,6 +27,7 @@ def find_document_doubts(
     has_invalid_date = any(len(item.ranges) < len(item.timing.dates) for item in resolutions)
     checks = {
         Assumption.NOT_ENGLISH: _is_foreign(tokens),
+        Assumption.PIECED_FROM_CONVERSATION: _count_dated_messages(resolutions) > 1,
         Assumption.UNPARSED_DATE_TEXT: has_invalid_date or any(map(_may_be_event, rejected)),
     }
     return {assumption for assumption, applies in checks.items() if applies}
@@ -43,10 +45,17 @@ def find_draft_doubts(draft: Draft, document: SourceDocument) -> set[Assumption]
         Assumption.PAST_TENSE: Cue.PAST in candidate.first.cues
         and not candidate.timing.has_calendar_date,
         Assumption.TITLE_UNCERTAIN: _is_unnamed(candidate),
-        Assumption.UNPARSED_DATE_TEXT: _has_unparsed_neighbor(candidate),
+        Assumption.UNPARSED_DATE_TEXT: _has_unparsed_neighbor(candidate)
+        or (span.all_day and _ends_with_possible_hour(candidate)),
         Assumption.LOW_RECOGNITION_SCORE: _is_poorly_recognized(candidate, document),
     }
     return {assumption for assumption, applies in checks.items() if applies}
+
+
+def _count_dated_messages(resolutions: list[Resolution]) -> int:
+    mentions = [mention for item in resolutions for mention in item.candidate.mentions]
+    is_conversation = any(mention.line.is_message or mention.is_question for mention in mentions)
+    return len({mention.line_index for mention in mentions}) if is_conversation else 0
 
 
 def _is_foreign(tokens: Tokens) -> bool:
@@ -86,6 +95,12 @@ def _has_unparsed_neighbor(candidate: Candidate) -> bool:
             if is_followed or previous.key in (Ordinal, Month):
                 return True
     return False
+
+
+def _ends_with_possible_hour(candidate: Candidate) -> bool:
+    """Whether the 7 of "thursday bunco 7" may be a time."""
+    node = candidate.first.tokens[-1].node
+    return isinstance(node, Number) and build_possible_time(node) is not None
 
 
 def _is_poorly_recognized(candidate: Candidate, document: SourceDocument) -> bool:

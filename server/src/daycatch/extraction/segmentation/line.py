@@ -5,6 +5,7 @@ from datetime import date
 from functools import cached_property
 
 from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.nodes import Fraction, Literal, Number
 from daycatch.extraction.tokens import Tokens
 from daycatch.extraction.words import is_sentence
 
@@ -31,6 +32,11 @@ class Line:
     notes: str | None = None
     heading_month: int | None = None
     sent_date: date | None = None
+
+    @cached_property
+    def number_count(self) -> int:
+        """The count of numbers that are not part of a date or time."""
+        return sum(token.key in (Number, Fraction, Literal) for token in self.tokens)
 
     @cached_property
     def is_paragraph(self) -> bool:

@@ -2,13 +2,14 @@
 
 from collections.abc import Iterator
 
-from daycatch.extraction.lexicon.dates import DATE_ABBREVIATIONS
+from daycatch.extraction.lexicon.dates import DATE_ABBREVIATIONS, DAY_NAMES
 from daycatch.extraction.lexicon.grammar import NAME_ABBREVIATIONS, SENTENCE_CONTINUATIONS
 from daycatch.extraction.lexicon.times import DAY_PARTS, ZONES
 from daycatch.extraction.tokens import Token, Tokens, get_token
-from daycatch.extraction.words import is_date_word
+from daycatch.extraction.words import is_date_word, is_sentence
 
 TERMINATORS = frozenset(".!?…")
+SENTENCE_LOOKBEHIND = 25
 DOTTED_MERIDIEMS = frozenset({"a.m", "p.m", "a. m", "p. m"})
 
 
@@ -46,9 +47,14 @@ def _is_abbreviation_period(tokens: Tokens, index: int) -> bool:
     is_initial = len(previous.word) == 1 and previous.word.isalpha() and previous.space_count > 0
     if previous.word in NAME_ABBREVIATIONS or is_initial or following.word in (",", "-", "&", "/"):
         return True
+    if get_token(tokens, index + 2).word in ("case", "addition"):
+        return False
     continues_phrase = following.word in SENTENCE_CONTINUATIONS or is_date_word(following)
     if previous.word in DOTTED_MERIDIEMS:
-        return continues_phrase or following.word in ZONES
+        is_in_sentence = is_sentence(tokens[max(index - SENTENCE_LOOKBEHIND, 0) : index + 3])
+        return continues_phrase or following.word in ZONES or not is_in_sentence
+    if previous.word in DAY_NAMES and following.word in DAY_NAMES:
+        return False
     return previous.word in DATE_ABBREVIATIONS and (
         continues_phrase or following.word[:1].isdigit() or following.word in DAY_PARTS
     )

@@ -4,15 +4,16 @@ from dataclasses import replace
 
 from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS
 from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS, UNFINISHED_LINE_ENDINGS
+from daycatch.extraction.lexicon.labels import STAGE_LABELS
 from daycatch.extraction.lexicon.times import MERIDIEMS
 from daycatch.extraction.nodes import Number, Ordinal
 from daycatch.extraction.segmentation.line import Line
-from daycatch.extraction.tokens import Token
+from daycatch.extraction.tokens import Token, join_words
 from daycatch.extraction.words import is_date_word, is_sentence
 
 MIN_WRAPPED_LENGTH = 55
 MAX_WRAPPED_LENGTH = 82
-MAX_SPEAKER_TOKEN_COUNT = 4
+MAX_SPEAKER_TOKEN_COUNT = 9
 
 
 def join_wrapped_lines(lines: list[Line]) -> list[Line]:
@@ -66,12 +67,17 @@ def _is_wrapped(line: Line, following: Line) -> bool:
     last, first = line.tokens[-1], following.tokens[0]
     if last.word in UNFINISHED_LINE_ENDINGS or (last.node and first.word in MERIDIEMS):
         return True
+    if len(line.tokens) <= 4 and join_words(line.tokens).removesuffix(" :") in STAGE_LABELS:
+        return True
+    if last.word in MONTHS and first.key in (Number, Ordinal) and is_sentence(line.tokens):
+        return line.tokens[-2].node is None and line.tokens[-2].word != "of"
     is_full = MIN_WRAPPED_LENGTH <= last.end - line.tokens[0].start <= MAX_WRAPPED_LENGTH
     if not is_full or line.label or (last.is_punctuation and last.word != ","):
         return False
     if is_date_word(last) or last.word == ",":
         return True
-    starts_row = (is_date_word(first) or first.node) and not is_sentence(following.tokens)
+    has_period = any(token.word == "." for token in following.tokens)
+    starts_row = (is_date_word(first) or first.node) and not has_period
     return not starts_row and _is_running_text(line) and _has_sentence_end(following)
 
 

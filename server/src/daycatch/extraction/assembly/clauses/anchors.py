@@ -26,6 +26,8 @@ ANCHOR_KEYS = frozenset(
 )
 MAX_LINKING_WORD_COUNT = 4
 MAX_QUOTED_NAME_LENGTH = 7
+MAX_EXCEPTION_NAME_LENGTH = 7
+MAX_STATION_NAME_LENGTH = 5
 
 
 class Role(Enum):
@@ -56,18 +58,20 @@ _ROLES_BY_KEY: dict[object, dict[Cue, Role]] = {
         Cue.METADATA: Role.METADATA,
         Cue.FORMER: Role.FORMER,
         Cue.EXCEPT: Role.EXCLUDED,
+        Cue.NOT: Role.EXCLUDED,
         Cue.END: Role.END,
         Cue.START: Role.START,
+        Cue.FROM: Role.START,
     },
     TimeSpan: {
         Cue.METADATA: Role.METADATA,
         Cue.FORMER: Role.FORMER,
-        Cue.EXCEPT: Role.FORMER,
+        Cue.NOT: Role.FORMER,
         Cue.END: Role.END,
         Cue.SECONDARY: Role.SECONDARY,
     },
-    Repeat: {Cue.FORMER: Role.FORMER, Cue.EXCEPT: Role.EXCLUDED},
-    Week: {Cue.EXCEPT: Role.EXCLUDED},
+    Repeat: {Cue.FORMER: Role.FORMER, Cue.EXCEPT: Role.EXCLUDED, Cue.NOT: Role.EXCLUDED},
+    Week: {Cue.EXCEPT: Role.EXCLUDED, Cue.NOT: Role.EXCLUDED},
 }
 
 
@@ -75,8 +79,8 @@ def find_anchors(tokens: Tokens, cue_matches: list[CueMatch]) -> list[Anchor]:
     cues_by_end: dict[int, set[Cue]] = {}
     for match in cue_matches:
         cues_by_end.setdefault(match.end, set()).add(match.cue)
-        if _is_time_suffix(tokens, match):
-            cues_by_end.setdefault(match.start - 1, set()).add(match.cue)
+        if (index := _find_distant_anchor(tokens, match)) is not None:
+            cues_by_end.setdefault(index, set()).add(match.cue)
     anchors: list[Anchor] = []
     counts: RoleCounts = Counter()
     for index, token in enumerate(tokens):
@@ -112,11 +116,18 @@ def _choose_role(token: Token, cues: set[Cue]) -> Role:
     return next((role for cue, role in roles.items() if cue in cues), Role.MAIN)
 
 
-def _is_time_suffix(tokens: Tokens, match: CueMatch) -> bool:
-    """Whether the cue describes the time before it, as in "5:30 arrival, 6:00 show"."""
-    if match.cue is not Cue.SECONDARY or get_token(tokens, match.start - 1).key is not TimeSpan:
-        return False
-    return get_token(tokens, match.end).word in (",", ")", "/", "for")
+def _find_distant_anchor(tokens: Tokens, match: CueMatch) -> int | None:
+    """Return the index of an anchor that the cue describes without standing right before it."""
+    # "5:30 arrival, 6:00 show"
+    if match.cue is Cue.SECONDARY and get_token(tokens, match.start - 1).key is TimeSpan:
+        return (
+            match.start - 1 if get_token(tokens, match.end).word in (",", ")", "/", "for") else None
+        )
+    # "except spring break (March 25)"
+    if match.cue in (Cue.EXCEPT, Cue.NO_EVENT):
+        indexes = range(match.end, match.end + MAX_EXCEPTION_NAME_LENGTH)
+        return next((i for i in indexes if get_token(tokens, i).key in ANCHOR_KEYS), None)
+    return None
 
 
 def _collect_preceding_cues(
@@ -146,6 +157,18 @@ def _infer_cues(tokens: Tokens, index: int, cues: set[Cue], counts: RoleCounts) 
     if Cue.PICKUP in cues and (
         counts[TimeSpan, Role.SECONDARY] or (key is TimeSpan and main_time_count == 1)
     ):
+        return {Cue.END}
+    # "arriving March 12, leaving March 15"
+    recent = tokens[max(index - MAX_STATION_NAME_LENGTH, 0) : index]
+    if Cue.PICKUP in cues and key is DateList and not main_time_count:
+        return (
+            {Cue.END}
+            if any(token.key is DateList for token in recent[-4:])
+            and not any(token.word in ("school", "students") for token in recent)
+            else set()
+        )
+    # "Euston 09:30 → Manchester 11:39"
+    if key is TimeSpan and main_time_count == 1 and any(token.word == "→" for token in recent):
         return {Cue.END}
     # "Friday 6pm to Saturday 10am"
     is_after_range_word = get_token(tokens, index - 1).word in RANGE_WORDS

@@ -9,7 +9,7 @@ from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
 from daycatch.extraction.lexicon.grammar import LINKING_WORDS
 from daycatch.extraction.nodes import DateList, Delay, Repeat, TimeSpan
-from daycatch.extraction.tokens import CELL_BREAK, Tokens, is_inside_word
+from daycatch.extraction.tokens import CELL_BREAK, Tokens, get_token, is_inside_word
 from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
 
 # These always start a clause.
@@ -31,7 +31,9 @@ def find_clause_starts(tokens: Tokens, anchors: list[Anchor], cues: list[CueMatc
     if not anchors:
         return [0]
     starts = {0, *(index for index in range(len(tokens)) if _is_hard_separator(tokens, index))}
-    starts.update(_find_status_ends(tokens, anchors, cues))
+    starts.update(
+        _find_status_starts(tokens, anchors, cues), _find_status_ends(tokens, anchors, cues)
+    )
     correction_starts = {match.start for match in cues if match.cue is Cue.CORRECTION}
     clause: list[Anchor] = []
     clause_start = 0
@@ -54,7 +56,8 @@ def _is_hard_separator(tokens: Tokens, index: int) -> bool:
     word = tokens[index].word
     if word == "and" and tokens[index - 1].word == ",":
         return is_sentence(tokens[index + 1 : index + 4])
-    return word in HARD_SEPARATORS
+    is_proposal = word in ("how", "what") and get_token(tokens, index + 1).word == "about"
+    return word in HARD_SEPARATORS or is_proposal
 
 
 def _get_slot(anchor: Anchor) -> tuple[type, Role] | None:
@@ -85,8 +88,16 @@ def _is_conflict(tokens: Tokens, earlier: Anchor, later: Anchor) -> bool:
     ]
     if _get_slot(earlier) == _get_slot(later):
         return not _is_weekday_of_date(earlier.node, later.node, between)
+    if {earlier.role, later.role} == {Role.MAIN, Role.START} and all(
+        map(_is_calendar_date, (earlier, later))
+    ):
+        return True
     are_days = all(isinstance(anchor.node, DateList | Repeat) for anchor in (earlier, later))
     return are_days and earlier.role is not Role.FORMER and _names_other_event(between)
+
+
+def _is_calendar_date(anchor: Anchor) -> bool:
+    return isinstance(anchor.node, DateList) and anchor.node.spans[0].first.day is not None
 
 
 def _is_weekday_of_date(earlier: object, later: object, between: Tokens) -> bool:
@@ -159,6 +170,20 @@ def _choose_separator(
 
 def _is_hyphen(tokens: Tokens, index: int) -> bool:
     return tokens[index].word in ("-", "/", "&") and is_inside_word(tokens, index)
+
+
+def _find_status_starts(
+    tokens: Tokens, anchors: list[Anchor], cues: list[CueMatch]
+) -> Iterator[int]:
+    """Start a clause at the parenthesis of "ends March 11 (no class Feb 19)"."""
+    date_indexes = {
+        anchor.token_index for anchor in anchors if _get_slot(anchor) == (DateList, Role.MAIN)
+    }
+    for match in cues:
+        if match.cue is Cue.NO_EVENT and anchors[0].token_index < match.start:
+            has_own_date = not date_indexes.isdisjoint((match.end, match.end + 1))
+            if has_own_date and tokens[match.start - 1].word in SOFT_SEPARATORS:
+                yield match.start - 1
 
 
 def _find_status_ends(tokens: Tokens, anchors: list[Anchor], cues: list[CueMatch]) -> Iterator[int]:

@@ -3,8 +3,8 @@
 from collections import defaultdict
 from typing import NamedTuple
 
-from daycatch.extraction.lexicon.cues import CUE_PHRASES, NON_CANCELLING_WORDS, Cue
-from daycatch.extraction.nodes import DateList, TimeSpan
+from daycatch.extraction.lexicon.cues import CLOSED_NOUNS, CUE_PHRASES, NON_CANCELLING_WORDS, Cue
+from daycatch.extraction.nodes import DateList, Repeat, TimeSpan, Week
 from daycatch.extraction.tokenizer import tokenize_text
 from daycatch.extraction.tokens import Tokens, get_token
 from daycatch.extraction.words import find_event_nouns, is_topic_word
@@ -57,6 +57,13 @@ def _is_negated(tokens: Tokens, start: int) -> bool:
     word, previous_word = tokens[start].word, get_token(tokens, start - 1).word
     if word == "bye":
         return previous_word in ("ok", "okay", "thanks", "you", "good")
+    if word in ("meet", "meeting", "call"):
+        # "Meet at 8:30" gives an arrival time, but "classes meet at 9" is the event itself.
+        return (
+            not get_token(tokens, start - 1).is_punctuation
+            and previous_word not in ("please", "and")
+            and get_token(tokens, start + 1).word != "time"
+        )
     if word == "due" and get_token(tokens, start + 1).word == "to":
         return previous_word not in ("is", "are")
     return previous_word in ("not", "isn't", "hasn't") or (
@@ -71,13 +78,18 @@ def _find_cancelled_name_end(tokens: Tokens, start: int) -> int | None:
         end += 1
     nouns = find_event_nouns(tokens[start:end])
     nearby_words = {token.word for token in tokens[start : end + 2]}
-    if not nouns or nearby_words & NON_CANCELLING_WORDS or tokens[start].word == "school":
+    if not nouns or nearby_words & NON_CANCELLING_WORDS or tokens[start].word in CLOSED_NOUNS:
         return None
     return start + max(nouns) + 1
 
 
 def _is_name_part(tokens: Tokens, index: int) -> bool:
     token = get_token(tokens, index)
-    return token.node is None and (
-        is_topic_word(token) or (token.word == "-" and not token.space_count)
+    if token.key in (DateList, Repeat, TimeSpan, Week):
+        return tokens[index - 1].word == "no"
+    is_glued = (
+        bool(token.word)
+        and not token.space_count
+        and (token.word == "-" or not token.is_punctuation)
     )
+    return is_topic_word(token) or token.word in ("regular", "u") or is_glued

@@ -23,6 +23,7 @@ from daycatch.extraction.assembly.wording.description import (
     describe_date_field,
 )
 from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.nodes import Repeat, TimeSpan
 from daycatch.extraction.segmentation.line import Line
@@ -70,7 +71,15 @@ class Mention:
     @cached_property
     def is_prose(self) -> bool:
         """Whether the clause is a sentence, or a part of a long paragraph."""
-        return self.line.is_paragraph or is_sentence(self.tokens)
+        is_full_sentence = (
+            self.tokens[-1].word == "."
+            and sum(token.word in FUNCTION_WORDS for token in self.tokens) > 1
+        )
+        return (
+            self.line.is_paragraph
+            or is_sentence(self.tokens)
+            or (is_full_sentence and not self.line.is_row)
+        )
 
     @cached_property
     def is_past_tense(self) -> bool:
@@ -81,8 +90,10 @@ class Mention:
 
     @property
     def is_cancellation(self) -> bool:
-        if self.cues & {Cue.MOVE, Cue.CONDITION, Cue.CLOSURE}:
+        if self.cues & {Cue.MOVE, Cue.CONDITION, Cue.CONTINGENCY, Cue.DEADLINE}:
             return False
+        if Cue.CLOSURE in self.cues:
+            return Cue.NO_EVENT in self.cues and "school" not in self.description.topic
         is_withdrawal = Cue.WITHDRAWAL in self.cues and not self.anchors
         return is_withdrawal or bool(self.cues & {Cue.CANCEL, Cue.NO_EVENT})
 

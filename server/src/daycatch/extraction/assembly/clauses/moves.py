@@ -1,62 +1,89 @@
 """Separates the former time from the new one in "Friday's game moved from 5 to 6"."""
 
+from bisect import bisect_left
+
 from daycatch.extraction.assembly.clauses.anchors import Anchor, Role
 from daycatch.extraction.assembly.clauses.cues import CueMatch
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.nodes import DateList, DateSpan, PartialDate, Repeat, TimeSpan
-from daycatch.extraction.tokens import Tokens
+from daycatch.extraction.tokens import Tokens, get_token
 from daycatch.extraction.words import find_event_nouns, is_topic_word
 
-TARGET_WORDS = frozenset({"to", "for", "until", "till", "til", "→", ":", "from"})
-MAX_TARGET_DISTANCE = 8
+TARGET_WORDS = frozenset({"to", "for", "until", "till", "til", "→", ":", "it's", "its"})
 CLAUSE_MARKS = frozenset({",", ";", "and", "but"})
+MAX_GAP_LENGTH = 8
+MAX_FORMER_ANCHOR_COUNT = 3
 
 
 def mark_moves(
     tokens: Tokens, anchors: list[Anchor], cue_matches: list[CueMatch]
 ) -> tuple[list[Anchor], set[int]]:
     """Return `anchors` with former times marked, and the token index of each move's cue."""
-    cues = {match.start: match for match in cue_matches if match.cue in (Cue.MOVE, Cue.NOW)}
-    if not cues:
-        return anchors, set()
-    output: list[Anchor] = []
+    anchors = list(anchors)
     move_indexes = set()
-    gap_start = subject_start = 0
-    is_after_from = False
-    for index, anchor in enumerate(anchors):
-        gap = range(gap_start, anchor.token_index)
-        gap_words = [tokens[position].word for position in gap]
-        cue = next((cues[position] for position in gap if position in cues), None)
-        if _starts_new_subject(tokens[gap_start : cue.start if cue else gap.stop]):
-            subject_start = len(output)
-        if cue and _introduces_new_time(cue, tokens[cue.end : gap.stop]):
+    for cue in cue_matches:
+        if cue.cue in (Cue.MOVE, Cue.NOW) and _mark_move(tokens, anchors, cue):
             move_indexes.add(cue.start)
-            output[subject_start:] = map(_to_former, output[subject_start:])
-            is_after_from = (
-                "from" in gap_words[cue.end - gap_start :]
-                and "to" not in gap_words[cue.end - gap_start :]
-            )
-            subject_start = len(output)
-        elif "to" in gap_words:
-            is_after_from = False
-        gap_start = anchor.token_index + 1
-        if is_after_from and (pair := _split_range(tokens, anchors[index : index + 2])):
-            output += [
-                _to_former(anchor._replace(node=pair[0])),
-                Anchor(anchor.token_index, pair[1]),
-            ]
-            is_after_from = False
-        else:
-            is_last = index == len(anchors) - 1
-            output.append(_to_former(anchor) if is_after_from and not is_last else anchor)
-            if cue and cue.start in move_indexes and anchor.role is Role.END:
-                output[-1] = anchor._replace(role=Role.MAIN)
-    return output, move_indexes
+    return anchors, move_indexes
+
+
+def _mark_move(tokens: Tokens, anchors: list[Anchor], cue: CueMatch) -> bool:
+    """Update the roles in `anchors` around `cue`, and return whether it announces a move."""
+    first = bisect_left(anchors, cue.end, key=lambda anchor: anchor.token_index)
+    gap_start, origin_index = cue.end, None
+    for index in range(first, min(first + MAX_FORMER_ANCHOR_COUNT + 1, len(anchors))):
+        gap = tokens[gap_start : anchors[index].token_index]
+        gap_start = anchors[index].token_index + 1
+        marker = _read_marker(cue, gap)
+        if len(gap) > MAX_GAP_LENGTH or (cue.cue is Cue.NOW and marker is None):
+            break
+        if marker == "from":
+            origin_index = index
+        elif marker:
+            _mark_target(tokens, anchors, first, index)
+            return True
+        if origin_index is not None and (range_ends := _split_range(tokens, anchors[index])):
+            anchors[index : index + 1] = range_ends
+            _mark_target(tokens, anchors, first, index + 1)
+            return True
+    if origin_index is None or first == 0:
+        return False
+    # "5:30 (moved from 5:00)"
+    anchors[origin_index] = _to_former(anchors[origin_index])
+    return True
+
+
+def _read_marker(cue: CueMatch, gap: Tokens) -> str | None:
+    """Return the "from" or "to" that introduces the anchor after `gap`."""
+    if cue.cue is Cue.NOW:
+        is_period = any(token.word in ("through", "thru", "until") for token in gap[:1])
+        return None if is_period or any(map(is_topic_word, gap[:MAX_GAP_LENGTH])) else "to"
+    words = [token.word for token in gap[:MAX_GAP_LENGTH]]
+    markers = [word for word in words if word in TARGET_WORDS or word == "from"]
+    if not markers or words[0] == "off":
+        return None
+    return "to" if "to" in markers else markers[-1]
+
+
+def _mark_target(tokens: Tokens, anchors: list[Anchor], first: int, target: int) -> None:
+    """Mark as former the anchors before `target`, back to the start of the cue's clause."""
+    start = first
+    while start > max(first - MAX_FORMER_ANCHOR_COUNT, 0):
+        if _starts_new_subject(tokens[anchors[start - 1].token_index : anchors[start].token_index]):
+            break
+        start -= 1
+    anchors[start:target] = map(_to_former, anchors[start:target])
+    if anchors[target].role is Role.END:
+        anchors[target] = anchors[target]._replace(role=Role.MAIN)
 
 
 def _to_former(anchor: Anchor) -> Anchor:
     is_movable = isinstance(anchor.node, DateList | TimeSpan | Repeat)
-    return anchor._replace(role=Role.FORMER) if is_movable else anchor
+    return (
+        anchor._replace(role=Role.FORMER)
+        if is_movable and anchor.role is not Role.START
+        else anchor
+    )
 
 
 def _starts_new_subject(gap: Tokens) -> bool:
@@ -64,34 +91,25 @@ def _starts_new_subject(gap: Tokens) -> bool:
     return bool(find_event_nouns(gap[mark_index:]))
 
 
-def _introduces_new_time(cue: CueMatch, gap: Tokens) -> bool:
-    if cue.cue is Cue.NOW:
-        return not any(map(is_topic_word, gap))
-    words = [token.word for token in gap]
-    return (
-        len(words) <= MAX_TARGET_DISTANCE
-        and words[:1] != ["off"]
-        and not TARGET_WORDS.isdisjoint(words)
-    )
+def _split_range(tokens: Tokens, anchor: Anchor) -> list[Anchor]:
+    """Return both ends of a "from X to Y" that the rules read as a range, or nothing."""
+    node, index = anchor.node, anchor.token_index
+    if " to " not in tokens[index].word or get_token(tokens, index + 1).word == "to":
+        return []
+    return [Anchor(index, end) for end in _list_range_ends(node)]
 
 
-def _split_range(tokens: Tokens, anchors: list[Anchor]) -> tuple[object, object] | None:
-    """Split the first of `anchors` if the rules read its "from X to Y" as a range."""
-    node, index = anchors[0].node, anchors[0].token_index
-    gap = tokens[index + 1 : anchors[-1].token_index]
-    if " to " not in tokens[index].word or any(token.word == "to" for token in gap[:1]):
-        return None
+def _list_range_ends(node: object) -> list[object]:
     if isinstance(node, TimeSpan) and node.end:
-        return TimeSpan(node.start), TimeSpan(node.end)
+        return [TimeSpan(node.start), TimeSpan(node.end)]
     if isinstance(node, DateList) and (last := node.spans[0].last):
-        return _to_date_list(node.spans[0].first), _to_date_list(last)
-    if isinstance(node, Repeat) and node.is_implied:
-        first_day, last_day = (PartialDate(weekday=node.weekdays[i]) for i in (0, -1))
-        return _to_date_list(first_day), _to_date_list(last_day)
-    if isinstance(node, Repeat) and node.is_range:
-        former, new = (Repeat(node.frequency, weekdays=(node.weekdays[i],)) for i in (0, -1))
-        return former, new
-    return None
+        return [_to_date_list(node.spans[0].first), _to_date_list(last)]
+    if not isinstance(node, Repeat) or not node.is_range:
+        return []
+    days = (node.weekdays[0], node.weekdays[-1])
+    if node.is_implied:
+        return [_to_date_list(PartialDate(weekday=day)) for day in days]
+    return [Repeat(node.frequency, weekdays=(day,)) for day in days]
 
 
 def _to_date_list(date: PartialDate) -> DateList:

@@ -85,6 +85,8 @@ class Timing(NamedTuple):
             repeat=self.repeat,
             first_date=self.first_date,
             last_date=self.last_date,
+            period=self.period,
+            session_count=self.session_count,
             week=self.week,
         )
 

@@ -9,7 +9,12 @@ from daycatch.extraction.assembly.linking.defaults import list_covering_defaults
 from daycatch.extraction.assembly.wording.phrases import split_phrases
 from daycatch.extraction.assembly.wording.venues import is_address, is_venue_name
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, NON_VENUES, PRACTICE_NOUNS
+from daycatch.extraction.lexicon.events import (
+    GENERIC_EVENT_NOUNS,
+    NON_VENUES,
+    PRACTICE_NOUNS,
+    STAGE_WORDS,
+)
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.nodes import Link
 from daycatch.extraction.tokens import join_text
@@ -22,7 +27,7 @@ MAX_LOCATION_PHRASE_COUNT = 3
 def find_own_location(candidate: Candidate) -> str | None:
     for mention in candidate.mentions:
         description = mention.description
-        if location := mention.line.location or description.location:
+        if location := mention.line.location or description.location or _find_origin(mention):
             return location
         title = description.title
         is_venue = title and title.score < 0 and is_venue_name(title.tokens)
@@ -73,6 +78,20 @@ def find_letterhead(headings: list[Mention], block: Surroundings) -> str | None:
         and join_text(tokens) != block.candidate.title
         else None
     )
+
+
+def _find_origin(mention: Mention) -> str | None:
+    """Return the "Boston" of "Departs Boston 7:05"."""
+    if not mention.tokens[0].word.startswith("depart") or not mention.anchors:
+        return None
+    phrases = split_phrases(mention.tokens, {0, *mention.anchor_indexes})
+    name = [
+        token
+        for phrase in phrases[:1]
+        for token in phrase.tokens
+        if token.text[0].isupper() and token.word not in STAGE_WORDS
+    ]
+    return join_text(name) or None
 
 
 def _find_labelled_location(block: Surroundings, *, is_only_event: bool) -> str | None:

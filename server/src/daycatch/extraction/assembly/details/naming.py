@@ -3,7 +3,11 @@
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
-from daycatch.extraction.assembly.details.title_format import format_subject, format_title
+from daycatch.extraction.assembly.details.title_format import (
+    capitalize_first,
+    format_subject,
+    format_title,
+)
 from daycatch.extraction.assembly.wording.titles import (
     EVENT_NOUN_SCORE,
     GENERIC_NOUN_SCORE,
@@ -11,7 +15,7 @@ from daycatch.extraction.assembly.wording.titles import (
     Title,
 )
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import SCHEDULE_NOUNS
+from daycatch.extraction.lexicon.events import NOTE_WORDS, SCHEDULE_NOUNS, START_NOUNS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.result import FALLBACK_TITLE
 
@@ -19,7 +23,7 @@ MIN_SENTENCE_TITLE_SCORE = 1.2
 DISTANCE_PENALTY = 0.3
 SENTENCE_PENALTY = 1.5
 LABEL_SCORES = {Label.TITLE: 6.0, Label.SUBJECT: 1.5, None: 0.0}
-MARKED_HEADING_SCORE = 2.0
+MARKED_HEADING_SCORE = 3.5
 SAME_PARAGRAPH_SCORE = 1.0
 MAX_EXPANDED_TITLE_TOKEN_COUNT = 7
 
@@ -57,9 +61,17 @@ def _get_own_title(candidate: Candidate) -> Title | None:
     if title is None or title.score >= GENERIC_NOUN_SCORE:
         return title
     is_far_below = candidate.last.line_index > mention.line_index + 1
-    if title is not mention.description.title and (mention.is_prose or is_far_below):
+    is_under_heading = any(
+        item.line.is_heading and item.index == mention.index - 1 and item.description.event_nouns
+        for item in candidate.context
+    )
+    if title is not mention.description.title and (
+        mention.is_prose or is_far_below or is_under_heading
+    ):
         return None
-    is_conversational = mention.is_prose or mention.line.is_message
+    is_conversational = (mention.is_prose or mention.line.is_message) and title.tokens[
+        0
+    ].word not in NOTE_WORDS
     return title if title.score >= (MIN_SENTENCE_TITLE_SCORE if is_conversational else 0) else None
 
 
@@ -81,6 +93,7 @@ def _find_expansion(block: Surroundings, own: Title) -> Mention | None:
         title = mention.description.title if is_heading(mention) else None
         if title and len(title.tokens) <= MAX_EXPANDED_TITLE_TOKEN_COUNT:
             is_longer = len(own_words) == 1 and own_words < {token.word for token in title.tokens}
+            is_vague = is_vague or (own_words <= START_NOUNS and Cue.START in block.candidate.cues)
             if is_longer or (
                 is_vague
                 and title.score >= EVENT_NOUN_SCORE
@@ -172,4 +185,11 @@ def _choose_fallback(
     ]
     ranked = sorted(filter(None, titles), key=lambda title: title.score < GENERIC_NOUN_SCORE)
     subjects = [subject for title in ranked if (subject := format_subject(title.tokens))]
-    return subjects[0] if subjects else previous.title if previous else FALLBACK_TITLE
+    return (
+        subjects[0] if subjects else previous.title if previous else _name_after_location(candidate)
+    )
+
+
+def _name_after_location(candidate: Candidate) -> str:
+    locations = (mention.description.location for mention in candidate.mentions)
+    return capitalize_first(next(filter(None, locations), FALLBACK_TITLE))

@@ -12,39 +12,80 @@ from daycatch.extraction.lexicon.events import (
     MATCH_NOUNS,
     MILESTONE_VERBS,
     SCHEDULE_NOUNS,
-    VENUE_NOUNS,
     VERSUS_WORDS,
 )
+from daycatch.extraction.lexicon.grammar import HONORIFICS
 from daycatch.extraction.lexicon.labels import Label
-from daycatch.extraction.words import to_singular
+from daycatch.extraction.tokens import join_text
+from daycatch.extraction.words import is_topic_word, to_singular
 
 MAX_QUALIFIED_WORD_COUNT = 8
 
 
 def qualify_titles(blocks: list[Surroundings], headings: list[Mention]) -> None:
     has_matches = any(block.candidate.event_nouns & VERSUS_WORDS for block in blocks)
-    main_title = None
+    main_title = cancelled_title = None
     for block in blocks:
         candidate = block.candidate
         if candidate.is_cancelled:
-            candidate.title = _format_cancelled(candidate.title)
+            cancelled_title = candidate.title = _format_cancelled(candidate.title)
             continue
-        if has_matches and _is_away_match(candidate):
-            candidate.title, candidate.location = f"at {candidate.location}", None
+        if cancelled_title and candidate.topic <= GENERIC_EVENT_NOUNS | {"new"} and candidate.topic:
+            candidate.title = cancelled_title
+        if has_matches:
+            _name_away_match(candidate)
         if Cue.DEADLINE in candidate.cues:
             candidate.title = _format_deadline(candidate.title, main_title)
             continue
         if _needs_subject(candidate, is_in_list=len(blocks) > 2):
             candidate.title = _add_subject(candidate, _find_subject(block, headings))
+        candidate.title = _add_person(candidate)
+        candidate.title = _add_birthday_child(block)
         main_title = candidate.title = _add_milestone_verb(candidate)
 
 
-def _is_away_match(candidate: Candidate) -> bool:
+def _name_away_match(candidate: Candidate) -> None:
     """Among rows such as "vs Comets", the "@ Hot Rods" of another row is an opponent."""
-    description = candidate.first.description
-    if candidate.names_event or description.is_sentence or not description.location:
-        return False
-    return VENUE_NOUNS.isdisjoint(description.location.lower().split())
+    host = candidate.first.description.host
+    if (
+        host
+        and candidate.topic <= MATCH_NOUNS | {"away"}
+        and not candidate.event_nouns & VERSUS_WORDS
+    ):
+        candidate.title = f"{candidate.title} at {host}" if candidate.event_nouns else f"at {host}"
+        candidate.location = None if candidate.location == host else candidate.location
+
+
+def _add_person(candidate: Candidate) -> str:
+    """Keep the name of a row such as "Mr. Diaz - Tuesday 4:10" whose title is its heading."""
+    tokens = candidate.first.tokens
+    name = join_text(tokens[:2])
+    is_person_row = tokens[0].word in HONORIFICS and not candidate.first.is_prose
+    return (
+        f"{candidate.title} with {name}"
+        if is_person_row
+        and name.lower() not in candidate.title.lower()
+        and not candidate.event_nouns
+        else candidate.title
+    )
+
+
+def _add_birthday_child(block: Surroundings) -> str:
+    """Under "Oliver is turning 5!", the "birthday party" is Oliver's."""
+    title = block.candidate.title
+    for mention in [*block.above, block.candidate.first]:
+        words = [token.word for token in mention.tokens]
+        if "turning" in words[2:] and words[words.index("turning") - 1] == "is":
+            name = mention.tokens[words.index("turning") - 2]
+            if not is_topic_word(name) or f"{name.word}'s" in title.lower().replace("’", "'"):
+                return title
+            is_party = any(word in title.lower() for word in ("party", "birthday"))
+            return (
+                f"{name.text}’s {title.lower() if is_party and len(title.split()) <= 3 else 'birthday party'}"
+                if is_party or not block.candidate.event_nouns
+                else title
+            )
+    return title
 
 
 def _format_cancelled(title: str) -> str:

@@ -17,7 +17,9 @@ from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, PERIOD_NOUNS
 
 
 def apply_continuation(mention: Mention, candidate: Candidate) -> bool:
-    new, old = _align_timings(mention.timing, candidate.timing)
+    new, old = mention.timing, candidate.timing
+    if not list_new_words(mention, candidate) and Cue.DEADLINE not in candidate.cues:
+        new, old = _align_timings(new, old, is_prose=mention.is_prose)
     if not _are_compatible(new, old) or not _is_continuation(mention, candidate):
         return False
     is_other_sentence = mention.is_prose and not is_in_same_sentence(mention, candidate)
@@ -32,15 +34,15 @@ def apply_continuation(mention: Mention, candidate: Candidate) -> bool:
     return True
 
 
-def _align_timings(new: Timing, old: Timing) -> tuple[Timing, Timing]:
+def _align_timings(new: Timing, old: Timing, *, is_prose: bool) -> tuple[Timing, Timing]:
     """Rewrite the fields of either timing that the other makes more precise."""
     if old.time and old.time.is_bare and new.time and not new.time.is_bare:
         old = old._replace(time=None)
     # "Dates: April 6 - May 25" and "Day: Tuesday"
-    if new.has_calendar_range or old.has_calendar_range or new.last_date:
+    if new.last_date or (not is_prose and (new.has_calendar_range or old.has_calendar_range)):
         return to_weekly_timing(new), to_weekly_timing(old) if old.time else old
     # "Saturday" above "May 8"
-    if old.has_only_weekdays and not old.time and new.dates and new.has_calendar_date:
+    if old.has_only_weekdays and not (old.time or is_prose) and new.dates and new.has_calendar_date:
         weekdays = (None, old.dates[0].first.weekday)
         return new, old._replace(dates=()) if new.dates[0].first.weekday in weekdays else old
     return new, old
@@ -79,6 +81,8 @@ def _adds_day(mention: Mention, candidate: Candidate) -> bool:
         return has_same_subject(mention, candidate)
     if not (old.has_time or old.has_day or old.former_dates) or candidate.first.is_past_tense:
         return False
+    if old.repeat and mention.timing.excluded_dates:
+        return True
     if mention.is_prose or candidate.last.is_prose:
         is_tied = not description.names_event or description.event_nouns & (
             candidate.event_nouns | GENERIC_EVENT_NOUNS if old.has_day else candidate.event_nouns
@@ -96,30 +100,28 @@ def _adds_day(mention: Mention, candidate: Candidate) -> bool:
 
 
 def _adds_time(mention: Mention, candidate: Candidate) -> bool:
-    is_bare = mention.timing.time is not None and mention.timing.time.is_bare
+    timing, description = mention.timing, mention.description
     if is_in_same_sentence(mention, candidate) or mention.line.is_message:
         return has_same_subject(mention, candidate) or _gives_start_time(mention)
     if mention.is_past_tense or candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}:
-        return not mention.description.topic and not mention.description.is_sentence
-    if is_bare:
-        return not list_new_words(mention, candidate) and not (
-            mention.is_prose
-            and candidate.last.is_prose
-            and not is_in_same_paragraph(mention, candidate)
+        return not description.topic and not description.is_sentence
+    new_word_count = len(list_new_words(mention, candidate))
+    if not timing.has_definite_time or (timing.repeat and not candidate.timing.has_calendar_range):
+        is_agenda_row = (
+            not candidate.names_event
+            and mention.anchors[0].token_index == 0
+            and not mention.tokens[0].word.isdigit()
         )
-    if _gives_start_time(mention):
-        return (
-            not mention.is_prose
-            or is_in_same_paragraph(mention, candidate)
-            or not list_new_words(mention, candidate)
-        )
-    if mention.is_prose:
-        shares_noun = bool(mention.description.event_nouns & candidate.event_nouns)
-        return shares_noun or (
-            len(list_new_words(mention, candidate)) <= is_in_same_paragraph(mention, candidate)
-            and has_same_subject(mention, candidate)
-        )
-    return has_same_subject(mention, candidate)
+        return new_word_count == 0 or is_agenda_row
+    if not mention.is_prose:
+        return has_same_subject(mention, candidate) or _gives_start_time(mention)
+    if description.event_nouns & candidate.event_nouns:
+        return True
+    if not is_in_same_paragraph(mention, candidate):
+        return new_word_count == 0
+    return _gives_start_time(mention) or (
+        new_word_count <= 1 and has_same_subject(mention, candidate)
+    )
 
 
 def _gives_start_time(mention: Mention) -> bool:

@@ -24,6 +24,11 @@ def inherit_fields(candidate: Candidate, previous: Candidate) -> None:
         candidate.fill_timing(Timing(week=source.week))
     if _is_next_list_item(mention, previous):
         _share_list_fields(candidate, previous)
+    if is_in_same_sentence(mention, previous) and source.time and not source.has_day:
+        # "at 2pm and 7pm on Saturday"
+        previous.fill_timing(
+            mention.timing.get_days() if mention.tokens[0].word in LIST_WORDS else source
+        )
     if not mention.timing.has_day and _is_on_same_day(mention, previous):
         candidate.fill_timing(source.get_days())
         if mention.is_prose and not is_in_same_sentence(mention, previous):
@@ -56,14 +61,20 @@ def _share_list_fields(candidate: Candidate, previous: Candidate) -> None:
 
 def _is_on_same_day(mention: Mention, previous: Candidate) -> bool:
     time = mention.timing.time or mention.timing.secondary_time
-    if time is None or mention.timing.former_dates or mention.is_past_tense:
+    if (
+        time is None
+        or mention.timing.former_dates
+        or mention.timing.repeat
+        or mention.is_past_tense
+    ):
         return False
     if not is_near(mention, previous) or Cue.DEADLINE in previous.cues | mention.cues:
         return False
     description = mention.description
     is_agenda_row = mention.anchors[0].token_index == 0 and not is_in_same_line(mention, previous)
     if is_agenda_row and not description.is_sentence:
-        return not time.is_bare or previous.timing.has_time
+        is_lone_number = time.is_bare and mention.tokens[0].word.isdigit()
+        return not time.is_bare or (previous.timing.has_time and not is_lone_number)
     if (time.is_bare and not description.event_nouns) or _is_during(
         time.start, previous.timing.time
     ):

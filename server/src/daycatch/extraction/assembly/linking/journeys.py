@@ -18,7 +18,11 @@ def _is_arrival(mention: Mention, candidate: Candidate) -> bool:
     timing = candidate.timing
     if Cue.CHECK_OUT in mention.cues:
         return Cue.SECONDARY in candidate.cues and not timing.last_date
-    if not timing.has_time or not is_near(mention, candidate):
+    if not timing.has_time or (timing.time and timing.time.end) or not is_near(mention, candidate):
+        return False
+    if Cue.CHECK_OUT in candidate.last.cues:
+        return not mention.timing.has_day and not mention.description.topic
+    if timing.secondary_time and timing.secondary_time.end:
         return False
     if Cue.PICKUP in mention.cues and mention.timing.has_time:
         has_left = "dropoff" in candidate.event_nouns or Cue.DEPARTURE in candidate.cues

@@ -20,24 +20,53 @@ LINK_RULES = (
 def link_mentions(mentions: list[Mention]) -> list[Candidate]:
     candidates: list[Candidate] = []
     for mention in filter(_affects_schedule, mentions):
-        if candidates and objections.apply_excuse(mention, candidates[-1]):
-            continue
-        rules = (objections.apply_cancellation,) if mention.is_cancellation else LINK_RULES
-        if candidates and any(apply_rule(mention, candidates[-1]) for apply_rule in rules):
-            candidates[-1].add_mention(mention)
-            continue
-        candidate = Candidate.from_mention(mention)
-        if candidates:
-            inherit_fields(candidate, candidates[-1])
-        candidates.append(candidate)
+        if not any(_merge_mention(mention, item) for item in _list_targets(mention, candidates)):
+            candidate = Candidate.from_mention(mention)
+            if candidates:
+                inherit_fields(candidate, candidates[-1])
+            candidates.append(candidate)
     return [candidate for candidate in candidates if not candidate.is_declined]
 
 
+def _list_targets(mention: Mention, candidates: list[Candidate]) -> list[Candidate]:
+    """A detail after "no class Feb 15" or "RSVP by Friday" belongs to the event before that."""
+    if len(candidates) < 2 or mention.is_cancellation or mention.timing.dates:
+        return candidates[-1:]
+    event, last = candidates[-2:]
+    is_aside = last.is_cancelled or Cue.DEADLINE in last.cues
+    is_detail = (
+        (mention.timing.reminder_minutes and last.is_cancelled)
+        or mention.line.label
+        or (event.timing.repeat and not mention.description.specific_nouns)
+    )
+    return [event, last] if is_aside and is_detail else [last]
+
+
+def _merge_mention(mention: Mention, candidate: Candidate) -> bool:
+    if objections.apply_excuse(mention, candidate):
+        return True
+    rules = (objections.apply_cancellation,) if mention.is_cancellation else LINK_RULES
+    is_merged = any(apply_rule(mention, candidate) for apply_rule in rules)
+    if is_merged:
+        candidate.add_mention(mention)
+    return is_merged
+
+
 def _affects_schedule(mention: Mention) -> bool:
+    timing = mention.timing
     if mention.is_cancellation or Cue.DECLINE in mention.cues:
         return True
-    timing = mention.timing
-    has_only_bare_number = timing.time and timing.time.is_bare and len(mention.anchors) == 1
-    if has_only_bare_number and mention.is_prose and len(mention.description.topic) > 1:
+    if timing == EMPTY_TIMING:
         return False
-    return timing != EMPTY_TIMING
+    # "I thought it was Friday?"
+    if mention.line.is_message and mention.is_past_tense and not mention.description.event_nouns:
+        return False
+    # "We are learning the numbers 7-10."
+    has_only_bare_number = timing.time and timing.time.is_bare and len(mention.anchors) == 1
+    is_suggestion = mention.cues & {Cue.CORRECTION, Cue.PROPOSAL}
+    return not (
+        has_only_bare_number
+        and len(mention.description.topic) > 1
+        and mention.is_prose
+        and not is_suggestion
+    )

@@ -6,9 +6,13 @@ from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import ANNOUNCING_WORDS, RANGE_WORDS
+from daycatch.extraction.lexicon.labels import FREE_DAY_WORDS
+from daycatch.extraction.segmentation.line import Line
 
+MAX_NOTE_LINE_COUNT = 3
 MAX_NOTE_TOKEN_COUNT = 24
 ANNOUNCEMENT_DISTANCE = 4
+NUMBER_DENSITY = 12
 EVENT_CUES = frozenset({Cue.DEADLINE, Cue.CLOSURE, Cue.MOVE, Cue.NO_TIME})
 
 
@@ -25,15 +29,22 @@ def find_empty_days(mentions: list[Mention]) -> list[Mention]:
     return [mention for mention, (is_own_day, is_next_day) in pairs if is_own_day and is_next_day]
 
 
-def is_plausible(candidate: Candidate, *, document_token_count: int) -> bool:
+def is_short_note(lines: list[Line]) -> bool:
+    token_count = sum(len(line.tokens) for line in lines)
+    return len(lines) <= MAX_NOTE_LINE_COUNT and token_count <= MAX_NOTE_TOKEN_COUNT
+
+
+def is_plausible(candidate: Candidate, *, is_note: bool) -> bool:
     """A short note needs less evidence, since the user wrote it to get an event."""
     timing = candidate.timing
-    is_note = document_token_count <= MAX_NOTE_TOKEN_COUNT
+
     if candidate.is_cancelled:
         return True
     if Cue.CONDITION in candidate.first.cues and not (
         timing.has_definite_time and candidate.event_nouns
     ):
+        return False
+    if Cue.CONTINGENCY in candidate.first.cues or _is_free_day(candidate):
         return False
     if timing.has_day or timing.former_dates:
         return _is_plausible_with_day(candidate, is_note=is_note)
@@ -50,12 +61,20 @@ def _is_plausible_with_day(candidate: Candidate, *, is_note: bool) -> bool:
         return True
     if candidate.event_nouns or candidate.cues & EVENT_CUES:
         return True
-    if not candidate.topic:
+    if timing.has_calendar_date and _is_among_numbers(mention):
+        return False
+    if not candidate.topic and not (
+        is_note and any(token.word == "at" for token in mention.tokens)
+    ):
         return (timing.has_calendar_date and not mention.description.is_sentence) or bool(
             timing.time and timing.time.end
         )
     if mention.description.is_sentence:
-        return bool(timing.time) or (not mention.is_question and _is_announced(candidate))
+        return (
+            bool(timing.time)
+            or (not candidate.last.is_question and _is_announced(candidate))
+            or len(candidate.mentions) > 1
+        )
     return (
         is_note
         or bool(timing.time)
@@ -64,8 +83,16 @@ def _is_plausible_with_day(candidate: Candidate, *, is_note: bool) -> bool:
     )
 
 
+def _is_free_day(candidate: Candidate) -> bool:
+    """Whether the candidate is a row such as "Wed 3/3 off"."""
+    words = [
+        token.word for token in candidate.first.tokens if not (token.node or token.is_punctuation)
+    ]
+    return not candidate.timing.has_time and len(words) == 1 and words[0] in FREE_DAY_WORDS
+
+
 def _is_habit(candidate: Candidate) -> bool:
-    """A newsletter's "we have spelling on Fridays" has no time and no dates to put in a calendar."""
+    """Whether the candidate is a newsletter's "we have spelling on Fridays"."""
     timing = candidate.timing
     return candidate.first.line.is_paragraph and not (timing.has_time or timing.has_calendar_date)
 
@@ -92,6 +119,16 @@ def _has_definite_date(candidate: Candidate) -> bool:
     return any(
         date.month and (not date.is_numeric or date.year or date.weekday is not None)
         for date in candidate.timing.list_dates()
+    )
+
+
+def _is_among_numbers(mention: Mention) -> bool:
+    """In a line of sizes, scores or measures, "3/4" is one more of them."""
+    line = mention.line
+    return (
+        not line.is_row
+        and line.number_count * NUMBER_DENSITY >= len(line.tokens)
+        and line.number_count > 1
     )
 
 

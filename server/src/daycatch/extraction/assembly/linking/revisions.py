@@ -68,7 +68,8 @@ def _is_correction(mention: Mention) -> bool:
 
 def _is_counterproposal(mention: Mention, candidate: Candidate) -> bool:
     """In a conversation, the last day and time that anyone suggests for an event count."""
-    is_reply = mention.line.is_message or candidate.first.is_question or candidate.last.is_question
+    is_asked = candidate.first.is_question or candidate.last.is_question
+    is_reply = mention.line.is_message or (is_asked and not is_in_same_line(mention, candidate))
     if not is_reply or is_in_same_sentence(mention, candidate) or mention.is_past_tense:
         return False
     if any(token.word in ADDITION_WORDS for token in mention.tokens[:2]):
@@ -80,6 +81,10 @@ def _is_counterproposal(mention: Mention, candidate: Candidate) -> bool:
         return not list_new_words(mention, candidate) or (
             is_proposal and has_same_subject(mention, candidate)
         )
+    if mention.description.is_sentence and not (
+        is_proposal or mention.timing.has_day or candidate.last.is_question
+    ):
+        return not mention.description.topic
     is_answer = candidate.last.is_question and len(list_new_words(mention, candidate)) <= 1
     return is_proposal or is_answer or not list_new_words(mention, candidate)
 

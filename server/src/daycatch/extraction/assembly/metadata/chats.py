@@ -6,6 +6,7 @@ from dataclasses import replace
 from daycatch.extraction.assembly.metadata import timestamps
 from daycatch.extraction.assembly.metadata.timestamps import Stamp, find_first_date, split_speaker
 from daycatch.extraction.lexicon.grammar import TIME_PREPOSITIONS
+from daycatch.extraction.nodes import TimeSpan
 from daycatch.extraction.resolution.dates import DateContext, resolve_past_date
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import Tokens, get_token, join_words
@@ -16,7 +17,7 @@ MIN_TRAILING_STAMP_COUNT = 3
 
 def read_messages(lines: list[Line], context: DateContext) -> list[Line]:
     output: list[Line] = []
-    sent_date, is_in_chat = None, False
+    sent_date, is_in_chat = None, _has_bylines(lines)
     for index, line in enumerate(lines):
         stamp = None if line.label else _read_stamp(lines, index, context, is_in_chat=is_in_chat)
         if stamp:
@@ -56,6 +57,17 @@ def _read_stamp(
     return Stamp(date, ()) if is_day_divider and precedes_message else None
 
 
+def _has_bylines(lines: list[Line]) -> bool:
+    """Whether several lines are "Dana 9:02 AM". Event times are multiples of 5 minutes."""
+    bylines = [line for line in lines if timestamps.is_byline(line.tokens)]
+    return len(bylines) * 2 <= len(lines) and sum(map(_ends_with_uneven_time, bylines)) > 1
+
+
+def _ends_with_uneven_time(line: Line) -> bool:
+    node = line.tokens[-1].node
+    return isinstance(node, TimeSpan) and node.start.minute % 5 != 0
+
+
 def _is_conversational(tokens: Tokens) -> bool:
     return is_sentence(tokens) or any(token.word == "?" for token in tokens)
 
@@ -67,11 +79,11 @@ def _has_trailing_stamp(line: Line) -> bool:
 
 def _remove_trailing_stamps(lines: list[Line]) -> list[Line]:
     """Remove the time at the end of each chat bubble. Event times are multiples of 5 minutes."""
-    times = [line.tokens[-1].word for line in lines if _has_trailing_stamp(line)]
-    uneven_count = sum(time.split()[0][-1] not in "05" for time in times)
-    if len(times) < MIN_TRAILING_STAMP_COUNT or uneven_count * 2 < len(times):
+    stamped = list(filter(_has_trailing_stamp, lines))
+    uneven_count = sum(map(_ends_with_uneven_time, stamped))
+    if len(stamped) < MIN_TRAILING_STAMP_COUNT or uneven_count * 2 < len(stamped):
         return lines
-    if not any(_has_trailing_stamp(line) and _is_conversational(line.tokens) for line in lines):
+    if not any(_is_conversational(line.tokens) for line in stamped):
         return lines
     bodies = [line.tokens[:-1] if _has_trailing_stamp(line) else line.tokens for line in lines]
     return [

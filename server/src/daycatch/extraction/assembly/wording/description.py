@@ -9,8 +9,14 @@ from daycatch.extraction.assembly.wording.venues import (
     format_venue,
     is_address,
     is_venue_name,
+    is_venue_noun,
 )
-from daycatch.extraction.lexicon.events import NON_VENUES, STAGE_WORDS, VERSUS_WORDS
+from daycatch.extraction.lexicon.events import (
+    GENERIC_EVENT_NOUNS,
+    NON_VENUES,
+    STAGE_WORDS,
+    VERSUS_WORDS,
+)
 from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS, HONORIFICS
 from daycatch.extraction.nodes import Holiday
 from daycatch.extraction.tokens import Tokens, get_token, join_text
@@ -24,6 +30,7 @@ class Description:
     """`topic` and `event_nouns` ignore letter case, so schedules may depend on them.
 
     `spare_name` is a proper name after the date and time, the location if there is no other.
+    `host` is a name after "at" that may be a team instead of a venue.
     """
 
     topic: frozenset[str]
@@ -32,7 +39,12 @@ class Description:
     title: Title | None
     location: str | None
     spare_name: str | None
+    host: str | None
     notes: tuple[str, ...]
+
+    @property
+    def specific_nouns(self) -> frozenset[str]:
+        return self.event_nouns - GENERIC_EVENT_NOUNS
 
     @property
     def names_event(self) -> bool:
@@ -47,9 +59,14 @@ def describe_clause(tokens: Tokens, anchor_indexes: set[int]) -> Description:
     others = [
         item for item in texts if title_offsets.isdisjoint(token.start for token in item.tokens)
     ]
+    subjects = texts[:1] + [phrase for phrase in texts[1:] if not is_venue_name(phrase.tokens)]
     is_in_sentence = is_sentence(tokens)
     return Description(
-        topic=frozenset(word for phrase in texts for word in _list_topic_words(phrase.tokens)),
+        topic=frozenset(
+            word
+            for phrase in subjects or _list_imperatives(phrases)
+            for word in _list_topic_words(phrase.tokens)
+        ),
         event_nouns=frozenset(noun for phrase in texts for noun in _list_nouns(phrase.tokens)),
         is_sentence=is_in_sentence,
         title=title,
@@ -60,6 +77,7 @@ def describe_clause(tokens: Tokens, anchor_indexes: set[int]) -> Description:
         else _find_spare_name(
             [item for item in others if item.start > max(anchor_indexes, default=len(tokens))]
         ),
+        host=None if is_in_sentence else _find_host(phrases),
         notes=tuple(_list_notes(tokens, phrases, title_offsets)),
     )
 
@@ -68,6 +86,12 @@ def describe_date_field(tokens: Tokens, anchor_indexes: set[int]) -> Description
     """The other words of a "When:" field may give a location, but never name the event."""
     description = describe_clause(tokens, anchor_indexes)
     return replace(description, topic=frozenset(), event_nouns=frozenset(), title=None)
+
+
+def _list_imperatives(phrases: list[Phrase]) -> list[Phrase]:
+    """In a clause that has no other words, "wear green" is the event."""
+    notes = [phrase for phrase in phrases if phrase.kind is PhraseKind.NOTE]
+    return [phrase for phrase in notes if phrase.tokens[0].word in ("wear", "bring")]
 
 
 def _list_topic_words(tokens: Tokens) -> list[str]:
@@ -102,12 +126,33 @@ def _find_location(
         for phrase in phrases
         if phrase.kind is PhraseKind.VENUE
     ]
-    for phrase, name in [*marked, *((item, join_text(item.tokens)) for item in unmarked.values())]:
+    names = [*marked, *((item, join_text(item.tokens)) for item in unmarked.values())]
+    if not is_in_sentence:
+        # In the row "at Mets - Riverside Park", the name after "at" is a team.
+        names.sort(key=lambda pair: _may_be_team(pair[0], tokens))
+    for phrase, name in names:
         if name:
             detail = unmarked.get(phrase.end + 1)
             is_adjacent = detail and (tokens[phrase.end].word in ",(-" or is_address(detail.tokens))
             return f"{name}, {join_text(detail.tokens)}" if detail and is_adjacent else name
     return None
+
+
+def _may_be_team(phrase: Phrase, tokens: Tokens) -> bool:
+    is_marked = phrase.kind is PhraseKind.VENUE and phrase.tokens[0].word != ":"
+    return (
+        is_marked
+        and get_token(tokens, phrase.end).word != ","
+        and not any(map(is_venue_noun, phrase.tokens))
+    )
+
+
+def _find_host(phrases: list[Phrase]) -> str | None:
+    venues = (phrase.tokens for phrase in phrases if phrase.kind is PhraseKind.VENUE)
+    hosts = (
+        item[1:] for item in venues if item[0].word != ":" and not any(map(is_venue_noun, item))
+    )
+    return next(map(join_text, hosts), None)
 
 
 def _find_spare_name(others: list[Phrase]) -> str | None:

@@ -9,6 +9,7 @@ from daycatch.extraction.lexicon.events import NOTE_WORDS
 from daycatch.extraction.lexicon.labels import FIELD_LABELS, Label
 from daycatch.extraction.nodes import Link, Literal
 from daycatch.extraction.tokens import Tokens, get_token, is_inside_word
+from daycatch.extraction.words import find_event_nouns
 
 NAME_MARKS = frozenset("&+/@#'")
 MIN_PHONE_NUMBER_LENGTH = 7
@@ -78,4 +79,14 @@ def _classify_run(tokens: Tokens, start: int, end: int) -> Iterator[Phrase]:
     if position < note_start:
         yield Phrase(PhraseKind.TEXT, start + position, run[position:note_start])
     if note_start < len(run):
-        yield Phrase(PhraseKind.NOTE, start + note_start, run[note_start:])
+        note_end = _find_occasion(run, note_start)
+        yield Phrase(PhraseKind.NOTE, start + note_start, run[note_start:note_end])
+        if note_end < len(run):
+            yield Phrase(PhraseKind.TEXT, start + note_end, run[note_end:])
+
+
+def _find_occasion(run: Tokens, note_start: int) -> int:
+    """Return the index of the "to the potluck" in "bring a dish to the potluck", or the length."""
+    noun_index = max(find_event_nouns(run), default=0)
+    indexes = reversed(range(note_start, noun_index))
+    return next((index for index in indexes if run[index].word in ("at", "to", "for")), len(run))

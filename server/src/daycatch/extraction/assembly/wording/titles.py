@@ -13,7 +13,7 @@ from daycatch.extraction.lexicon.events import (
     STAGE_WORDS,
     VERSUS_WORDS,
 )
-from daycatch.extraction.nodes import DayPart, Holiday, Literal, Number
+from daycatch.extraction.nodes import DayPart, Holiday, Literal, Number, Unit
 from daycatch.extraction.tokens import Tokens, get_token, join_words
 from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
 
@@ -35,7 +35,7 @@ BREAK_WORDS = (
     grammar.NON_TOPIC_WORDS - grammar.ARTICLES - grammar.PREPOSITIONS - grammar.AUDIENCE_WORDS
 ) - {"and"} | {"that"}
 PREDICATE_WORDS = grammar.AUXILIARIES | grammar.SCHEDULING_VERBS
-STAGE_SCORE = -0.1
+STAGE_SCORE = -SUBJECT_SCORE - WORD_SCORE
 
 
 class Title(NamedTuple):
@@ -69,16 +69,16 @@ def choose_title(clause: Tokens, phrases: list[Phrase], anchor_index: int | None
 def _find_subject(clause: Tokens, names: list[Phrase], anchor_index: int | None) -> Phrase | None:
     """Return the X of "X will be held on Friday" or of "Friday is X"."""
     end = len(clause) if anchor_index is None else anchor_index
-    verb_indexes = [index for index in range(end) if clause[index].word in PREDICATE_WORDS]
-    if not verb_indexes:
-        is_inverted = get_token(clause, end + 1).word in ("is", "will")
-        return next((name for name in names if is_inverted and name.start > end), None)
+    follows_name = any(end - 2 <= name.end <= end for name in names) and clause[end - 1].word != ","
+    if get_token(clause, end + 1).word in ("is", "will") and not follows_name:
+        return next((name for name in names if name.start > end), None)
+    verb_index = max((i for i in range(end) if clause[i].word in PREDICATE_WORDS), default=0)
     subjects = [
         name
         for name in names
-        if name.end <= verb_indexes[-1] and get_token(clause, name.start - 1).word != "("
+        if name.end <= verb_index and get_token(clause, name.start - 1).word != "("
     ]
-    has_object = any(verb_indexes[-1] < name.start < end for name in names)
+    has_object = any(verb_index < name.start < end for name in names)
     return subjects[-1] if subjects and not has_object else None
 
 
@@ -111,7 +111,7 @@ def _is_part_of_name(tokens: Tokens, index: int) -> bool:
     """Keep a common word that is hyphenated ("Jog-a-Thon") or capitalized ("Welcome Back BBQ")."""
     token = tokens[index]
     previous, following = get_token(tokens, index - 1), get_token(tokens, index + 1)
-    if "-" in (previous.word, following.word) and len(tokens) - 2 > 0:
+    if any(mark.word in ("-", "&") and not mark.space_count for mark in (previous, following)):
         return True
     can_be_name = token.word in grammar.SENTENCE_VERBS or token.word in grammar.NAME_MODIFIERS
     return (
@@ -134,7 +134,12 @@ def _trim_edges(phrase: Phrase, edge_words: frozenset[str]) -> Phrase | None:
         return None
     name = _slice_phrase(phrase, kept_indexes[0], kept_indexes[-1] + 1)
     has_topic = any(
-        token.key is Holiday or (is_topic_word(token) and token.key is not DayPart)
+        token.key is Holiday
+        or (
+            is_topic_word(token)
+            and token.key is not Number
+            and (token.key not in (DayPart, Unit) or len(name.tokens) > 1)
+        )
         for token in name.tokens
     )
     is_mark = join_words(name.tokens) in NON_VENUES and not nouns
@@ -160,7 +165,9 @@ def _starts_noun_phrase(tokens: Tokens, index: int) -> bool:
         get_token(tokens, index - 1).word in ("of", "-")
         or get_token(tokens, index - 1).text.istitle()
     )
-    return word == "for" or (word in grammar.ARTICLES and not is_inside_name)
+    return (word == "for" and len(tokens) > MAX_TITLE_TOKEN_COUNT / 2) or (
+        word in grammar.ARTICLES and not is_inside_name
+    )
 
 
 def _score_name(clause: Tokens, name: Phrase) -> float:
@@ -183,7 +190,16 @@ def _is_aside(clause: Tokens, name: Phrase) -> bool:
     """Whether `name` is a parenthesis, a person, a venue or a head count such as "party of 6"."""
     tokens, previous = name.tokens, get_token(clause, name.start - 1)
     if (
-        previous.word == "("
+        get_token(clause, name.end).word == ","
+        and clause[0].word in grammar.INTRODUCTORY_WORDS
+        and not any(
+            token.word == ","
+            for token in clause[max(name.start - MAX_FRAGMENT_TOKEN_COUNT, 0) : name.start]
+        )
+    ):
+        return True
+    if (
+        previous.word in ("(", "during")
         or previous.word in grammar.GREETINGS
         or tokens[-1].word in ("presents", "follow")
     ):

@@ -18,6 +18,7 @@ from daycatch.extraction.tokens import Token, Tokens, get_token, join_text
 from daycatch.extraction.words import find_event_nouns, is_topic_word, to_singular
 
 MAX_VENUE_TOKEN_COUNT = 10
+VENUE_SUFFIXES = ("room", "house", "hall", "plex", "yard", "orium")
 OPEN_PREPOSITIONS = frozenset({"at", "@"})
 # These introduce a venue only if its name has a venue noun.
 RESTRICTED_PREPOSITIONS = frozenset({"in", "on", "outside", "inside"})
@@ -33,7 +34,7 @@ NON_NAME_WORDS = (FUNCTION_WORDS | VERSUS_WORDS | {"no", "same", "usual"}) - {
 
 
 def is_venue_noun(token: Token) -> bool:
-    return to_singular(token.word) in VENUE_NOUNS
+    return to_singular(token.word) in VENUE_NOUNS or token.word.endswith(VENUE_SUFFIXES)
 
 
 def is_address(tokens: Tokens) -> bool:
