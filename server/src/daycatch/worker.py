@@ -26,7 +26,7 @@ _TASK_FUNCTIONS: dict[TaskName, Callable[..., None]] = {
     TaskName.PROCESS_TEXT_CAPTURE: capture_tasks.process_text_capture,
     TaskName.PROCESS_MEDIA_CAPTURE: capture_tasks.process_media_capture,
     TaskName.UPDATE_CAPTURE_STATUS: capture_tasks.update_capture_status,
-    TaskName.RECONCILE_CREATED_EVENT: reconciler.reconcile_row,
+    TaskName.RECONCILE_CREATED_EVENT: event_tasks.reconcile_created_event,
     TaskName.REFRESH_EVENTS: event_tasks.refresh_events,
     TaskName.REFRESH_ACCOUNTS: calendar_tasks.refresh_accounts,
     TaskName.SEND_NOTIFICATION: notification_tasks.send_notification,

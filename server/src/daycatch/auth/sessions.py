@@ -39,14 +39,14 @@ def create_session_token(db: UnitOfWork, settings: Settings, user: User) -> str:
     db.add(session)
     db.flush()
     claims = {"sub": user.id, "jti": session.id}
-    return jwt.encode(claims, settings.session_secret.get_secret_value(), JWT_ALGORITHM)
+    return jwt.encode(claims, _load_signing_key(settings), JWT_ALGORITHM)
 
 
 def authenticate_token(db: UnitOfWork, settings: Settings, token: str) -> AuthSession:
     """Return the token's session, and extend it at most once per renewal interval."""
-    secret = settings.session_secret.get_secret_value()
+    key = _load_signing_key(settings)
     try:
-        claims = jwt.decode(token, secret, [JWT_ALGORITHM], options={"require": ["jti"]})
+        claims = jwt.decode(token, key, [JWT_ALGORITHM], options={"require": ["jti"]})
     except jwt.InvalidTokenError as error:
         raise UnauthenticatedError("token is missing or invalid") from error
     session = db.get(AuthSession, claims["jti"])
@@ -60,3 +60,7 @@ def authenticate_token(db: UnitOfWork, settings: Settings, token: str) -> AuthSe
 def revoke_session(db: UnitOfWork, session: AuthSession) -> None:
     db.delete(session)
     db.publish_update(session.user_id, Topic.SESSIONS)
+
+
+def _load_signing_key(settings: Settings) -> jwt.Key:
+    return jwt.Key.load(settings.session_secret.get_secret_value(), JWT_ALGORITHM)

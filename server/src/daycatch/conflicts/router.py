@@ -34,6 +34,7 @@ def check_schedule(
 
     refresh_checked_calendars(runtime, db, user, [schedule])
     calendars = load_calendars(db, user)
-    checker = ConflictChecker(db, calendars, [schedule], ignored_event_id=body.event_id)
+    ignored_event_ids = [body.event_id] if body.event_id else []
+    checker = ConflictChecker(db, calendars, [schedule], ignored_event_ids=ignored_event_ids)
     result = checker.check_schedule(schedule, other_drafts)
     return build_schedule_check_response(schedule, result, db.now)

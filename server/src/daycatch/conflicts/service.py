@@ -1,6 +1,6 @@
 """Checks proposed events against a user's calendars and against each other."""
 
-from collections.abc import Sequence
+from collections.abc import Collection, Sequence
 from dataclasses import dataclass
 from datetime import time, timedelta
 from itertools import islice
@@ -77,7 +77,7 @@ class ConflictChecker:
         calendars: UserCalendars,
         schedules: list[Schedule],
         *,
-        ignored_event_id: str | None = None,
+        ignored_event_ids: Collection[str] = (),
     ) -> None:
         self._now = db.now
         self._checked_calendars = calendars.checked_calendars
@@ -87,7 +87,7 @@ class ConflictChecker:
             entry
             for entry in load_timeline(db, calendars, windows)
             if not entry.row
-            or (entry.row.is_desired and entry.row.managed_event_id != ignored_event_id)
+            or (entry.row.is_desired and entry.row.managed_event_id not in ignored_event_ids)
         )
         self._partner_index = TimelineIndex(list_recent_partner_entries(db, calendars, windows))
 

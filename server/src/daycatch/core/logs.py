@@ -18,9 +18,9 @@ _VERBOSE_LOGGER_NAMES = (
 )
 
 
-def _format_exception(exception_info: ExcInfo) -> str:
+def _format_exception(exc_info: ExcInfo) -> str:
     """Leave out the exception's message, which may quote its input."""
-    exception_type, _, stack = exception_info
+    exception_type, _, stack = exc_info
     return "".join(traceback.format_tb(stack)) + exception_type.__qualname__
 
 

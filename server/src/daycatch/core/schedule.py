@@ -146,7 +146,7 @@ def build_schedule(
 
     last_requested_date = max(requested_dates, default=date.min)
     rule_dates = map(series.get_occurrence_date, series.iterate_occurrences())
-    skipped_dates = requested_dates.intersection(
+    skipped_dates = requested_dates & set(
         takewhile(lambda day: day <= last_requested_date, rule_dates)
     )
     first_date = series.get_occurrence_date(first_span)

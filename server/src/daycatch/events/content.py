@@ -2,10 +2,12 @@
 
 from dataclasses import replace
 
+from daycatch.calendars.models import Calendar
 from daycatch.core.event_details import EventDetails
 from daycatch.events.models import CreatedEvent, CreatedEventKind
+from daycatch.providers.oauth import AccountKind
 from daycatch.providers.protocol import EventContent
-from daycatch.users.models import WorkPrivacy
+from daycatch.users.models import User, WorkPrivacy
 
 
 def derive_content(row: CreatedEvent) -> None:
@@ -44,11 +46,18 @@ def build_content(row: CreatedEvent) -> EventContent:
 def _choose_privacy(row: CreatedEvent) -> WorkPrivacy | None:
     """A looser setting never reveals an event that was added under a stricter one."""
     calendar = row.calendar
-    is_on_work_calendar = calendar is not None and calendar.id == row.user.work_calendar_id
-    if row.kind is CreatedEventKind.PRIMARY or not (row.privacy or is_on_work_calendar):
+    is_at_work = calendar is not None and _is_seen_by_colleagues(calendar, row.user)
+    if row.kind is CreatedEventKind.PRIMARY or not (row.privacy or is_at_work):
         return None
     modes = [row.user.work_privacy, row.privacy or WorkPrivacy.FULL]
     privacy = max(modes, key=list(WorkPrivacy).index)
     if privacy is WorkPrivacy.PRIVATE and not (calendar and calendar.supports_private_events):
         return WorkPrivacy.GENERIC
     return privacy
+
+
+def _is_seen_by_colleagues(calendar: Calendar, owner: User) -> bool:
+    """True for the work calendar, and for a work account that is a target only as the fallback."""
+    is_chosen = calendar.id in (owner.default_calendar_id, owner.partner_target_calendar_id)
+    is_work_fallback = calendar.account.kind is AccountKind.WORK and not is_chosen
+    return calendar.id == owner.work_calendar_id or is_work_fallback

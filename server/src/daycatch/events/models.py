@@ -140,6 +140,11 @@ class CreatedEvent(EventDetailsColumns, LeaseColumns, Base):
         return self.desired_state == DesiredState.PRESENT
 
     @property
+    def is_unwritten_copy(self) -> bool:
+        is_copy = self.kind is CreatedEventKind.PARTNER_COPY
+        return is_copy and self.is_pending and not self.was_attempted
+
+    @property
     def is_detached(self) -> bool:
         """After Unlink, nothing changes or removes a partner copy."""
         return self.kind is CreatedEventKind.PARTNER_COPY and self.partner_link_id is None

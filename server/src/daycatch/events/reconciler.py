@@ -53,7 +53,7 @@ class ReadResult:
 
 
 def reconcile_row(runtime: Runtime, db: UnitOfWork, row_id: str) -> None:
-    row = _lock_row(db, row_id)
+    row = lock_row(db, row_id)
     claim = _claim_row(runtime, db, row) if row else None
     db.commit()
     if claim is None:
@@ -61,14 +61,14 @@ def reconcile_row(runtime: Runtime, db: UnitOfWork, row_id: str) -> None:
 
     result = _call_provider(claim)
 
-    row = _lock_row(db, row_id)
+    row = lock_row(db, row_id)
     if row and row.lease_token == claim.lease_token:
         row.release_lease()
         _store_result(db, row, claim, result)
     db.commit()
 
 
-def _lock_row(db: UnitOfWork, row_id: str) -> CreatedEvent | None:
+def lock_row(db: UnitOfWork, row_id: str) -> CreatedEvent | None:
     owner_id = db.scalar(
         select(ManagedEvent.user_id).join(CreatedEvent).where(CreatedEvent.id == row_id)
     )

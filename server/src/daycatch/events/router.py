@@ -17,7 +17,7 @@ from daycatch.events.date_range import DateRange, build_date_range
 from daycatch.events.models import CreatedEventKind
 from daycatch.events.queries import get_managed_event
 from daycatch.events.refresh import refresh_calendars
-from daycatch.events.service import retry_failed_writes
+from daycatch.events.service import retry_pending_writes
 from daycatch.events.timeline import TimelineEntry, load_timeline
 from daycatch.users.service import lock_user_and_partner
 
@@ -124,7 +124,7 @@ def retry_event(
     """Tries each failed write of the event, its block and its copy again."""
     lock_user_and_partner(db, user.id)
     event = get_managed_event(db, user.id, event_id)
-    retry_failed_writes(db, event)
+    retry_pending_writes(db, event)
     db.commit()
     return responses.build_managed_event_response(event)
 

@@ -78,8 +78,7 @@ def update_pending_writes(db: UnitOfWork, user: User) -> None:
     statement = select_rows().where(CreatedEvent.user_id == user.id, CreatedEvent.is_pending)
     for row in db.scalars(statement).all():
         calendar = calendars.find_target(row.calendar_id)
-        is_unwritten_copy = row.kind is CreatedEventKind.PARTNER_COPY and not row.was_attempted
-        if is_unwritten_copy and row.calendar is not calendars.partner_target_calendar:
+        if row.is_unwritten_copy and row.calendar is not calendars.partner_target_calendar:
             _redirect_copy(db, row, calendars.partner_target_calendar)
         elif row.calendar and calendar is None and row.error_code is None:
             outbox.fail_write(db, row, WriteErrorCode.CALENDAR_UNAVAILABLE)
@@ -100,9 +99,9 @@ def apply_privacy_settings(db: UnitOfWork, user: User) -> None:
             outbox.update_row(db, row)
 
 
-def retry_failed_writes(db: UnitOfWork, event: ManagedEvent) -> None:
+def retry_pending_writes(db: UnitOfWork, event: ManagedEvent) -> None:
     for row in event.created_events:
-        if row.error_code:
+        if row.is_pending:
             outbox.retry_row(db, row)
 
 
