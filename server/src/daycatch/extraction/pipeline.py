@@ -26,7 +26,8 @@ from daycatch.extraction.result import (
 )
 from daycatch.extraction.rules.parser import parse_tokens
 from daycatch.extraction.scoring.confidence import compute_confidence
-from daycatch.extraction.scoring.doubts import find_document_doubts, find_draft_doubts
+from daycatch.extraction.scoring.document_doubts import find_document_doubts
+from daycatch.extraction.scoring.draft_doubts import find_draft_doubts
 from daycatch.extraction.scoring.duplicates import merge_duplicates
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.segmentation.segmenter import segment_lines
@@ -40,16 +41,19 @@ def extract_events(document: SourceDocument, context: ExtractionContext) -> Extr
     if document.structured_events:
         return convert_structured_events(document.structured_events, now)
 
-    tokens = tokenize_text(document.text)
-    lines = [_parse_line(line) for line in segment_lines(tokens)]
+    lines = [_parse_line(line) for line in segment_lines(tokenize_text(document.text))]
     date_context = DateContext(now.date(), detect_date_order(lines, context.locale, now.date()))
     assembly = assemble_candidates(read_messages(read_headers(lines, date_context), date_context))
     resolutions = apply_exclusions(resolve_candidates(assembly.candidates, date_context, now))
     drafts = merge_duplicates(_list_upcoming_drafts(resolutions, now))
     kept_drafts = drafts[:MAX_EVENT_COUNT]
-    doubts = find_document_doubts(tokens, assembly.rejected, resolutions)
+    doubts = find_document_doubts(assembly, resolutions, drafts)
+    events = [
+        _build_event(draft, doubts | find_draft_doubts(draft, document, now.date()))
+        for draft in kept_drafts
+    ]
     return ExtractionResult(
-        events=tuple(_build_event(draft, document, doubts) for draft in kept_drafts),
+        events=tuple(events),
         changes=_collect_changes(resolutions, kept_drafts, now.date()),
         dropped_count=len(drafts) - len(kept_drafts),
         title=truncate_text(assembly.title, MAX_TITLE_LENGTH),
@@ -71,9 +75,9 @@ def _list_upcoming_drafts(resolutions: list[Resolution], now: datetime) -> list[
     ]
 
 
-def _build_event(draft: Draft, document: SourceDocument, doubts: set[Assumption]) -> ExtractedEvent:
+def _build_event(draft: Draft, doubts: set[Assumption]) -> ExtractedEvent:
     candidate = draft.candidate
-    assumptions = draft.assumptions | doubts | find_draft_doubts(draft, document)
+    assumptions = draft.assumptions | doubts
     event = ExtractedEvent(
         title=candidate.title,
         schedule=draft.schedule,

@@ -38,6 +38,7 @@ MAX_CONTEXT_MENTION_COUNT = 3
 class Assembly:
     """`rejected` are the candidates whose dates or times describe no plausible event."""
 
+    mentions: list[Mention]
     candidates: list[Candidate]
     rejected: list[Candidate]
     title: str | None
@@ -65,7 +66,9 @@ def assemble_candidates(lines: list[Line]) -> Assembly:
         block.candidate.context += block.section[-MAX_CONTEXT_MENTION_COUNT:]
     headings = list_document_headings(mentions, candidates[0].first.index if candidates else 0)
     _describe_candidates(blocks, headings, defaults)
-    return Assembly(candidates, rejected, join_text(headings[0].tokens) if headings else None)
+    return Assembly(
+        mentions, candidates, rejected, join_text(headings[0].tokens) if headings else None
+    )
 
 
 def _describe_candidates(

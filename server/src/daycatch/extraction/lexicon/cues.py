@@ -20,6 +20,7 @@ class Cue(Enum):
     # These apply to their whole clause.
     MOVE = auto()
     NOW = auto()
+    CHANGE = auto()
     CORRECTION = auto()
     CANCEL = auto()
     NO_EVENT = auto()
@@ -76,7 +77,8 @@ CUE_PHRASES = {
     Cue.MOVE: """moved, move, moves, moving, rescheduled, reschedule, rescheduling, pushed, push,
         pushing, bumped, changed, changing, changes, switched, switching, shifted, postponed,
         rearranged, rebooked, brought forward, delayed, swapped, put back""",
-    Cue.NOW: """now, new date, new time, new day, new start time, new""",
+    Cue.NOW: """now, new date, new time, new day, new start time, new:""",
+    Cue.CHANGE: "rescheduled, moved, postponed, rearranged, brought forward, pushed back, typo",
     Cue.CORRECTION: """actually, make that, make it, no wait, wait no, i mean, i meant, meant,
         correction, scratch that, sorry, oops, whoops, typo, my bad, my mistake, instead, rather,
         change that, change of plan, change of plans""",
@@ -104,7 +106,7 @@ CUE_PHRASES = {
         finished, completed, delivered, shipped, happened, missed, earned, spent, learned, ran,
         thank you to, thanks to, thank you for, thanks for, congratulations, congrats, well done,
         ago, last year, past visits, paid, received, charged, said, made, thought,
-        gave, sold, brought, left""",
+        gave, sold, brought, left, he got, she got""",
     Cue.FUTURE: """will, we'll, i'll, is, are, it's, going to, upcoming, coming, next, booked,
         scheduled, confirmed, see you, due, wondering, thinking, hoping, booking, registering,
         signing up, tomorrow, we're, you're, i'm, we've, has, have, please, join""",
@@ -124,7 +126,8 @@ CUE_PHRASES = {
         if your child is""",
     Cue.NO_TIME: "all day, all-day, whole day, tbd, tba, tbc",
     Cue.SAME_TIME: "same time, same times",
-    Cue.LENGTH: "lasts, last, takes, take, runs, run, duration, length, long, allow, be about",
+    Cue.LENGTH: """lasts, last, takes, take, runs, run, duration, length, long, allow, be about,
+        running time, run time, runtime, reserved for, booked for, plan for, plan on, expect""",
     Cue.DEPARTURE: "depart, departs, departing, departure, dep, leaves, leave, leaving, flight",
     Cue.ARRIVAL: "arrive, arrives, arriving, arrival, arr, lands, landing, gets in",
 }

@@ -65,6 +65,11 @@ EVENT_WORD_PAIRS = frozenset(
         *[("swim", "meet"), ("track", "meet"), ("home", "meet"), ("country", "meet")],
         *[
             ("meet", "the"),
+            ("students", "return"),
+            ("pupils", "return"),
+            ("trunk", "or"),
+            ("trick", "or"),
+            ("time", "trial"),
             ("the", "meet"),
             ("back", "to"),
             ("night", "out"),
@@ -144,13 +149,13 @@ MATCH_NOUNS = VERSUS_WORDS | split_words(
 
 UPPER_CASE_WORDS = split_words("pta pto agm iep bbq gp mot mri ent vbs nye ymca rsvp jv pe ot stem")
 
-# A deadline's title needs no "due" if it has one of these words.
-DEADLINE_TITLE_WORDS = split_words(
-    """due deadline rsvp closes close expires last register pay order sign return submit apply book
-    reply send renew"""
-)
+# A deadline's title needs no "due" if it has one of these words or starts with a task verb.
+DEADLINE_TITLE_WORDS = split_words("due deadline rsvp closes close expires last")
+TASK_VERBS = split_words("register pay order sign return submit apply send renew cancel buy bring")
 
-MILESTONE_VERBS = split_words("starts start begins begin ends end finishes resumes resume")
+MILESTONE_VERBS = split_words(
+    """starts start begins begin ends end finishes resumes resume return"""
+)
 
 
 # Plural nouns for the meetings of a series: "classes run March 9 - May 13".

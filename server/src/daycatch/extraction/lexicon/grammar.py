@@ -29,10 +29,11 @@ SENTENCE_WORDS = PRONOUNS | AUXILIARIES | split_words("please pls plz")
 
 # Verbs that join an event's name to its date: "the fair runs from".
 SCHEDULING_VERBS = split_words(
-    """starts start starting begins begin beginning commences commencing runs run running takes held
-    happening happens scheduled rescheduled booked confirmed set planned meets rehearses resumes
-    continues carries returns falls kicks ends finishes lasts moved moves moving changed pushed
-    bumped switched shifted postponed cancelled canceled locked slated due goes"""
+    """starts start starting begins begin beginning commences commencing runs run running takes
+    held happening happens scheduled rescheduled booked confirmed set planned meets rehearses
+    resumes continues carries returns falls kicks ends finishes lasts moved moves moving changed
+    pushed bumped switched shifted postponed cancelled canceled locked slated due goes move
+    reschedule locking follows"""
 )
 
 # Words that are never part of a title's first or last position, and name no topic.
@@ -47,7 +48,8 @@ FILLER_WORDS = split_words(
     date dates next upcoming every each all both not tbd tba tbc re fw fwd wait meant mean
     correction make anyway otherwise noted unless originally previously said says like either
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
-    completed am duration length everything ur k np hey yo gotta thousand much"""
+    completed am duration length everything ur k np hey yo gotta much itself invitation
+    following"""
 )
 
 # Words that end a name inside a sentence, although a fragment may use them: "get haircut".
@@ -87,7 +89,7 @@ NON_TOPIC_WORDS = FUNCTION_WORDS | SCHEDULING_VERBS | FILLER_WORDS | SENTENCE_VE
 # Words that may stand between a cue and its date or time: "doors will open at 6".
 LINKING_WORDS = split_words(
     """: , - ( @ on at the is are was by from for be will open opens time around about date of week
-    · • ⋅ | begins starts"""
+    · • ⋅ | begins starts booked scheduled planned set"""
 )
 
 # After "p.m." or "Sat.", these words show that the sentence goes on.
@@ -101,12 +103,14 @@ UNFINISHED_LINE_ENDINGS = split_words(
 )
 
 # Words of a request to the app: "please add ... to my calendar".
-COMMAND_WORDS = split_words("add put schedule remind calendar calendars diary mark save got join")
+COMMAND_WORDS = split_words(
+    """add put schedule remind calendar calendars diary mark save got join coming"""
+)
 
 GREETINGS = split_words("hi hey hiya hello dear thanks cheers")
 
 # Filler words that can also begin or end a name: "Great Pumpkin Run", "Rhyme Time".
-NAME_MODIFIERS = split_words("""great good fine best all time well""")
+NAME_MODIFIERS = split_words("""great good fine best all time well run moving running start""")
 
 
 ADDITION_WORDS = split_words("and also plus then & afterwards afterward")

@@ -116,10 +116,12 @@ EVENING_EVENTS = split_words(
 
 # A lone number after one of these may answer or correct a time: "make it 5", "how about 10?".
 CORRECTION_ENDINGS = split_words("it that not mean meant actually or no sorry wait")
-REPLY_PREFIXES = CORRECTION_ENDINGS | split_words(". ? ! : * say to now do of for")
+REPLY_PREFIXES = CORRECTION_ENDINGS | split_words(". ? ! : * say like maybe to now do of for")
 
 # A duration beside one of these words is not the length of an event.
-NON_LENGTH_PREFIXES = split_words("within least than under over first last every after arrive")
+NON_LENGTH_PREFIXES = split_words(
+    """within least than under over first every after arrive twice once times"""
+)
 NON_LENGTH_SUFFIXES = split_words(
     """early earlier before beforehand prior ahead late later after ago notice delay delayed away
     drive per cancellation grace left checkup check shots vaccines vaccinations jabs immunizations

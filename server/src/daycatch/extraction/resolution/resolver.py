@@ -7,8 +7,6 @@ from daycatch.core.schedule import Schedule, Span
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assumptions import Assumption
-from daycatch.extraction.lexicon.events import SCHEDULE_NOUNS
-from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS
 from daycatch.extraction.resolution import evidence
 from daycatch.extraction.resolution.dates import DateContext, ResolvedDate
 from daycatch.extraction.resolution.draft import Draft
@@ -20,6 +18,7 @@ from daycatch.extraction.resolution.readings import (
     read_series,
     resolve_spans,
 )
+from daycatch.extraction.resolution.records import is_record
 from daycatch.extraction.resolution.spans import DAY, DEFAULT_DURATION, Hours
 from daycatch.extraction.resolution.times import resolve_times
 
@@ -97,7 +96,7 @@ def _resolve_candidate(candidate: Candidate, context: DateContext, now: datetime
     else:
         readings = _read_undated(timing, hours, now)
     drafts = [_build_draft(candidate, reading, hours, now) for reading in readings]
-    drafts = [draft for draft in drafts if not _is_record(draft, context, now)]
+    drafts = [draft for draft in drafts if not is_record(draft, context, now)]
     return Resolution(candidate, timing, context, hours, ranges, drafts)
 
 
@@ -142,16 +141,3 @@ def _build_draft(candidate: Candidate, reading: Reading, hours: Hours, now: date
     )
     assumptions = frozenset(candidate.assumptions.union(filter(None, found)))
     return Draft(candidate, schedule, reading.start, assumptions)
-
-
-def _is_record(draft: Draft, context: DateContext, now: datetime) -> bool:
-    """Whether `draft` is a week's heading, or says what happened today: "delivered at 8:14"."""
-    candidate, schedule = draft.candidate, draft.schedule
-    if candidate.timing.week_of and not schedule.recurrence:
-        return not candidate.event_nouns - {"week"} or bool(
-            candidate.topic & (SCHEDULE_NOUNS | MASTHEAD_WORDS)
-        )
-    if schedule.recurrence or schedule.local_start.date() != now.date():
-        return False
-    has_started = not schedule.span.all_day and schedule.span.start <= now
-    return context.is_past_tense or (has_started and not candidate.event_nouns)

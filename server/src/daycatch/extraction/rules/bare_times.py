@@ -107,7 +107,14 @@ def follows_event_noun(match: Match) -> bool:
     if not (noun in EVENT_NOUNS or is_next_item) or noun in NUMBERED_EVENT_NOUNS | VENUE_NOUNS:
         return False
     earlier_keys = {match.get_previous(distance).key for distance in range(2, MAX_NOTE_LENGTH)}
-    return DateList in earlier_keys and match.get_next().word in ("", ",", ".", ";", "then", "and")
+    return bool(earlier_keys & {DateList, TimeSpan}) and match.get_next().word in (
+        "",
+        ",",
+        ".",
+        ";",
+        "then",
+        "and",
+    )
 
 
 BARE_TIME_RULES = (

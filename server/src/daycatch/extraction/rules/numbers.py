@@ -87,6 +87,13 @@ COMPOUND_NUMBER_RULES = (
     Rule((Number, PartialDate), build_mixed_fraction, lambda match: match.get_next().key is Unit),
 )
 
+SPELLED_YEAR_RULES = (
+    Rule(
+        (Number, "thousand", Maybe("and"), Number),
+        lambda thousands, rest: Number(thousands.value * 1000 + rest.value),
+    ),
+)
+
 LITERAL_RULES = (
     Rule((Number,), build_literal, is_labelled),
     Rule((Number, PAIR_WORDS, Number), build_literal, is_labelled),

@@ -17,7 +17,7 @@ Layers = tuple[Callable[[Tokens], Tokens], ...]
 _VOCABULARY_LAYER = Layer(VOCABULARY_RULES)
 _VALUE_LAYERS: Layers = (
     Layer(numbers.COMPOUND_NUMBER_RULES),
-    Layer(numbers.LITERAL_RULES, times.SPOKEN_TIME_RULES),
+    Layer(numbers.SPELLED_YEAR_RULES, numbers.LITERAL_RULES, times.SPOKEN_TIME_RULES),
     Layer(times.MERIDIEM_RULES, durations.DURATION_RULES, reminders.REMINDER_OFFSET_RULES),
     Layer(dates.DATE_RULES, MONTH_RANGE_RULES, times.ZONE_RULES, durations.COMPOUND_DURATION_RULES),
 )

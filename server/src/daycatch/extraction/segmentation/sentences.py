@@ -3,12 +3,17 @@
 from collections.abc import Iterator
 
 from daycatch.extraction.lexicon.dates import DATE_ABBREVIATIONS, DAY_NAMES
-from daycatch.extraction.lexicon.grammar import NAME_ABBREVIATIONS, SENTENCE_CONTINUATIONS
+from daycatch.extraction.lexicon.grammar import (
+    NAME_ABBREVIATIONS,
+    SENTENCE_CONTINUATIONS,
+    SENTENCE_WORDS,
+)
 from daycatch.extraction.lexicon.times import DAY_PARTS, ZONES
 from daycatch.extraction.tokens import Token, Tokens, get_token
 from daycatch.extraction.words import is_date_word, is_sentence
 
 TERMINATORS = frozenset(".!?…")
+FIRST_EMOJI = "\u2600"
 SENTENCE_LOOKBEHIND = 25
 DOTTED_MERIDIEMS = frozenset({"a.m", "p.m", "a. m", "p. m"})
 
@@ -27,7 +32,9 @@ def attach_abbreviation_periods(tokens: Tokens) -> Tokens:
 def split_sentences(tokens: Tokens) -> Iterator[Tokens]:
     start = 0
     for index, token in enumerate(tokens):
-        if token.word in TERMINATORS and _ends_sentence(tokens, index):
+        if (token.word in TERMINATORS or token.word >= FIRST_EMOJI) and _ends_sentence(
+            tokens, index
+        ):
             following = get_token(tokens, index + 1)
             end = index + 1 + (following.word == '"' and not following.space_count)
             yield tokens[start:end]
@@ -37,7 +44,13 @@ def split_sentences(tokens: Tokens) -> Iterator[Tokens]:
 
 
 def _ends_sentence(tokens: Tokens, index: int) -> bool:
-    """An ellipsis and the leader dots of "Book fair ..... May 3" do not."""
+    """An emoji before a pronoun does. The leader dots of "Book fair ..... May 3" do not."""
+    if tokens[index].word not in TERMINATORS:
+        return (
+            get_token(tokens, index + 1).word in SENTENCE_WORDS
+            and tokens[index].is_punctuation
+            and index > 0
+        )
     is_ellipsis = tokens[index].word == "…" or len(tokens[index].text) > 1
     return not is_ellipsis and get_token(tokens, index + 1).word not in TERMINATORS | {")"}
 

@@ -14,6 +14,7 @@ from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_wo
 
 # These always start a clause.
 HARD_SEPARATORS = frozenset({";", "but", "so", "because", "however", "although"})
+PROPOSAL_OPENINGS = frozenset({("how", "about"), ("what", "about"), (",", "could"), (",", "can")})
 # These start a clause between two dates or two times; an earlier group takes precedence.
 SOFT_SEPARATOR_GROUPS = (
     frozenset({"then", "also", "plus", "followed", "or"}),
@@ -56,7 +57,7 @@ def _is_hard_separator(tokens: Tokens, index: int) -> bool:
     word = tokens[index].word
     if word == "and" and tokens[index - 1].word == ",":
         return is_sentence(tokens[index + 1 : index + 4])
-    is_proposal = word in ("how", "what") and get_token(tokens, index + 1).word == "about"
+    is_proposal = (word, get_token(tokens, index + 1).word) in PROPOSAL_OPENINGS
     return word in HARD_SEPARATORS or is_proposal
 
 

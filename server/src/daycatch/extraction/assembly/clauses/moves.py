@@ -35,7 +35,10 @@ def _mark_move(tokens: Tokens, anchors: list[Anchor], cue: CueMatch) -> bool:
         gap = tokens[gap_start : anchors[index].token_index]
         gap_start = anchors[index].token_index + 1
         marker = _read_marker(cue, gap)
-        if len(gap) > MAX_GAP_LENGTH or (cue.cue is Cue.NOW and marker is None):
+        if len(gap) > MAX_GAP_LENGTH or (
+            cue.cue is Cue.NOW
+            and (marker is None or anchors[index].role not in (Role.MAIN, Role.START))
+        ):
             break
         if marker == "from":
             origin_index = index
@@ -56,8 +59,10 @@ def _mark_move(tokens: Tokens, anchors: list[Anchor], cue: CueMatch) -> bool:
 def _read_marker(cue: CueMatch, gap: Tokens) -> str | None:
     """Return the "from" or "to" that introduces the anchor after `gap`."""
     if cue.cue is Cue.NOW:
-        is_period = any(token.word in ("through", "thru", "until") for token in gap[:1])
-        return None if is_period or any(map(is_topic_word, gap[:MAX_GAP_LENGTH])) else "to"
+        is_unrelated = any(
+            token.word in ("through", "thru", "until", "and", ")") for token in gap[:1]
+        )
+        return None if is_unrelated or any(map(is_topic_word, gap[:MAX_GAP_LENGTH])) else "to"
     words = [token.word for token in gap[:MAX_GAP_LENGTH]]
     markers = [word for word in words if word in TARGET_WORDS or word == "from"]
     if not markers or words[0] == "off":

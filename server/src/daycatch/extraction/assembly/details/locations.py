@@ -15,6 +15,7 @@ from daycatch.extraction.lexicon.events import (
     PRACTICE_NOUNS,
     STAGE_WORDS,
 )
+from daycatch.extraction.lexicon.grammar import HONORIFICS, NON_TOPIC_WORDS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.nodes import Link
 from daycatch.extraction.tokens import join_text
@@ -22,6 +23,7 @@ from daycatch.extraction.tokens import join_text
 MAX_VENUE_LINE_DISTANCE = 3
 MAX_VENUE_LINE_TOKEN_COUNT = 16
 MAX_LOCATION_PHRASE_COUNT = 3
+MAX_NAME_TOKEN_COUNT = 6
 
 
 def find_own_location(candidate: Candidate) -> str | None:
@@ -127,6 +129,30 @@ def _is_venue_line(mention: Mention) -> bool:
     return not mention.is_prose and any(is_venue_name(item.tokens) for item in phrases)
 
 
+def _is_name_under_time(mention: Mention, time_line: Mention) -> bool:
+    """In a block of fields, a proper name on the line after the time is the venue."""
+    tokens, line = mention.line.tokens, mention.line
+    is_next_line = mention.line_index == time_line.line_index + 1 and not (
+        line.label or line.is_row or line.is_heading
+    )
+    if (
+        not is_next_line
+        or not time_line.timing.has_time
+        or time_line.description.topic
+        or mention.is_prose
+    ):
+        return False
+    is_proper_name = all(
+        token.text.istitle() or token.word in ("&", "of", ",") or "'" in token.word
+        for token in tokens
+    )
+    return (
+        is_proper_name
+        and 1 < len(tokens) <= MAX_NAME_TOKEN_COUNT
+        and tokens[0].word not in HONORIFICS | NON_TOPIC_WORDS - {"the"}
+    )
+
+
 def _find_venue_line(block: Surroundings, title_sources: Container[Mention]) -> str | None:
     """Read the line under a flyer's date: a venue, an address, or a name above an address."""
     last = block.candidate.last
@@ -141,11 +167,12 @@ def _find_venue_line(block: Surroundings, title_sources: Container[Mention]) -> 
     for index, mention in enumerate(lines):
         following = lines[index + 1] if index + 1 < len(lines) else None
         is_name = (
-            not (mention.description.is_sentence or mention.line.label) and len(mention.tokens) <= 6
+            not (mention.description.is_sentence or mention.line.label)
+            and len(mention.tokens) <= MAX_NAME_TOKEN_COUNT
         )
         if following and is_name and is_address(following.tokens) and not mention.is_prose:
             return f"{_format_location_line(mention)}, {_format_location_line(following)}"
-        if _is_venue_line(mention):
+        if _is_venue_line(mention) or (index == 0 and _is_name_under_time(mention, last)):
             return _format_location_line(mention)
     return None
 

@@ -15,11 +15,13 @@ from daycatch.extraction.assembly.wording.titles import (
     Title,
 )
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import NOTE_WORDS, SCHEDULE_NOUNS, START_NOUNS
+from daycatch.extraction.lexicon.events import NOTE_WORDS, SCHEDULE_NOUNS, START_NOUNS, VERSUS_WORDS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.result import FALLBACK_TITLE
+from daycatch.extraction.tokens import join_words
 
 MIN_SENTENCE_TITLE_SCORE = 1.2
+MIN_SOURCE_SCORE = -2.0
 DISTANCE_PENALTY = 0.3
 SENTENCE_PENALTY = 1.5
 LABEL_SCORES = {Label.TITLE: 6.0, Label.SUBJECT: 1.5, None: 0.0}
@@ -58,6 +60,8 @@ def _get_best_title(candidate: Candidate) -> Title | None:
 def _get_own_title(candidate: Candidate) -> Title | None:
     """Return the title in the candidate's own words, unless they say too little."""
     title, mention = _get_best_title(candidate), candidate.first
+    if title and _is_stage_name(title, candidate):
+        return None
     if title is None or title.score >= GENERIC_NOUN_SCORE:
         return title
     is_far_below = candidate.last.line_index > mention.line_index + 1
@@ -75,6 +79,12 @@ def _get_own_title(candidate: Candidate) -> Title | None:
     return title if title.score >= (MIN_SENTENCE_TITLE_SCORE if is_conversational else 0) else None
 
 
+def _is_stage_name(title: Title, candidate: Candidate) -> bool:
+    """Whether `title` is only the "Show" of "Doors 6, show 6:30"."""
+    has_stages = candidate.timing.secondary_time or title is not candidate.first.description.title
+    return bool(has_stages) and join_words(title.tokens) in START_NOUNS
+
+
 def _find_expansion(block: Surroundings, own: Title) -> Mention | None:
     """Return a heading that names the event better than `own`, the words of its clause.
 
@@ -87,13 +97,18 @@ def _find_expansion(block: Surroundings, own: Title) -> Mention | None:
         and not block.candidate.event_nouns
         and block.candidate.first.is_prose
     )
+    inner = [item for item in block.below[:1] if item.index < block.candidate.last.index]
+    if inner and inner[0].description.event_nouns & VERSUS_WORDS:
+        return inner[0]
     for mention in reversed(block.above):
         if mention.line.label is Label.TITLE:
             return mention
         title = mention.description.title if is_heading(mention) else None
         if title and len(title.tokens) <= MAX_EXPANDED_TITLE_TOKEN_COUNT:
             is_longer = len(own_words) == 1 and own_words < {token.word for token in title.tokens}
-            is_vague = is_vague or (own_words <= START_NOUNS and Cue.START in block.candidate.cues)
+            is_vague = is_vague or (
+                own_words <= START_NOUNS and bool(block.candidate.cues & {Cue.START, Cue.SECONDARY})
+            )
             if is_longer or (
                 is_vague
                 and title.score >= EVENT_NOUN_SCORE
@@ -110,7 +125,12 @@ def _find_source(block: Surroundings, candidate_count: int, is_title_below: bool
     scores = {mention: _score_source(mention, block, candidate_count) for mention in mentions}
     best = max(reversed(scores), key=scores.__getitem__, default=None)
     own = _get_best_title(block.candidate)
-    return best if best and scores[best] > (max(own.score, 0) if own else -2) else None
+    min_score = (
+        MIN_SOURCE_SCORE
+        if own is None or _is_stage_name(own, block.candidate)
+        else max(own.score, 0)
+    )
+    return best if best and scores[best] > min_score else None
 
 
 def _score_source(mention: Mention, block: Surroundings, candidate_count: int) -> float:

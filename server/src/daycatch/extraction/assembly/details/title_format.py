@@ -1,7 +1,6 @@
 """Writes title tokens as a person would."""
 
 from daycatch.extraction.lexicon.events import (
-    ACTIVITY_NOUNS,
     HEADING_WORDS,
     TITLE_ABBREVIATIONS,
     UPPER_CASE_WORDS,
@@ -24,26 +23,36 @@ def format_title(tokens: Tokens) -> str:
 
 def format_subject(tokens: Tokens) -> str:
     """Reduce a heading such as "Fall 2027 Hornets game schedule" to "Hornets game"."""
-    kept = [token for token in tokens if not _is_heading_word(token)]
-    while kept and (kept[-1].is_punctuation or kept[-1].word in FUNCTION_WORDS - {"u"}):
-        kept.pop()
-    while kept and (kept[0].is_punctuation or kept[0].word in FUNCTION_WORDS - {"u"}):
-        del kept[0]
+    words = [word for word in _group_words(tokens) if not _is_heading_word(word[0])]
+    if len(words) > MAX_SUBJECT_WORD_COUNT:
+        noun_ends = [index + 1 for index, word in enumerate(words) if find_event_nouns(word)]
+        words = words[: max(noun_ends, default=MAX_SUBJECT_WORD_COUNT)][-MAX_SUBJECT_WORD_COUNT:]
+    indexes = [
+        i for i, word in enumerate(words) if len(word) > 1 or word[0].word not in FUNCTION_WORDS
+    ]
+    kept = (
+        [token for word in words[indexes[0] : indexes[-1] + 1] for token in word] if indexes else []
+    )
     if not any(map(is_topic_word, kept)):
         return ""
-    word_starts = [index for index, token in enumerate(kept) if token.space_count or index == 0]
-    if len(word_starts) > MAX_SUBJECT_WORD_COUNT:
-        end = max(find_event_nouns(kept), default=word_starts[MAX_SUBJECT_WORD_COUNT] - 1) + 1
-        start = [index for index in word_starts if index < end][-MAX_SUBJECT_WORD_COUNT:][0]
-        kept = kept[start:end]
     last = kept[-1]
-    if last.word not in ACTIVITY_NOUNS and last.word.startswith(singular := to_singular(last.word)):
-        kept[-1] = last._replace(text=last.text[: len(singular)])
+    if last.word.startswith(singular := to_singular(last.word)):
+        kept[-1] = last._replace(text=last.text[: len(last.text) - len(last.word) + len(singular)])
     return format_title(kept)
 
 
 def capitalize_first(text: str) -> str:
     return text[:1].upper() + text[1:]
+
+
+def _group_words(tokens: Tokens) -> list[list[Token]]:
+    """Group the tokens that no space separates, such as those of "2027-28"."""
+    words: list[list[Token]] = []
+    for token in tokens:
+        if token.space_count or not words:
+            words.append([])
+        words[-1].append(token)
+    return words
 
 
 def _format_word(token: Token, *, is_shouted: bool) -> str:
@@ -58,4 +67,4 @@ def _format_word(token: Token, *, is_shouted: bool) -> str:
 
 def _is_heading_word(token: Token) -> bool:
     is_year = token.word[:4].isdigit() and token.word.startswith("20") and len(token.word) >= 4
-    return token.word in HEADING_WORDS or token.key is Month or is_year
+    return token.word in HEADING_WORDS or token.word in ("-", ":") or token.key is Month or is_year

@@ -79,7 +79,9 @@ def _adds_day(mention: Mention, candidate: Candidate) -> bool:
         return not (description.names_event or description.is_sentence or mention.cues)
     if mention.line.is_message or is_in_same_sentence(mention, candidate) or old.reminder_minutes:
         return has_same_subject(mention, candidate)
-    if not (old.has_time or old.has_day or old.former_dates) or candidate.first.is_past_tense:
+    if old.former_dates and not old.has_day:
+        return has_same_subject(mention, candidate)
+    if not (old.has_definite_time or old.has_day) or candidate.first.is_past_tense:
         return False
     if old.repeat and mention.timing.excluded_dates:
         return True
@@ -101,6 +103,8 @@ def _adds_day(mention: Mention, candidate: Candidate) -> bool:
 
 def _adds_time(mention: Mention, candidate: Candidate) -> bool:
     timing, description = mention.timing, mention.description
+    if mention.line.is_message and Cue.PROPOSAL in mention.cues:
+        return True
     if is_in_same_sentence(mention, candidate) or mention.line.is_message:
         return has_same_subject(mention, candidate) or _gives_start_time(mention)
     if mention.is_past_tense or candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}:
@@ -153,6 +157,8 @@ def _adds_detail(mention: Mention, candidate: Candidate) -> bool:
             and not mention.is_past_tense
             and len(new_words) <= is_near(mention, candidate)
         )
+    if timing.duration and Cue.LENGTH in mention.cues:
+        return has_same_subject(mention, candidate)
     if not is_near(mention, candidate):
         return False
     if timing.secondary_time or timing.end_time:

@@ -24,11 +24,9 @@ def inherit_fields(candidate: Candidate, previous: Candidate) -> None:
         candidate.fill_timing(Timing(week=source.week))
     if _is_next_list_item(mention, previous):
         _share_list_fields(candidate, previous)
-    if is_in_same_sentence(mention, previous) and source.time and not source.has_day:
+    if _is_listed_after(mention, previous) and source.time and not source.has_day:
         # "at 2pm and 7pm on Saturday"
-        previous.fill_timing(
-            mention.timing.get_days() if mention.tokens[0].word in LIST_WORDS else source
-        )
+        previous.fill_timing(mention.timing.get_days())
     if not mention.timing.has_day and _is_on_same_day(mention, previous):
         candidate.fill_timing(source.get_days())
         if mention.is_prose and not is_in_same_sentence(mention, previous):
@@ -45,11 +43,18 @@ def _is_under_week_heading(mention: Mention, previous: Candidate) -> bool:
     return previous.timing.week.offset > 0 or not mention.is_prose
 
 
+def _is_listed_after(mention: Mention, previous: Candidate) -> bool:
+    return mention.tokens[0].word in LIST_WORDS and is_in_same_sentence(mention, previous)
+
+
 def _is_next_list_item(mention: Mention, previous: Candidate) -> bool:
     """Whether `mention` is the "and April 6" of "March 23 (spring break) and April 6"."""
     starts_with_date = bool(mention.timing.dates) and mention.anchors[0].token_index <= 1
-    is_listed = mention.tokens[0].word in LIST_WORDS and is_in_same_sentence(mention, previous)
-    return starts_with_date and is_listed and not mention.description.is_sentence
+    return (
+        starts_with_date
+        and _is_listed_after(mention, previous)
+        and not mention.description.is_sentence
+    )
 
 
 def _share_list_fields(candidate: Candidate, previous: Candidate) -> None:

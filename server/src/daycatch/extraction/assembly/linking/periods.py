@@ -99,7 +99,9 @@ def _covers(period: Candidate, series: Candidate) -> bool:
                 or (is_weekly and not period.topic - SCHEDULE_NOUNS - period.event_nouns)
             )
         )
-    if period.timing.repeat and not period.timing.has_calendar_date:
+    if not (series.timing.has_day or series.timing.has_time) or (
+        period.timing.repeat and not period.timing.has_calendar_date
+    ):
         return False
     if _names_term(period) or period.specific_nouns & series.specific_nouns:
         return True

@@ -46,7 +46,7 @@ def is_plausible(candidate: Candidate, *, is_note: bool) -> bool:
         return False
     if Cue.CONTINGENCY in candidate.first.cues or _is_free_day(candidate):
         return False
-    if timing.has_day or timing.former_dates:
+    if timing.has_day or (timing.former_dates and timing.has_time):
         return _is_plausible_with_day(candidate, is_note=is_note)
     if timing.last_date and not timing.repeat:
         return _is_plausible_ending(candidate)

@@ -40,21 +40,31 @@ def _read_stamp(
         return prefix
     if index > 0 and timestamps.is_receipt(tokens):
         return Stamp(None, ())
-    is_lone_stamp = timestamps.is_lone_stamp(tokens)
-    if index + 1 == len(lines) or not (is_lone_stamp or timestamps.is_byline(tokens)):
+    if index + 1 == len(lines) or not (
+        timestamps.is_lone_stamp(tokens) or timestamps.is_byline(tokens)
+    ):
         return None
-    date, message = find_first_date(tokens), lines[index + 1].tokens
+    date = find_first_date(tokens)
     if date and resolve_past_date(date, context) is None:
         return None
-    is_status_bar = is_lone_stamp and index == 0 and date is None
-    is_day_divider = is_lone_stamp and date is not None and date.day_offset is not None
-    follows_title = any(find_event_nouns(line.tokens) for line in lines[max(index - 2, 0) : index])
-    precedes_message = _is_conversational(message)
-    if is_status_bar or (
-        (is_day_divider or precedes_message) and (is_in_chat or not follows_title)
-    ):
-        return Stamp(date, ())
-    return Stamp(date, ()) if is_day_divider and precedes_message else None
+    return Stamp(date, ()) if _introduces_message(lines, index, is_in_chat=is_in_chat) else None
+
+
+def _introduces_message(lines: list[Line], index: int, *, is_in_chat: bool) -> bool:
+    """Tell the "Sunday 6:20 PM" above a message from the same words on a flyer."""
+    line, date = lines[index], find_first_date(lines[index].tokens)
+    follows_title = any(find_event_nouns(item.tokens) for item in lines[max(index - 2, 0) : index])
+    if not timestamps.is_lone_stamp(line.tokens):
+        is_message = _is_conversational(lines[index + 1].tokens)
+        return (is_in_chat and _ends_with_uneven_time(line)) or (
+            is_message and (is_in_chat or not follows_title)
+        )
+    precedes_message = any(_is_conversational(item.tokens) for item in lines[index + 1 : index + 3])
+    if date is None:
+        return index == 0 or is_in_chat
+    if date.day_offset is not None or _ends_with_uneven_time(line):
+        return is_in_chat or precedes_message or not follows_title
+    return precedes_message and (is_in_chat or not follows_title)
 
 
 def _has_bylines(lines: list[Line]) -> bool:

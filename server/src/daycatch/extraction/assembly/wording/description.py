@@ -59,7 +59,7 @@ def describe_clause(tokens: Tokens, anchor_indexes: set[int]) -> Description:
     others = [
         item for item in texts if title_offsets.isdisjoint(token.start for token in item.tokens)
     ]
-    subjects = texts[:1] + [phrase for phrase in texts[1:] if not is_venue_name(phrase.tokens)]
+    subjects = [item for item in texts if item is phrases[0] or not is_venue_name(item.tokens)]
     is_in_sentence = is_sentence(tokens)
     return Description(
         topic=frozenset(

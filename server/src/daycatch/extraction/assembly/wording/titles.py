@@ -24,9 +24,11 @@ EVENT_NOUN_SCORE = 3.0
 GENERIC_NOUN_SCORE = 2.0
 SUBJECT_SCORE = 1.5
 PROPER_NAME_SCORE = 1.0
+ADJACENCY_SCORE = 1.0
+VENUE_SCORE = -0.5
 WORD_SCORE = 0.25
 POSITION_PENALTY = 0.3
-ASIDE_PENALTY = 2.5
+ASIDE_PENALTY = 2.25
 
 EDGE_WORDS = (
     grammar.FUNCTION_WORDS | grammar.FILLER_WORDS | grammar.SCHEDULING_VERBS | grammar.COMMAND_WORDS
@@ -34,6 +36,8 @@ EDGE_WORDS = (
 BREAK_WORDS = (
     grammar.NON_TOPIC_WORDS - grammar.ARTICLES - grammar.PREPOSITIONS - grammar.AUDIENCE_WORDS
 ) - {"and"} | {"that"}
+NAME_WORDS = grammar.SENTENCE_VERBS | grammar.NAME_MODIFIERS
+ASIDE_PREFIXES = grammar.GREETINGS | {"(", "during"}
 PREDICATE_WORDS = grammar.AUXILIARIES | grammar.SCHEDULING_VERBS
 STAGE_SCORE = -SUBJECT_SCORE - WORD_SCORE
 
@@ -59,11 +63,17 @@ def choose_title(clause: Tokens, phrases: list[Phrase], anchor_index: int | None
     scores = [
         _score_name(clause, name)
         + SUBJECT_SCORE * (name is subject)
+        + ADJACENCY_SCORE * _precedes_anchor(clause, name, anchor_index)
         - POSITION_PENALTY * min(index, 3)
         for index, name in enumerate(names)
     ]
     index = scores.index(max(scores))
     return Title(_extend_name(clause, names, index), scores[index])
+
+
+def _precedes_anchor(clause: Tokens, name: Phrase, anchor_index: int | None) -> bool:
+    is_joined = get_token(clause, name.end).word in ("on", "from")
+    return name.end + is_joined == anchor_index and len(clause) > 2 * MAX_FRAGMENT_TOKEN_COUNT
 
 
 def _find_subject(clause: Tokens, names: list[Phrase], anchor_index: int | None) -> Phrase | None:
@@ -85,7 +95,10 @@ def _find_subject(clause: Tokens, names: list[Phrase], anchor_index: int | None)
 def _list_names(phrase: Phrase) -> Iterator[Phrase]:
     """A fragment is one name. In a sentence, verbs and pronouns separate the names."""
     tokens = phrase.tokens
-    has_predicate = any(token.word in grammar.SCHEDULING_VERBS for token in tokens[1:-1])
+    has_predicate = (
+        any(token.word in grammar.SCHEDULING_VERBS | {"got", "wants"} for token in tokens[1:-1])
+        or tokens[0].word == "signed"
+    )
     if len(tokens) <= MAX_FRAGMENT_TOKEN_COUNT and not has_predicate and not is_sentence(tokens):
         if name := _trim_edges(phrase, EDGE_WORDS):
             yield name
@@ -108,17 +121,13 @@ def _is_break_word(tokens: Tokens, index: int) -> bool:
 
 
 def _is_part_of_name(tokens: Tokens, index: int) -> bool:
-    """Keep a common word that is hyphenated ("Jog-a-Thon") or capitalized ("Welcome Back BBQ")."""
+    """Keep a common word inside another ("U10", "Jog-a-Thon") or in a name ("Welcome Back BBQ")."""
     token = tokens[index]
     previous, following = get_token(tokens, index - 1), get_token(tokens, index + 1)
-    if any(mark.word in ("-", "&") and not mark.space_count for mark in (previous, following)):
-        return True
-    can_be_name = token.word in grammar.SENTENCE_VERBS or token.word in grammar.NAME_MODIFIERS
-    return (
-        can_be_name
-        and token.text.istitle()
-        and (following.text.istitle() or previous.text.istitle())
-    )
+    if (previous.word and not token.space_count) or not following.space_count:
+        return token.word != "w/"
+    is_capitalized = token.text.istitle() and (following.text.istitle() or previous.text.istitle())
+    return is_capitalized and token.word in NAME_WORDS
 
 
 def _trim_edges(phrase: Phrase, edge_words: frozenset[str]) -> Phrase | None:
@@ -176,6 +185,9 @@ def _score_name(clause: Tokens, name: Phrase) -> float:
     words = [token.word for token in tokens if is_topic_word(token)]
     if words and STAGE_WORDS.issuperset(words):
         return STAGE_SCORE
+    is_subject = get_token(clause, name.end).word in PREDICATE_WORDS
+    if is_venue_name(tokens) and not is_subject and not find_event_nouns(tokens[-1:]):
+        return VENUE_SCORE
     score = WORD_SCORE * min(len(words), 3)
     if nouns - GENERIC_EVENT_NOUNS or (nouns and len(words) > 1) or _has_event_mark(tokens):
         score += EVENT_NOUN_SCORE
@@ -187,30 +199,22 @@ def _score_name(clause: Tokens, name: Phrase) -> float:
 
 
 def _is_aside(clause: Tokens, name: Phrase) -> bool:
-    """Whether `name` is a parenthesis, a person, a venue or a head count such as "party of 6"."""
+    """Whether `name` is an introduction, a parenthesis, a person or a count ("party of 6")."""
     tokens, previous = name.tokens, get_token(clause, name.start - 1)
-    if (
-        get_token(clause, name.end).word == ","
-        and clause[0].word in grammar.INTRODUCTORY_WORDS
-        and not any(
-            token.word == ","
-            for token in clause[max(name.start - MAX_FRAGMENT_TOKEN_COUNT, 0) : name.start]
-        )
-    ):
-        return True
-    if (
-        previous.word in ("(", "during")
-        or previous.word in grammar.GREETINGS
-        or tokens[-1].word in ("presents", "follow")
-    ):
+    if previous.word in ASIDE_PREFIXES or tokens[-1].word in ("presents", "follow"):
         return True
     if [token.key for token in tokens[1:]] in (["of", Number], ["for", Number], [Literal]):
         return True
-    is_person = tokens[0].word in grammar.HONORIFICS or tokens[-1].word in grammar.AUDIENCE_WORDS
-    is_venue = is_venue_name(tokens) and get_token(clause, name.end).word not in PREDICATE_WORDS
-    return (is_person and not find_event_nouns(tokens)) or (
-        is_venue and not find_event_nouns(tokens[-1:])
-    )
+    if tokens[0].word in grammar.HONORIFICS or tokens[-1].word in grammar.AUDIENCE_WORDS:
+        return not find_event_nouns(tokens)
+    return _is_introduction(clause, name)
+
+
+def _is_introduction(clause: Tokens, name: Phrase) -> bool:
+    if clause[0].word not in grammar.INTRODUCTORY_WORDS or name.end > 2 * MAX_FRAGMENT_TOKEN_COUNT:
+        return False
+    words = [token.word for token in clause[: name.end + 1]]
+    return words[-1] == "," and words.count(",") == 1
 
 
 def _has_event_mark(tokens: Tokens) -> bool:

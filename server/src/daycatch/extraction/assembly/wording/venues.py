@@ -18,7 +18,7 @@ from daycatch.extraction.tokens import Token, Tokens, get_token, join_text
 from daycatch.extraction.words import find_event_nouns, is_topic_word, to_singular
 
 MAX_VENUE_TOKEN_COUNT = 10
-VENUE_SUFFIXES = ("room", "house", "hall", "plex", "yard", "orium")
+VENUE_SUFFIXES = ("room", "house", "hall", "plex", "yard", "orium", "space")
 OPEN_PREPOSITIONS = frozenset({"at", "@"})
 # These introduce a venue only if its name has a venue noun.
 RESTRICTED_PREPOSITIONS = frozenset({"in", "on", "outside", "inside"})
@@ -31,6 +31,9 @@ NON_NAME_WORDS = (FUNCTION_WORDS | VERSUS_WORDS | {"no", "same", "usual"}) - {
     "a",
     "of",
 }
+
+
+_OCCASION_NOUNS = EVENT_NOUNS - ACTIVITY_NOUNS - BUSINESS_NOUNS
 
 
 def is_venue_noun(token: Token) -> bool:
@@ -99,7 +102,12 @@ def format_venue(tokens: Tokens, *, is_in_sentence: bool) -> str | None:
 def _is_event_name(tokens: Tokens) -> bool:
     """ "At the Spring Classic" says what happens, while "at Elite Gymnastics" says where."""
     noun = to_singular(tokens[-1].word)
-    return noun in EVENT_NOUNS - ACTIVITY_NOUNS - BUSINESS_NOUNS
+    is_medical_practice = noun == "practice" and get_token(tokens, len(tokens) - 2).word in (
+        "family",
+        "medical",
+        "dental",
+    )
+    return noun in _OCCASION_NOUNS and not is_medical_practice
 
 
 def _strip_article(tokens: Tokens) -> Tokens:

@@ -1,0 +1,115 @@
+"""Adds to a title the team, activity or person that the text names elsewhere."""
+
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
+from daycatch.extraction.assembly.details.title_format import format_subject
+from daycatch.extraction.assembly.metadata.timestamps import read_prefix
+from daycatch.extraction.lexicon.events import (
+    ACTIVITY_NOUNS,
+    GENERIC_EVENT_NOUNS,
+    MATCH_NOUNS,
+    SCHEDULE_NOUNS,
+    VERSUS_WORDS,
+)
+from daycatch.extraction.lexicon.grammar import HONORIFICS
+from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.tokens import Tokens, join_text
+from daycatch.extraction.words import is_topic_word, to_singular
+
+MAX_QUALIFIED_WORD_COUNT = 8
+MAX_PARTY_TITLE_WORD_COUNT = 3
+TEAM_EVENT_NOUNS = MATCH_NOUNS | {"practice", "training", "tournament", "rehearsal"}
+
+
+def name_away_match(candidate: Candidate) -> None:
+    """Among rows such as "vs Comets", the "@ Hot Rods" of another row is an opponent."""
+    host = candidate.first.description.host
+    if host and candidate.event_nouns <= MATCH_NOUNS - VERSUS_WORDS and len(candidate.topic) <= 1:
+        candidate.title = f"{candidate.title} at {host}" if candidate.event_nouns else f"at {host}"
+        candidate.location = None if candidate.location == host else candidate.location
+
+
+def add_subject(block: Surroundings, headings: list[Mention], *, is_in_list: bool) -> None:
+    candidate = block.candidate
+    words = [to_singular(word) for word in candidate.title.lower().replace(".", "").split()]
+    nouns = {word for word in words if not word.isdigit()}
+    nearby = [*headings, *filter(is_heading, reversed(block.section))]
+    is_row = is_in_list and not candidate.first.is_prose
+    if words[0] in VERSUS_WORDS | {"at", "@"} or (is_row and nouns <= TEAM_EVENT_NOUNS):
+        _prefix_title(candidate, _list_names(nearby))
+    elif nouns <= GENERIC_EVENT_NOUNS:
+        senders = [item for item in block.above if item.line.label is Label.SENDER]
+        names = [read_prefix(candidate.first.line.tokens), *_list_names(nearby + senders)]
+        if not _prefix_title(candidate, names) and candidate.location:
+            candidate.title = f"{candidate.title} at {candidate.location}"
+    elif is_row and candidate.names_event and not candidate.event_nouns:
+        subject = _choose_subject(candidate, _list_names(list(filter(_is_list_heading, nearby))))
+        candidate.title = f"{subject}: {candidate.title}" if subject else candidate.title
+
+
+def add_person(candidate: Candidate) -> None:
+    """Keep the name of a row such as "Mr. Diaz - Tuesday 4:10", whose title is its heading."""
+    mention = candidate.first
+    name = join_text(mention.tokens[:2])
+    is_person_row = mention.tokens[0].word in HONORIFICS and not mention.is_prose
+    if is_person_row and not candidate.event_nouns and name.lower() not in candidate.title.lower():
+        candidate.title = f"{candidate.title} with {name}"
+
+
+def add_birthday_child(block: Surroundings) -> None:
+    """Under "Oliver is turning 5!", the "pool party" is Oliver's."""
+    candidate, title = block.candidate, block.candidate.title.lower()
+    names = (_find_birthday_child(mention.tokens) for mention in [*block.above, candidate.first])
+    name = next(filter(None, names), None)
+    if name is None:
+        return
+    if "party" not in title and "birthday" not in title:
+        candidate.title = candidate.title if candidate.event_nouns else f"{name}’s birthday party"
+    elif name.lower() not in title and len(title.split()) <= MAX_PARTY_TITLE_WORD_COUNT:
+        candidate.title = f"{name}’s {title}"
+
+
+def _find_birthday_child(tokens: Tokens) -> str | None:
+    for name, verb, participle in zip(tokens, tokens[1:], tokens[2:], strict=False):
+        if (verb.word, participle.word) == ("is", "turning") and is_topic_word(name):
+            return name.text.capitalize()
+    return None
+
+
+def _is_list_heading(mention: Mention) -> bool:
+    """Whether `mention` says what every row is: "Snack schedule", "Games:"."""
+    words = [token.word for token in mention.tokens]
+    has_plural = any(word in SCHEDULE_NOUNS or to_singular(word) != word for word in words)
+    return has_plural and bool(mention.description.specific_nouns)
+
+
+def _list_names(headings: list[Mention]) -> list[Tokens]:
+    """Return the titles of `headings`: first those that name an activity, then any event."""
+
+    def rank_heading(mention: Mention) -> tuple[bool, bool]:
+        nouns = mention.description.specific_nouns
+        return not nouns & ACTIVITY_NOUNS, not nouns
+
+    others = [item for item in headings if not item.description.event_nouns & VERSUS_WORDS]
+    titles = [mention.description.title for mention in sorted(others, key=rank_heading)]
+    return [title.tokens for title in titles if title]
+
+
+def _choose_subject(candidate: Candidate, names: list[Tokens]) -> str | None:
+    for subject in map(format_subject, names):
+        is_short = len(f"{subject} {candidate.title}".split()) <= MAX_QUALIFIED_WORD_COUNT
+        if is_short and subject.lower() not in candidate.title.lower():
+            return subject
+    return None
+
+
+def _prefix_title(candidate: Candidate, names: list[Tokens]) -> bool:
+    """Turn "Practices" into "Soccer practice", and return whether one of `names` fitted."""
+    subject = _choose_subject(candidate, names)
+    if subject:
+        first_word, *other_words = candidate.title.split()
+        noun = to_singular(first_word.lower())
+        nouns = [] if subject.lower().endswith(f" {noun}") else [noun]
+        candidate.title = " ".join([subject, *nouns, *other_words])
+    return subject is not None

@@ -1,0 +1,69 @@
+"""Finds signs that the text says more than the drafts do. Each lowers every draft's confidence."""
+
+from daycatch.extraction.assembly.assembler import Assembly
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assumptions import Assumption
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.grammar import FOREIGN_WORDS, FUNCTION_WORDS
+from daycatch.extraction.nodes import Number, Ordinal, TimeSpan
+from daycatch.extraction.resolution.draft import Draft
+from daycatch.extraction.resolution.resolver import Resolution
+
+MIN_FOREIGN_WORD_COUNT = 2
+LAST_LATIN_LETTER = "\u024f"
+MAX_PROSE_EVENT_COUNT = 2
+
+
+def find_document_doubts(
+    assembly: Assembly, resolutions: list[Resolution], drafts: list[Draft]
+) -> set[Assumption]:
+    used = {mention for candidate in assembly.candidates for mention in candidate.mentions}
+    unused = [mention for mention in assembly.mentions if mention not in used]
+    has_invalid_date = any(len(item.ranges) < len(item.timing.dates) for item in resolutions)
+    prose_events = {draft.candidate.first for draft in drafts if draft.candidate.first.is_prose}
+    checks = {
+        Assumption.NOT_ENGLISH: _is_foreign(assembly.mentions),
+        Assumption.UNPARSED_DATE_TEXT: has_invalid_date or any(map(_may_matter, assembly.rejected)),
+        Assumption.UNAPPLIED_CHANGE: any(map(_announces_change, assembly.mentions)),
+        Assumption.PIECED_FROM_CONVERSATION: _count_dated_messages(used, unused) > 1,
+        Assumption.SEVERAL_EVENTS_IN_PROSE: len(prose_events) > MAX_PROSE_EVENT_COUNT,
+    }
+    return {assumption for assumption, applies in checks.items() if applies}
+
+
+def _is_foreign(mentions: list[Mention]) -> bool:
+    words = [token.word for mention in mentions for token in mention.tokens if token.word.isalpha()]
+    foreign_count = sum(word in FOREIGN_WORDS or word[0] > LAST_LATIN_LETTER for word in words)
+    if foreign_count < MIN_FOREIGN_WORD_COUNT:
+        return False
+    return foreign_count > sum(word in FUNCTION_WORDS and len(word) > 1 for word in words)
+
+
+def _may_matter(rejected: Candidate) -> bool:
+    """Whether a rejected candidate may be an event, or a field of one, after all."""
+    timing = rejected.timing
+    if rejected.first.is_past_tense:
+        return False
+    if timing.duration and Cue.LENGTH in rejected.cues:
+        return True
+    has_date = timing.has_day or timing.last_date or timing.former_dates or timing.excluded_dates
+    return bool(has_date and rejected.topic) or timing.has_definite_time
+
+
+def _announces_change(mention: Mention) -> bool:
+    """Whether `mention` speaks of a change whose new time no rule found."""
+    return Cue.CHANGE in mention.cues and not (Cue.MOVE in mention.cues or mention.is_cancellation)
+
+
+def _count_dated_messages(used: set[Mention], unused: list[Mention]) -> int:
+    """Count the lines of a conversation that have, or may have, a date or a time."""
+    if not any(mention.line.is_message or mention.is_question for mention in used):
+        return 0
+    numeric = [
+        mention
+        for mention in unused
+        if mention.anchors
+        or any(token.key in (Number, Ordinal, TimeSpan) for token in mention.tokens)
+    ]
+    return len({mention.line_index for mention in [*used, *numeric]})

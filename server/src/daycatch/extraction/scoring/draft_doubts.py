@@ -1,0 +1,83 @@
+"""Finds reasons to doubt one draft that lie outside the resolution of its date and time."""
+
+from datetime import date, timedelta
+
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assumptions import Assumption
+from daycatch.extraction.document import Medium, SourceDocument
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import NUMBERED_EVENT_NOUNS
+from daycatch.extraction.nodes import Month, Number, Ordinal
+from daycatch.extraction.resolution.draft import Draft
+from daycatch.extraction.result import FALLBACK_TITLE
+from daycatch.extraction.rules.bare_times import build_possible_time
+from daycatch.extraction.tokens import get_token
+
+MIN_RECOGNITION_SCORES = {Medium.TEXT: 0.9, Medium.IMAGE: 0.9, Medium.SPEECH: 0.8}
+MAX_USUAL_DURATION = timedelta(hours=12)
+TENTATIVE_CUES = frozenset({Cue.TENTATIVE, Cue.DECLINE, Cue.CONDITION, Cue.CANCEL})
+
+
+def find_draft_doubts(draft: Draft, document: SourceDocument, today: date) -> set[Assumption]:
+    candidate, schedule = draft.candidate, draft.schedule
+    time, all_day = candidate.timing.time, schedule.span.all_day
+    checks = {
+        Assumption.BARE_NUMBER_AS_TIME: time is not None and time.is_bare,
+        Assumption.UNUSUAL_TIME: not all_day and schedule.span.duration > MAX_USUAL_DURATION,
+        Assumption.TENTATIVE: not TENTATIVE_CUES.isdisjoint(candidate.cues),
+        Assumption.POSSIBLY_PAST: _may_be_past(draft, today),
+        Assumption.TITLE_UNCERTAIN: _is_unnamed(candidate),
+        Assumption.UNPARSED_DATE_TEXT: any(map(_has_unparsed_number, candidate.mentions)),
+        Assumption.LOW_RECOGNITION_SCORE: _is_poorly_recognized(candidate, document),
+    }
+    return {assumption for assumption, applies in checks.items() if applies}
+
+
+def _may_be_past(draft: Draft, today: date) -> bool:
+    """A date without a time that is today or earlier more often reports than announces."""
+    candidate, schedule = draft.candidate, draft.schedule
+    if Cue.PAST in candidate.first.cues and not candidate.timing.has_calendar_date:
+        return True
+    is_one_day = schedule.span.all_day and schedule.recurrence is None
+    return is_one_day and schedule.local_start.date() <= today
+
+
+def _is_unnamed(candidate: Candidate) -> bool:
+    """Whether nothing but a date suggests an event."""
+    if candidate.title == FALLBACK_TITLE:
+        return True
+    if (
+        candidate.timing.has_time
+        or candidate.event_nouns
+        or candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}
+    ):
+        return False
+    mention = candidate.first
+    return mention.is_prose or mention.line.is_message or mention.line.number_count > 1
+
+
+def _has_unparsed_number(mention: Mention) -> bool:
+    """Whether a number or month that no rule used may belong to a date or time."""
+    tokens = mention.tokens
+    for index in mention.anchor_indexes:
+        is_followed = get_token(tokens, index + 1).key in (Number, Ordinal, Month)
+        if is_followed and not get_token(tokens, index + 2).word.isalpha():
+            return True
+        if get_token(tokens, index - 1).key in (Ordinal, Month):
+            return True
+    # "thursday bunco 7"
+    last, previous_word = tokens[-1].node, get_token(tokens, len(tokens) - 2).word
+    is_count = previous_word in NUMBERED_EVENT_NOUNS or previous_word in ("for", "of")
+    is_hour = isinstance(last, Number) and build_possible_time(last) is not None
+    return is_hour and not is_count and not mention.line.is_row
+
+
+def _is_poorly_recognized(candidate: Candidate, document: SourceDocument) -> bool:
+    min_score, date_ranges = MIN_RECOGNITION_SCORES[document.medium], candidate.date_ranges
+    return any(
+        scored.text_range.start < date_range.end and date_range.start < scored.text_range.end
+        for scored in document.scored_ranges
+        if scored.recognition_score < min_score
+        for date_range in date_ranges
+    )
