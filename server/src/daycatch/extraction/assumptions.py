@@ -12,6 +12,7 @@ class Assumption(StrEnum):
     WEEKDAY_MISMATCH = auto()
     DISTANT_YEAR = auto()
     BARE_NUMBER_AS_TIME = auto()
+    BARE_RANGE_AS_TIME = auto()
     UNUSUAL_TIME = auto()
     DATE_MISSING = auto()
     DATE_INHERITED = auto()

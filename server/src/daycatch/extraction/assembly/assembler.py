@@ -24,8 +24,7 @@ from daycatch.extraction.assembly.linking.opening_hours import find_opening_hour
 from daycatch.extraction.assembly.linking.periods import apply_periods
 from daycatch.extraction.assembly.linking.plausibility import (
     find_empty_days,
-    is_plausible,
-    is_short_note,
+    split_by_plausibility,
 )
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.segmentation.line import Line
@@ -50,13 +49,7 @@ def assemble_candidates(lines: list[Line]) -> Assembly:
     defaults = [mention for mention in find_defaults(mentions) if mention not in opening_hours]
     skipped = opening_hours.union(defaults, find_empty_days(mentions))
     linked = apply_periods(link_mentions([item for item in mentions if item not in skipped]))
-
-    is_note = is_short_note(lines)
-    candidates: list[Candidate] = []
-    rejected: list[Candidate] = []
-    for candidate in linked:
-        is_event = is_plausible(candidate, is_note=is_note)
-        (candidates if is_event else rejected).append(candidate)
+    candidates, rejected = split_by_plausibility(linked, lines)
     apply_defaults(candidates, defaults)
 
     zone = find_document_zone(mentions)

@@ -48,6 +48,11 @@ class Candidate:
         return self.mentions[-1]
 
     @property
+    def is_aside(self) -> bool:
+        """Whether this is a "no class Feb 15" or "RSVP by Friday" among another event's fields."""
+        return (self.is_cancelled or Cue.DEADLINE in self.cues) and not self.first.line.is_paragraph
+
+    @property
     def specific_nouns(self) -> set[str]:
         return self.event_nouns - GENERIC_EVENT_NOUNS
 

@@ -2,7 +2,7 @@
 
 from enum import Enum, auto
 
-from daycatch.extraction.lexicon.entries import split_words
+from daycatch.extraction.lexicon.entries import split_pairs, split_words
 
 
 class Cue(Enum):
@@ -72,7 +72,8 @@ CUE_PHRASES = {
     Cue.METADATA: """updated on, last updated, as of, issued, printed, posted, published, revised,
         generated, sent, booked on, ordered, placed, purchased, order date, purchase date,
         booking date, invoice date, statement date, issue date, paid on, received on, dob, born,
-        date of birth, since, dated, rain date, no calls""",
+        date of birth, since, dated, rain date, no calls, rev, exp, transaction date,
+        valid through, valid until, registered on, submitted, approved""",
     Cue.WEEK_OF: "week of, wk of, week beginning, week commencing, week starting, w/c",
     Cue.MOVE: """moved, move, moves, moving, rescheduled, reschedule, rescheduling, pushed, push,
         pushing, bumped, changed, changing, changes, switched, switching, shifted, postponed,
@@ -94,8 +95,9 @@ CUE_PHRASES = {
     Cue.REQUEST: "please, arrive by, early, should arrive, to arrive",
     Cue.DECLINE: """can't do, cant do, can't make, cant make, cannot make, can't come, cant come,
         won't work, wont work, doesn't work, doesnt work, does not work, no good, is out, is bad,
-        not free, busy, is full, fully booked, is tricky, is tough, won't make, won't be able,
-        doesn't suit, unavailable, can't, cant, working, not great, not good, no can do""",
+        not free, i'm busy, we're busy, are busy, is busy, is full, fully booked, is tricky,
+        is tough, won't make, won't be able, doesn't suit, unavailable, can't, cant, i'm working,
+        im working, not great, not good, no can do""",
     Cue.CLOSURE: """no school, no classes, closed, closure, no preschool, no daycare, no nursery,
         no kindergarten, no kinder, no childcare, no aftercare, no students, close early,
         closes early, closing early""",
@@ -105,14 +107,13 @@ CUE_PHRASES = {
         collected, performed, competed, hosted, started, began, ended, opened, arrived, turned,
         finished, completed, delivered, shipped, happened, missed, earned, spent, learned, ran,
         thank you to, thanks to, thank you for, thanks for, congratulations, congrats, well done,
-        ago, last year, past visits, paid, received, charged, said, made, thought,
-        gave, sold, brought, left, he got, she got""",
+        ago, last year, past visits, charged, gave, amount paid, he got, she got""",
     Cue.FUTURE: """will, we'll, i'll, is, are, it's, going to, upcoming, coming, next, booked,
         scheduled, confirmed, see you, due, wondering, thinking, hoping, booking, registering,
         signing up, tomorrow, we're, you're, i'm, we've, has, have, please, join""",
     Cue.OPENING_HOURS: """hours, opening times, is open, are open, we're open, now open, lines open,
         open daily, open from, office open, shop open, staffed, in the office, call us,
-        reach us, contact us, customer service, helpline""",
+        reach us, contact us, customer service, helpline, front desk, office:, walk-ins, phones""",
     Cue.DEFAULT: """all, each, every, both, unless, always, everything""",
     Cue.PROPOSAL: """how about, what about, how's, hows, could do, can do, can we do, could we do,
         works, suits, let's do, lets do, let's say, it is, see you, deal""",
@@ -122,8 +123,7 @@ CUE_PHRASES = {
         backup date, back-up date, snow date, if wet, if the weather""",
     Cue.CONDITION: """to cancel, free cancellation, cancellation policy, cancellation fee,
         cancellations, cancel by, cancel before, if you need to, if you can't, if you cannot,
-        if unable, must be cancelled, must be canceled, if you need, if you would, if you'd,
-        if your child is""",
+        if unable, must be cancelled, must be canceled""",
     Cue.NO_TIME: "all day, all-day, whole day, tbd, tba, tbc",
     Cue.SAME_TIME: "same time, same times",
     Cue.LENGTH: """lasts, last, takes, take, runs, run, duration, length, long, allow, be about,
@@ -140,3 +140,11 @@ NON_CANCELLING_WORDS = split_words(
 
 # "No" before one of these nouns is a closure, which is an event.
 CLOSED_NOUNS = split_words("school classes daycare")
+
+
+# In these pairs, neither word starts a cue.
+FALSE_CUE_PAIRS = split_pairs(
+    """due to, ok bye, okay bye, thanks bye, you bye, good bye, bye bye, bye for, can't wait,
+    cant wait, can't forget, cant forget, can't believe, can't miss, cant miss, by appointment,
+    end of, start of, last name, skip the, lost and, lost property"""
+)

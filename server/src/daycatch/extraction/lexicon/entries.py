@@ -28,3 +28,8 @@ def to_plural(noun: str) -> str:
     if noun.endswith(("ch", "sh", "ss", "x", "z")):
         return f"{noun}es"
     return f"{noun[:-1]}ies" if noun[-1] == "y" and noun[-2] not in "aeiou" else f"{noun}s"
+
+
+def split_pairs(text: str) -> frozenset[tuple[str, ...]]:
+    """Split comma-separated pairs of words."""
+    return frozenset(tuple(pair.split()) for pair in text.split(","))

@@ -1,6 +1,6 @@
 """Nouns that name events and venues. Plurals are derived."""
 
-from daycatch.extraction.lexicon.entries import split_words
+from daycatch.extraction.lexicon.entries import split_pairs, split_words
 
 # These name an event but need a qualifier to make a title: "Dental appointment".
 GENERIC_EVENT_NOUNS = split_words(
@@ -56,28 +56,14 @@ EVENT_NOUNS = (
 )
 
 # Two-word names whose words do not name an event alone.
-EVENT_WORD_PAIRS = frozenset(
-    {
-        *[("open", "house"), ("no", "school"), ("half", "term"), ("oil", "change")],
-        *[("pick", "up"), ("drop", "off"), ("check", "up"), ("follow", "up"), ("sign", "up")],
-        *[("clean", "up"), ("dress", "up"), ("catch", "up"), ("make", "up"), ("meet", "up")],
-        *[("fun", "run"), ("color", "run"), ("colour", "run"), ("get", "together")],
-        *[("swim", "meet"), ("track", "meet"), ("home", "meet"), ("country", "meet")],
-        *[
-            ("meet", "the"),
-            ("students", "return"),
-            ("pupils", "return"),
-            ("trunk", "or"),
-            ("trick", "or"),
-            ("time", "trial"),
-            ("the", "meet"),
-            ("back", "to"),
-            ("night", "out"),
-            ("day", "off"),
-            ("lock", "in"),
-        ],
-        *[("play", "date"), ("date", "night"), ("story", "time"), ("run", "through")],
-    }
+EVENT_WORD_PAIRS = split_pairs(
+    """open house, open gym, no school, half term, oil change, pick up, drop off, check up,
+    follow up, sign up, clean up, dress up, catch up, make up, meet up, lock in, fun run,
+    color run, colour run, get together, swim meet, track meet, home meet, dual meet, country meet,
+    the meet, meet the, back to, night out, day off, play date, date night, story time, rhyme time,
+    run through, time trial, trunk or, trick or, working bee, students return, pupils return,
+    moving up, well check, well visit, well child, moving day, all star, set up, move in,
+    office hour"""
 )
 
 STREET_NOUNS = split_words(
@@ -99,7 +85,7 @@ VENUE_NOUNS = split_words(
     building annex lot alley entrance suite shelter turf natatorium sportsplex rec high middle dome
     bay hub dojang cottage cabin pier marina wharf square gardens estate manor castle vineyard
     winery brewery tavern kitchen bar arms stables range lanes institute conservatory outpatients
-    ward nursery"""
+    ward nursery daycare"""
 )
 
 # Where an event is when it has no physical location.
@@ -121,6 +107,8 @@ TITLE_ABBREVIATIONS = {
     "bday": "birthday",
     "mtg": "meeting",
     "anniv": "anniversary",
+    "conf": "conference",
+    "nite": "night",
 }
 
 # Event nouns that can also be part of a contact's name.
@@ -147,7 +135,10 @@ MATCH_NOUNS = VERSUS_WORDS | split_words(
     "game match fixture race round final semifinal playoff championship scrimmage cup kickoff"
 )
 
-UPPER_CASE_WORDS = split_words("pta pto agm iep bbq gp mot mri ent vbs nye ymca rsvp jv pe ot stem")
+UPPER_CASE_WORDS = split_words(
+    """pta pto agm iep bbq gp mot mri ent vbs nye ymca rsvp jv pe ot stem inset fafsa naplan
+    steam"""
+)
 
 # A deadline's title needs no "due" if it has one of these words or starts with a task verb.
 DEADLINE_TITLE_WORDS = split_words("due deadline rsvp closes close expires last")
@@ -164,7 +155,8 @@ SERIES_NOUNS = split_words("classes lessons clubs practices sessions rehearsals 
 # Words for a stage of an event. A phrase that has no other words is not the event's name.
 STAGE_WORDS = split_words(
     """doors gates open opens arrives arriving arrival depart departs departing departure leaves
-    boarding check warm warmup warmups ups kick kickoff ko curtain previous new old original"""
+    boarding check warm warmup warmups ups kick kickoff ko curtain previous new old original spring
+    summer fall autumn winter"""
 )
 
 
@@ -188,4 +180,9 @@ PRACTICE_NOUNS = split_words(
 )
 BUSINESS_NOUNS = PRACTICE_NOUNS | split_words(
     "club dentist orthodontist vet therapy physio market coffee bbq camp church reception"
+)
+
+
+COURSE_NOUNS = PERIOD_NOUNS | split_words(
+    "course class lesson program programme camp clinic league workshop club"
 )

@@ -61,8 +61,9 @@ SENTENCE_VERBS = split_words(
     found heard called put add offer offering celebrate celebrating welcome encouraged asked ask
     expect expected required supposed able free available ready send sent return returned submit
     submitted bring give giving making made use keep stay miss help try like meet leave arrive
-    receive received paid may place down out up back off presents compete present provided
-    reserved told wondering fancy visiting thought missed swing stop pop grab"""
+    receive received paid may place down out up back off presents compete present provided reserved
+    told wondering fancy visiting thought missed swing stop pop grab lead organizing organising
+    throwing head arranged"""
 )
 
 # Who a message addresses, and where it asks to put the event.
@@ -122,3 +123,10 @@ ANNOUNCING_WORDS = split_words("is are have has will i'm we're we'll i'll going 
 
 # A sentence that starts with one of these words names its event only after the first comma.
 INTRODUCTORY_WORDS = split_words("as because since if for to in with due after although while when")
+
+
+# The event is the object of these verbs, not their subject.
+HOSTING_VERBS = split_words(
+    """has have having got host hosts hosting hold holding offer offering lead present organizing
+    organising throwing"""
+)

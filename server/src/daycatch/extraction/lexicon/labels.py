@@ -29,7 +29,8 @@ FIELD_LABELS = index_phrases(
         Label.SUBJECT: "subject, re",
         Label.WHEN: """when, date, dates, day, days, time, times, date and time, date & time,
             date / time, day / time, day & time, start time, appointment date, appointment time,
-            event date, duration, length, schedule""",
+            event date, duration, length, schedule, meets, day and time, days & times,
+            dates & times""",
         Label.END: "end time, end date, finish time",
         Label.LOCATION: "where, location, venue, place, address, room, site, facility",
         Label.NOTES: "notes, details, instructions, what to bring, comments",
@@ -39,7 +40,8 @@ FIELD_LABELS = index_phrases(
         Label.DETAIL: """phone, tel, fax, email, price, total, paid, ref, reference, organizer,
             organiser, host, guests, attendees, passenger, passengers, patient, provider, name,
             instructor, teacher, stylist, with, who, meeting id, passcode, seat, seats, status,
-            ages, age, confirmation number, order number, student, participant""",
+            ages, age, confirmation number, order number, student, participant, our ref, your ref,
+            booking ref, order, receipt, account, guest, party size, cost, fee""",
     }
 )
 

@@ -124,6 +124,5 @@ NON_LENGTH_PREFIXES = split_words(
 )
 NON_LENGTH_SUFFIXES = split_words(
     """early earlier before beforehand prior ahead late later after ago notice delay delayed away
-    drive per cancellation grace left checkup check shots vaccines vaccinations jabs immunizations
-    well visit appointment appt review scan physical anniversary"""
+    drive per cancellation grace left"""
 )

@@ -1,6 +1,7 @@
 """Numbers that only their neighbors make a time: "at 7", "sat 10", "1030 tomorrow"."""
 
 from daycatch.extraction.lexicon.events import (
+    ACTIVITY_NOUNS,
     EVENT_NOUNS,
     NUMBERED_EVENT_NOUNS,
     STREET_NOUNS,
@@ -8,7 +9,7 @@ from daycatch.extraction.lexicon.events import (
 )
 from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, TIME_PREPOSITIONS
 from daycatch.extraction.lexicon.times import CORRECTION_ENDINGS, REPLY_PREFIXES
-from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan
+from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan, Unit
 from daycatch.extraction.rules.engine import Match, Rule
 from daycatch.extraction.rules.times import build_definite_time, to_clock_time
 from daycatch.extraction.tokens import Token, get_token
@@ -68,7 +69,12 @@ def is_beside_day(match: Match) -> bool:
     if not is_standalone(match):
         return False
     if previous.key in DAY_KEYS:
-        return following.key is not TimeSpan and following.word != "of"
+        is_count = following.word in ("games", "matches", "shows") or following.key is Unit
+        return (
+            following.key is not TimeSpan
+            and following.word not in ("of", ":", "x")
+            and not is_count
+        )
     if previous.word in (",", "-", ":", "|") and match.get_previous(2).key in DAY_KEYS:
         return match.first.key is TimeSpan or following.is_punctuation
     return False
@@ -77,8 +83,17 @@ def is_beside_day(match: Match) -> bool:
 def is_possible_time(match: Match) -> bool:
     """Accept a number that may be a time if its event has no other: "dentist 3 friday", "10?"."""
     previous, following = match.get_previous(), match.get_next()
+    if (
+        not is_standalone(match)
+        or following.key is Unit
+        or (following.word in (":", "on") and match.get_next(2).key is Number)
+    ):
+        return False
     if following.key in DAY_KEYS or (following.word == "on" and match.get_next(2).key in DAY_KEYS):
-        return bool(match.first.space_count) and previous.word not in ("for", "of")
+        is_count = (
+            previous.word in ("for", "of") or previous.word in NUMBERED_EVENT_NOUNS - ACTIVITY_NOUNS
+        )
+        return bool(match.first.space_count) and not is_count
     if previous.word in ("for", "of") and match.get_previous(2).word not in ("booked", "instead"):
         return False
     starts_reply = (
@@ -86,7 +101,12 @@ def is_possible_time(match: Match) -> bool:
         or (previous.word == "," and following.word == "?")
         or previous.word in REPLY_PREFIXES
     )
-    return starts_reply and ends_phrase(following) and following.word not in (")", "x", "&", "/")
+    return (
+        starts_reply
+        and (previous.word != ":" or bool(match.first.space_count))
+        and ends_phrase(following)
+        and following.word not in (")", "x", "&", "/")
+    )
 
 
 def is_corrected_time(match: Match) -> bool:

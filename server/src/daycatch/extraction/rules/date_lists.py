@@ -52,11 +52,25 @@ def _read_following_items(tokens: Tokens, index: int, span: DateSpan) -> tuple[i
             and item_index < end + MAX_SEPARATOR_LENGTH
         ):
             item_index += 1
+        if get_token(tokens, end).word == ";" and _is_last_date(tokens, end + 1):
+            item_index += 1
         item = _read_item(tokens, item_index, spans[-1], has_separator=item_index > end)
         if item is None:
             return end, spans
         spans.append(item)
         end = item_index + 1
+
+
+def _is_last_date(tokens: Tokens, index: int) -> bool:
+    """A semicolon continues a list only before a date that has no words of its own."""
+    following = get_token(tokens, index + 1)
+    return get_token(tokens, index).key is DateSpan and following.word in LIST_WORDS | {
+        "",
+        ".",
+        ";",
+        "at",
+        "from",
+    }
 
 
 def _read_item(

@@ -3,11 +3,13 @@
 from dataclasses import replace
 
 from daycatch.core.recurrence import LAST_WEEK_ORDINAL
+from daycatch.extraction.lexicon.events import NUMBERED_EVENT_NOUNS
 from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, RANGE_WORDS
 from daycatch.extraction.nodes import (
     ClockTime,
     DayName,
     DayPart,
+    Duration,
     Month,
     Number,
     Ordinal,
@@ -69,20 +71,35 @@ def build_combined_date(first: PartialDate, second: PartialDate) -> PartialDate 
 
 
 def is_day_before_month(match: Match) -> bool:
-    """Reject the "4 March" of "at 4 March 5th", and "may" as a verb."""
-    following = match.get_next()
+    """Reject the "4 March" of "at 4 March 5th" and "Game 4 March 6", and "may" as a verb."""
+    previous, following = match.get_previous(), match.get_next()
     if following.key is Ordinal or following.word in ("be", "have", "not"):
         return False
-    is_hour = match.get_previous().word in ("at", "@") or match.get_previous(2).key is ClockTime
-    if following.key is not Number or len(following.word) == 4:
+    if not isinstance(following.node, Number) or following.node.value > 31:
         return True
-    return not is_hour and (match.first.key is not Number or match.get_next(2).word != ",")
+    if previous.word in ("at", "@") or match.get_previous(2).key is ClockTime:
+        return False
+    if (
+        match.first.key is not Number
+        or previous.key is DayName
+        or match.get_next(2).word in RANGE_WORDS
+    ):
+        return True
+    return (
+        following.node.value <= 12
+        and previous.word not in NUMBERED_EVENT_NOUNS
+        and match.get_next(2).word != ","
+    )
 
 
 def is_day_of_month(match: Match) -> bool:
     """Accept "on the 5th" and "Sat 21st", but not "the first game" or "5th birthday"."""
     previous, following = match.get_previous(), match.get_next()
-    if following.key in (DayName, Unit, DayPart) or following.word in ("one", "time", "place"):
+    if (
+        following.key in (DayName, Unit, DayPart)
+        or (following.key is Duration and match.last.word == "first")
+        or following.word in ("one", "time", "place")
+    ):
         return previous.key is DayName and not match.last.word.isalpha()
     if following.word in ("and", "&", "/") and match.get_next(3).key is DayName:
         return False
@@ -121,7 +138,10 @@ def is_day_in_month_row(match: Match) -> bool:
     starts_time_range = following.word in RANGE_WORDS and match.get_next(2).key is ClockTime
     if match.first.word[0].isalpha() or (starts_time_range and not following.space_count):
         return False
-    return previous.key is DayName or previous.word in ("", CELL_BREAK)
+    ends_weekday_range = (
+        match.get_previous(2).word in RANGE_WORDS and match.get_previous(3).key is DayName
+    )
+    return (previous.key is DayName and not ends_weekday_range) or previous.word in ("", CELL_BREAK)
 
 
 def is_last_month(match: Match) -> bool:

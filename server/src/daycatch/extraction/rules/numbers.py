@@ -75,6 +75,13 @@ def is_amount(match: Match) -> bool:
 
 
 def is_fraction(match: Match) -> bool:
+    if match.first.word == "24/7":
+        return (
+            match.get_previous().word not in ("on", "by", "due")
+            and match.get_previous().node is None
+            and match.get_next().node is None
+            and match.get_next().word != "at"
+        )
     is_measure = match.get_next().word in MEASURE_NOUNS
     return is_measure or match.get_previous().word in FRACTION_LABELS
 

@@ -3,6 +3,7 @@
 from dataclasses import replace
 from functools import partial
 
+from daycatch.extraction.lexicon.times import NON_LENGTH_SUFFIXES
 from daycatch.extraction.nodes import (
     DayName,
     DayPart,
@@ -102,7 +103,7 @@ OFFSET_RULES = (
     Rule(
         ("in", Maybe("about"), Duration, Maybe("time")),
         build_offset_from_now,
-        lambda match: match.get_next().word not in ("before", "early", "prior"),
+        lambda match: match.get_next().word not in NON_LENGTH_SUFFIXES,
     ),
     Rule(
         (Maybe("in"), Duration, match_any("from", "on"), PartialDate),

@@ -8,7 +8,7 @@ from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.document import Medium, SourceDocument
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import NUMBERED_EVENT_NOUNS
-from daycatch.extraction.nodes import Month, Number, Ordinal
+from daycatch.extraction.nodes import Month, Number, Ordinal, TimeSpan
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.result import FALLBACK_TITLE
 from daycatch.extraction.rules.bare_times import build_possible_time
@@ -23,7 +23,8 @@ def find_draft_doubts(draft: Draft, document: SourceDocument, today: date) -> se
     candidate, schedule = draft.candidate, draft.schedule
     time, all_day = candidate.timing.time, schedule.span.all_day
     checks = {
-        Assumption.BARE_NUMBER_AS_TIME: time is not None and time.is_bare,
+        Assumption.BARE_NUMBER_AS_TIME: bool(time and time.is_bare and not time.end),
+        Assumption.BARE_RANGE_AS_TIME: bool(time and time.is_bare and time.end),
         Assumption.UNUSUAL_TIME: not all_day and schedule.span.duration > MAX_USUAL_DURATION,
         Assumption.TENTATIVE: not TENTATIVE_CUES.isdisjoint(candidate.cues),
         Assumption.POSSIBLY_PAST: _may_be_past(draft, today),
@@ -66,6 +67,11 @@ def _has_unparsed_number(mention: Mention) -> bool:
             return True
         if get_token(tokens, index - 1).key in (Ordinal, Month):
             return True
+    if any(
+        token.key is TimeSpan and index not in mention.anchor_indexes
+        for index, token in enumerate(tokens)
+    ):
+        return not mention.line.is_row
     # "thursday bunco 7"
     last, previous_word = tokens[-1].node, get_token(tokens, len(tokens) - 2).word
     is_count = previous_word in NUMBERED_EVENT_NOUNS or previous_word in ("for", "of")

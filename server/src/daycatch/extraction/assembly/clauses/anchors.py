@@ -5,9 +5,9 @@ from enum import Enum, auto
 from typing import NamedTuple
 
 from daycatch.extraction.assembly.clauses.cues import CueMatch
+from daycatch.extraction.assembly.clauses.false_anchors import is_anchor
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import LINKING_WORDS, RANGE_WORDS
-from daycatch.extraction.lexicon.times import NON_LENGTH_PREFIXES, NON_LENGTH_SUFFIXES
 from daycatch.extraction.nodes import (
     DateList,
     Delay,
@@ -25,7 +25,6 @@ ANCHOR_KEYS = frozenset(
     {DateList, TimeSpan, Repeat, Delay, Duration, SessionCount, Reminder, Week, MonthRange}
 )
 MAX_LINKING_WORD_COUNT = 4
-MAX_QUOTED_NAME_LENGTH = 7
 MAX_EXCEPTION_NAME_LENGTH = 7
 MAX_STATION_NAME_LENGTH = 5
 
@@ -84,7 +83,7 @@ def find_anchors(tokens: Tokens, cue_matches: list[CueMatch]) -> list[Anchor]:
     anchors: list[Anchor] = []
     counts: RoleCounts = Counter()
     for index, token in enumerate(tokens):
-        if token.key in ANCHOR_KEYS and _is_anchor(tokens, index):
+        if token.key in ANCHOR_KEYS and is_anchor(tokens, index):
             cues, previous_index = _collect_preceding_cues(tokens, index, cues_by_end)
             role = _choose_role(token, cues | _infer_cues(tokens, index, cues, counts))
             if role is Role.MAIN and anchors and anchors[-1].token_index == previous_index:
@@ -92,23 +91,6 @@ def find_anchors(tokens: Tokens, cue_matches: list[CueMatch]) -> list[Anchor]:
             counts[token.key, Role.MAIN if role is Role.START else role] += 1
             anchors.append(Anchor(index, token.node, role, is_whole_week=Cue.WEEK_OF in cues))
     return anchors
-
-
-def _is_anchor(tokens: Tokens, index: int) -> bool:
-    if tokens[index].key is Duration:
-        return _is_length(tokens, index)
-    return not _is_in_quoted_name(tokens, index)
-
-
-def _is_in_quoted_name(tokens: Tokens, index: int) -> bool:
-    """Whether the word at `index` is part of a title such as "Freaky Friday"."""
-    before = tokens[max(index - MAX_QUOTED_NAME_LENGTH, 0) : index]
-    after = tokens[index + 1 : index + MAX_QUOTED_NAME_LENGTH]
-    opening = next((token for token in reversed(before) if token.word == '"'), None)
-    closing = next((token for token in after if token.word == '"'), None)
-    if opening is None or closing is None or not tokens[index].word.isalpha():
-        return False
-    return opening.space_count > 0 and closing.space_count == 0
 
 
 def _choose_role(token: Token, cues: set[Cue]) -> Role:
@@ -187,14 +169,3 @@ def _inherit_role(token: Token, previous: Anchor, counts: RoleCounts) -> Role:
     if previous.role is Role.EXCLUDED and has_main:
         return Role.FORMER
     return Role.END if previous.role is Role.END and has_main else Role.MAIN
-
-
-def _is_length(tokens: Tokens, index: int) -> bool:
-    """Reject a duration that is not the event's length: "15 minutes early", "6 month checkup"."""
-    following = get_token(tokens, index + 1)
-    return not (
-        get_token(tokens, index - 1).word in NON_LENGTH_PREFIXES
-        or following.word in NON_LENGTH_SUFFIXES
-        or following.key is Duration
-        or get_token(tokens, index + 2).word == "advance"
-    )

@@ -66,7 +66,7 @@ def _get_slot(anchor: Anchor) -> tuple[type, Role] | None:
     node, role = anchor.node, anchor.role
     if role not in (Role.MAIN, Role.START, Role.END, Role.FORMER):
         return None
-    if isinstance(node, TimeSpan) and node.is_bare and node.end is None:
+    if isinstance(node, TimeSpan) and node.is_bare and node.end is None and not node.start.minute:
         return None
     if isinstance(node, Repeat) and not node.weekdays:
         return None

@@ -1,15 +1,24 @@
 """Finds cue phrases in a sentence."""
 
 from collections import defaultdict
+from itertools import takewhile
 from typing import NamedTuple
 
-from daycatch.extraction.lexicon.cues import CLOSED_NOUNS, CUE_PHRASES, NON_CANCELLING_WORDS, Cue
+from daycatch.extraction.lexicon.cues import (
+    CLOSED_NOUNS,
+    CUE_PHRASES,
+    FALSE_CUE_PAIRS,
+    NON_CANCELLING_WORDS,
+    Cue,
+)
 from daycatch.extraction.nodes import DateList, Repeat, TimeSpan, Week
 from daycatch.extraction.tokenizer import tokenize_text
 from daycatch.extraction.tokens import Tokens, get_token
 from daycatch.extraction.words import find_event_nouns, is_topic_word
 
 MAX_EVENT_NAME_TOKEN_COUNT = 4
+MAX_CONDITION_LENGTH = 8
+CHANGE_CUES = frozenset({Cue.CANCEL, Cue.NO_EVENT, Cue.WITHDRAWAL, Cue.DECLINE, Cue.CHANGE})
 
 
 class CueMatch(NamedTuple):
@@ -37,13 +46,29 @@ def find_cues(tokens: Tokens) -> list[CueMatch]:
     matches = []
     for start, word in enumerate(words):
         for phrase, cue in _PHRASES_BY_FIRST_WORD.get(word, ()):
-            if words[start : start + len(phrase)] == phrase and not _is_negated(tokens, start):
+            if words[start : start + len(phrase)] == phrase and not _is_false_cue(tokens, start):
                 matches.append(CueMatch(cue, start, start + len(phrase)))
         if word in ("no", "cancel") and (end := _find_cancelled_name_end(tokens, start + 1)):
             matches.append(CueMatch(Cue.NO_EVENT, start, end))
         if word == "by" and _precedes_date(tokens, start):
             matches.append(CueMatch(Cue.DEADLINE, start, start + 1))
-    return matches
+    return [match for match in matches if not _is_hypothetical(tokens, match)]
+
+
+def _is_hypothetical(tokens: Tokens, match: CueMatch) -> bool:
+    """Reject "if the game is cancelled", "may be moved" and "will not be postponed"."""
+    if match.cue not in CHANGE_CUES:
+        return False
+    words = [
+        token.word for token in tokens[max(match.start - MAX_CONDITION_LENGTH, 0) : match.start]
+    ]
+    if words[-1:] == ["for"] or (
+        words[-1:] == ["be"]
+        and not {"may", "might", "could", "not", "can", "cannot"}.isdisjoint(words[-2:])
+    ):
+        return True
+    clause_words = takewhile(lambda word: word != ",", reversed(words))
+    return not {"if", "unless", "whether"}.isdisjoint(clause_words)
 
 
 def _precedes_date(tokens: Tokens, index: int) -> bool:
@@ -52,23 +77,17 @@ def _precedes_date(tokens: Tokens, index: int) -> bool:
     return not is_arrival and (keys[:1] == [DateList] or keys[:2] == [TimeSpan, DateList])
 
 
-def _is_negated(tokens: Tokens, start: int) -> bool:
-    """Reject "not cancelled", "due to rain", and the "bye" that ends a message."""
-    word, previous_word = tokens[start].word, get_token(tokens, start - 1).word
-    if word == "bye":
-        return previous_word in ("ok", "okay", "thanks", "you", "good")
-    if word in ("meet", "meeting", "call"):
+def _is_false_cue(tokens: Tokens, start: int) -> bool:
+    """Reject a cue word that has another meaning beside its neighbors."""
+    previous, following = get_token(tokens, start - 1), get_token(tokens, start + 1)
+    word = tokens[start].word
+    if (previous.word, word) in FALSE_CUE_PAIRS or (word, following.word) in FALSE_CUE_PAIRS:
+        # "The fee is due to Sam" is a deadline, unlike "due to rain".
+        return word != "due" or previous.word not in ("is", "are")
+    if word in ("meet", "meeting", "call") and following.word != "time":
         # "Meet at 8:30" gives an arrival time, but "classes meet at 9" is the event itself.
-        return (
-            not get_token(tokens, start - 1).is_punctuation
-            and previous_word not in ("please", "and")
-            and get_token(tokens, start + 1).word != "time"
-        )
-    if word == "due" and get_token(tokens, start + 1).word == "to":
-        return previous_word not in ("is", "are")
-    return previous_word in ("not", "isn't", "hasn't") or (
-        get_token(tokens, start + 1).word == "wait" and word != "no"
-    )
+        return not previous.is_punctuation and previous.word not in ("please", "and")
+    return previous.word in ("not", "isn't", "hasn't")
 
 
 def _find_cancelled_name_end(tokens: Tokens, start: int) -> int | None:

@@ -64,7 +64,7 @@ class Mention:
             return describe_date_field(self.tokens, self.anchor_indexes)
         return describe_clause(self.tokens, self.anchor_indexes)
 
-    @property
+    @cached_property
     def anchor_indexes(self) -> set[int]:
         return {anchor.token_index for anchor in self.anchors}
 
@@ -85,6 +85,8 @@ class Mention:
     def is_past_tense(self) -> bool:
         is_changed = self.timing.former_dates or self.timing.former_time
         if is_changed or self.cues & {Cue.FUTURE, Cue.MOVE, Cue.CANCEL, Cue.CORRECTION}:
+            return False
+        if self.timing.has_time and self.timing.has_only_weekdays and not self.is_prose:
             return False
         return Cue.PAST in self.cues or (self.line.is_paragraph and has_past_verb(self.tokens))
 

@@ -110,10 +110,11 @@ def build_timing(anchors: list[Anchor]) -> Timing:
     timing = EMPTY_TIMING
     excluded_dates: list[DateSpan] = []
     reminder_minutes: list[int] = []
-    # A number that only may be a time comes last, so that any definite time precedes it.
-    for anchor in sorted(anchors, key=is_bare_time):
+    for anchor in sorted(anchors, key=_is_vague):
         if anchor.role is not Role.METADATA:
             stated = Timing(**_read_fields(anchor))
+            # "Tue 4pm, March 9 - May 11"
+            stated = to_weekly_timing(stated) if timing.has_calendar_range else stated
             timing = timing.fill_from(stated)
             excluded_dates += stated.excluded_dates
             reminder_minutes += stated.reminder_minutes
@@ -124,6 +125,12 @@ def build_timing(anchors: list[Anchor]) -> Timing:
 
 def is_bare_time(anchor: Anchor) -> bool:
     return isinstance(anchor.node, TimeSpan) and anchor.node.is_bare
+
+
+def _is_vague(anchor: Anchor) -> bool:
+    """A bare number yields to a definite time, and a weekday to a calendar date."""
+    is_weekday = isinstance(anchor.node, DateList) and anchor.node.spans[0].first.is_weekday_only
+    return is_weekday or is_bare_time(anchor)
 
 
 def _read_fields(anchor: Anchor) -> dict[str, Any]:

@@ -15,7 +15,13 @@ from daycatch.extraction.assembly.wording.titles import (
     Title,
 )
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import NOTE_WORDS, SCHEDULE_NOUNS, START_NOUNS, VERSUS_WORDS
+from daycatch.extraction.lexicon.events import (
+    GENERIC_EVENT_NOUNS,
+    NOTE_WORDS,
+    SCHEDULE_NOUNS,
+    START_NOUNS,
+    VERSUS_WORDS,
+)
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.result import FALLBACK_TITLE
 from daycatch.extraction.tokens import join_words
@@ -41,6 +47,8 @@ def assign_titles(blocks: list[Surroundings], headings: list[Mention]) -> set[Me
         source = (
             _find_expansion(block, own) if own else _find_source(block, len(blocks), is_title_below)
         )
+        if own and not source and not candidate.topic - GENERIC_EVENT_NOUNS:
+            source = _find_specific_source(block)
         if source and source.description.title:
             sources.add(source)
             candidate.title = _format_heading(source.description.title)
@@ -131,6 +139,14 @@ def _find_source(block: Surroundings, candidate_count: int, is_title_below: bool
         else max(own.score, 0)
     )
     return best if best and scores[best] > min_score else None
+
+
+def _find_specific_source(block: Surroundings) -> Mention | None:
+    """Return the sentence that says what "the appointment" of a later sentence is."""
+    if not any(mention.is_prose for mention in block.candidate.mentions):
+        return None
+    named = (item for item in reversed(block.above) if item.description.specific_nouns)
+    return next((item for item in named if item.line.label in LABEL_SCORES), None)
 
 
 def _score_source(mention: Mention, block: Surroundings, candidate_count: int) -> float:

@@ -1,5 +1,7 @@
 """Adds to a title the team, activity or person that the text names elsewhere."""
 
+from itertools import pairwise
+
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
@@ -50,10 +52,11 @@ def add_subject(block: Surroundings, headings: list[Mention], *, is_in_list: boo
 
 def add_person(candidate: Candidate) -> None:
     """Keep the name of a row such as "Mr. Diaz - Tuesday 4:10", whose title is its heading."""
-    mention = candidate.first
-    name = join_text(mention.tokens[:2])
-    is_person_row = mention.tokens[0].word in HONORIFICS and not mention.is_prose
-    if is_person_row and not candidate.event_nouns and name.lower() not in candidate.title.lower():
+    if candidate.event_nouns or candidate.last.is_prose:
+        return
+    pairs = pairwise(candidate.last.tokens)
+    name = next((join_text(pair) for pair in pairs if pair[0].word in HONORIFICS), "")
+    if name.lower() not in candidate.title.lower():
         candidate.title = f"{candidate.title} with {name}"
 
 

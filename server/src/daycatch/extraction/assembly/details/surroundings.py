@@ -36,6 +36,8 @@ def list_surroundings(
     for index, candidate in enumerate(candidates):
         previous_start, start, next_start = starts[index : index + 3]
         above = mentions[max(previous_start + 1, start - MAX_NEIGHBOR_COUNT) : start]
+        if index + 1 < len(candidates) and candidates[index + 1].is_aside:
+            next_start = starts[index + 3]
         below = mentions[start + 1 : min(next_start, start + 1 + 2 * MAX_NEIGHBOR_COUNT)]
         above, below = ([item for item in group if item not in used] for group in (above, below))
         section = [

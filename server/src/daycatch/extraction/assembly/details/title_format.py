@@ -28,7 +28,9 @@ def format_subject(tokens: Tokens) -> str:
         noun_ends = [index + 1 for index, word in enumerate(words) if find_event_nouns(word)]
         words = words[: max(noun_ends, default=MAX_SUBJECT_WORD_COUNT)][-MAX_SUBJECT_WORD_COUNT:]
     indexes = [
-        i for i, word in enumerate(words) if len(word) > 1 or word[0].word not in FUNCTION_WORDS
+        i
+        for i, word in enumerate(words)
+        if len(word) > 1 or word[0].word not in FUNCTION_WORDS | {"&"}
     ]
     kept = (
         [token for word in words[indexes[0] : indexes[-1] + 1] for token in word] if indexes else []
@@ -60,7 +62,7 @@ def _format_word(token: Token, *, is_shouted: bool) -> str:
         return token.text.upper()
     if token.word in TITLE_ABBREVIATIONS:
         return TITLE_ABBREVIATIONS[token.word]
-    if is_shouted:
+    if is_shouted or (token.text.isupper() and len(token.text) > MAX_ACRONYM_LENGTH):
         return token.text.lower() if token.word in FUNCTION_WORDS else token.text.capitalize()
     return token.text
 

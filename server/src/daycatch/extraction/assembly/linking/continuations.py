@@ -9,6 +9,7 @@ from daycatch.extraction.assembly.linking.proximity import (
     is_in_same_paragraph,
     is_in_same_sentence,
     is_near,
+    list_new_subject_words,
     list_new_words,
 )
 from daycatch.extraction.assumptions import Assumption
@@ -155,7 +156,7 @@ def _adds_detail(mention: Mention, candidate: Candidate) -> bool:
         return (
             states_length
             and not mention.is_past_tense
-            and len(new_words) <= is_near(mention, candidate)
+            and len(list_new_subject_words(mention, candidate)) <= is_near(mention, candidate)
         )
     if timing.duration and Cue.LENGTH in mention.cues:
         return has_same_subject(mention, candidate)
@@ -171,7 +172,9 @@ def _adds_detail(mention: Mention, candidate: Candidate) -> bool:
             other_nouns <= START_NOUNS
             and is_in_block
             and has_start
-            and (bool(timing.secondary_time) or len(new_words) <= 1)
+            and (
+                bool(timing.secondary_time) or len(list_new_subject_words(mention, candidate)) <= 1
+            )
         )
     if timing.week:
         return not new_words and not description.is_sentence and is_in_same_line(mention, candidate)

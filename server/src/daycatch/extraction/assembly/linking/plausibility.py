@@ -29,12 +29,44 @@ def find_empty_days(mentions: list[Mention]) -> list[Mention]:
     return [mention for mention, (is_own_day, is_next_day) in pairs if is_own_day and is_next_day]
 
 
-def is_short_note(lines: list[Line]) -> bool:
+def split_by_plausibility(
+    candidates: list[Candidate], lines: list[Line]
+) -> tuple[list[Candidate], list[Candidate]]:
+    """Return the candidates that are events, and the others."""
     token_count = sum(len(line.tokens) for line in lines)
-    return len(lines) <= MAX_NOTE_LINE_COUNT and token_count <= MAX_NOTE_TOKEN_COUNT
+    is_note = len(lines) <= MAX_NOTE_LINE_COUNT and token_count <= MAX_NOTE_TOKEN_COUNT
+    has_dated_event = any(item.timing.has_calendar_date for item in candidates)
+    events: list[Candidate] = []
+    rejected: list[Candidate] = []
+    for candidate in candidates:
+        is_event = _is_plausible(candidate, is_note=is_note) and not (
+            has_dated_event and _is_small_print(candidate)
+        )
+        (events if is_event else rejected).append(candidate)
+    return events, rejected
 
 
-def is_plausible(candidate: Candidate, *, is_note: bool) -> bool:
+def _is_small_print(candidate: Candidate) -> bool:
+    """Beside a dated event, "parking is free on Sundays" and "sign up today" are not events."""
+    timing = candidate.timing
+    if timing.has_calendar_date or candidate.is_cancelled or Cue.MOVE in candidate.cues:
+        return False
+    if timing.repeat:
+        return not timing.period and (
+            Cue.CLOSURE in candidate.cues
+            or (
+                candidate.first.is_prose
+                and not candidate.event_nouns
+                and not (timing.time and timing.time.end)
+            )
+        )
+    if not timing.list_dates():
+        return candidate.first.is_prose or not timing.delay
+    is_today = timing.list_dates()[0].day_offset == 0 and not timing.has_time
+    return is_today and candidate.first.tokens[-1].word in ".!" and not candidate.cues & EVENT_CUES
+
+
+def _is_plausible(candidate: Candidate, *, is_note: bool) -> bool:
     """A short note needs less evidence, since the user wrote it to get an event."""
     timing = candidate.timing
 
@@ -46,6 +78,8 @@ def is_plausible(candidate: Candidate, *, is_note: bool) -> bool:
         return False
     if Cue.CONTINGENCY in candidate.first.cues or _is_free_day(candidate):
         return False
+    if timing.delay:
+        return (is_note or candidate.first.line.is_message) and Cue.DEADLINE not in candidate.cues
     if timing.has_day or (timing.former_dates and timing.has_time):
         return _is_plausible_with_day(candidate, is_note=is_note)
     if timing.last_date and not timing.repeat:

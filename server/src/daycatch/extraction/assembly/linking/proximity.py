@@ -4,6 +4,7 @@ from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, LOGISTICS_WORDS
 from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.words import to_singular
 
 MAX_LINE_DISTANCE = 4
 MAX_SENTENCE_DISTANCE = 3
@@ -48,3 +49,9 @@ def has_same_subject(mention: Mention, candidate: Candidate) -> bool:
 def list_new_words(mention: Mention, candidate: Candidate) -> frozenset[str]:
     """Return the topic words of `mention` that say something new about `candidate`."""
     return mention.description.topic - candidate.topic - GENERIC_EVENT_NOUNS - LOGISTICS_WORDS
+
+
+def list_new_subject_words(mention: Mention, candidate: Candidate) -> frozenset[str]:
+    """Return the new words before the first date or time: a sentence names its subject there."""
+    subject = mention.tokens[: mention.anchors[0].token_index]
+    return list_new_words(mention, candidate) & {to_singular(token.word) for token in subject}

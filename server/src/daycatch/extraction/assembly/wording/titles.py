@@ -13,9 +13,9 @@ from daycatch.extraction.lexicon.events import (
     STAGE_WORDS,
     VERSUS_WORDS,
 )
-from daycatch.extraction.nodes import DayPart, Holiday, Literal, Number, Unit
+from daycatch.extraction.nodes import DayPart, Holiday, Literal, Number, TimeSpan, Unit
 from daycatch.extraction.tokens import Tokens, get_token, join_words
-from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
+from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word, to_singular
 
 MAX_FRAGMENT_TOKEN_COUNT = 10
 MAX_TITLE_TOKEN_COUNT = 8
@@ -65,6 +65,7 @@ def choose_title(clause: Tokens, phrases: list[Phrase], anchor_index: int | None
         + SUBJECT_SCORE * (name is subject)
         + ADJACENCY_SCORE * _precedes_anchor(clause, name, anchor_index)
         - POSITION_PENALTY * min(index, 3)
+        - PROPER_NAME_SCORE * (index > 0 and get_token(clause, name.start - 2).key is TimeSpan)
         for index, name in enumerate(names)
     ]
     index = scores.index(max(scores))
@@ -88,8 +89,13 @@ def _find_subject(clause: Tokens, names: list[Phrase], anchor_index: int | None)
         for name in names
         if name.end <= verb_index and get_token(clause, name.start - 1).word != "("
     ]
-    has_object = any(verb_index < name.start < end for name in names)
-    return subjects[-1] if subjects and not has_object else None
+    objects = [name for name in names if verb_index < name.start < end]
+    if not objects:
+        return subjects[-1] if subjects else None
+    # "The Lions Club will offer vision screenings on Friday"
+    verbs = {token.word for token in clause[verb_index : objects[0].start]}
+    is_count = objects[0].tokens[0].key is Number
+    return objects[0] if verbs & grammar.HOSTING_VERBS and not is_count else None
 
 
 def _list_names(phrase: Phrase) -> Iterator[Phrase]:
@@ -142,6 +148,7 @@ def _trim_edges(phrase: Phrase, edge_words: frozenset[str]) -> Phrase | None:
     if not kept_indexes:
         return None
     name = _slice_phrase(phrase, kept_indexes[0], kept_indexes[-1] + 1)
+    name = _slice_phrase(name, 0, len(name.tokens) - _count_final_verb_tokens(name.tokens))
     has_topic = any(
         token.key is Holiday
         or (
@@ -153,6 +160,15 @@ def _trim_edges(phrase: Phrase, edge_words: frozenset[str]) -> Phrase | None:
     )
     is_mark = join_words(name.tokens) in NON_VENUES and not nouns
     return name if (has_topic or len(nouns) > 1) and not is_mark else None
+
+
+def _count_final_verb_tokens(tokens: Tokens) -> int:
+    """Count the verb's tokens in "classes meet" and "meetings take place"."""
+    previous_word, word = get_token(tokens, len(tokens) - 2).word, tokens[-1].word
+    if (previous_word, word) == ("take", "place"):
+        return 2
+    is_plural = previous_word == "groups" or to_singular(previous_word) != previous_word
+    return int(word in ("meet", "run") and is_plural)
 
 
 def _narrow_to_noun_phrase(name: Phrase) -> Phrase:
@@ -226,7 +242,11 @@ def _extend_name(clause: Tokens, names: list[Phrase], index: int) -> Tokens:
     for first, second in pairwise(names[max(index - 1, 0) : index + 2]):
         other = first if second is names[index] else second
         is_short = len(first.tokens) + len(second.tokens) < MAX_TITLE_TOKEN_COUNT
-        if not is_short or is_venue_name(other.tokens):
+        if (
+            not is_short
+            or is_venue_name(other.tokens)
+            or (other.tokens[-1].key is Literal and other is first)
+        ):
             continue
         between = [token.word for token in clause[first.end : second.start]]
         if (

@@ -91,7 +91,9 @@ def format_venue(tokens: Tokens, *, is_in_sentence: bool) -> str | None:
     """Return the location in a phrase from `find_venue_span`, or None if it names no venue."""
     name = tokens[1:] if tokens[1].text == "The" else _strip_article(tokens[1:])
     words = [token.word for token in name]
-    if words == ["school"] or (words[0] in NON_VENUES and not any(map(is_venue_noun, name))):
+    if words in (["school"], ["daycare"], ["nursery"], ["preschool"]) or (
+        words[0] in NON_VENUES and not any(map(is_venue_noun, name))
+    ):
         return None
     is_proper_name = name[0].text[0].isupper() or words[-1].endswith("'s")
     is_certain = is_proper_name or is_address(name) or any(map(is_venue_noun, name))
