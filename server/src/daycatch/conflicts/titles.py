@@ -12,7 +12,7 @@ MAX_EXTRA_WORD_COUNT = 2
 _WORD_PATTERN = re.compile(r"[^\W_]+")
 _POSSESSIVE_PATTERN = re.compile(r"['’]s?\b")
 _IGNORED_WORDS = frozenset(
-    {"a", "an", "and", "annual", "appointment", "appt", "at", "for", "in", "my", "of", "on"}
+    {"an", "and", "annual", "appointment", "appt", "at", "for", "in", "my", "of", "on"}
     | {"our", "the", "to", "v", "vs", "with"}
 )
 # With one of these words, a title names another event than it does without.
