@@ -52,7 +52,7 @@ def is_date_word(token: Token) -> bool:
 def is_sentence(tokens: Tokens) -> bool:
     """Whether `tokens` have a pronoun or an auxiliary verb."""
     return any(
-        token.word in SENTENCE_WORDS and not _is_letter_in_name(tokens, index)
+        token.word in SENTENCE_WORDS and not _is_part_of_name(tokens, index)
         for index, token in enumerate(tokens)
     )
 
@@ -83,10 +83,10 @@ def find_event_nouns(tokens: Tokens) -> dict[int, str]:
     return nouns
 
 
-def _is_letter_in_name(tokens: Tokens, index: int) -> bool:
-    """Accept the letters of "10U", "U10" and "Ballet I"."""
+def _is_part_of_name(tokens: Tokens, index: int) -> bool:
+    """Accept the letters of "10U" and "Ballet I", and the "do" of "tae kwon do"."""
     if len(tokens[index].word) > 1:
-        return False
+        return (get_token(tokens, index - 1).word, tokens[index].word) in EVENT_WORD_PAIRS
     previous, following = get_token(tokens, index - 1), get_token(tokens, index + 1)
     is_after_number = previous.word[-1:].isdigit() and not tokens[index].space_count
     return is_after_number or following.is_punctuation or following.word[0].isdigit()

@@ -134,12 +134,15 @@ CUE_PHRASES = {
 
 # "No" before an event noun cancels nothing when one of these is near: "no booking required".
 NON_CANCELLING_WORDS = split_words(
-    "required needed necessary experience day fee fees payment deposit call calls photos"
+    """required needed necessary experience day fee fees payment deposit call calls photos uniform
+    uniforms bus buses lunch homework parking problem worries rush later"""
 )
 
 
 # "No" before one of these nouns is a closure, which is an event.
-CLOSED_NOUNS = split_words("school classes daycare")
+CLOSED_NOUNS = split_words(
+    """school classes daycare preschool nursery kindergarten kinder childcare aftercare students"""
+)
 
 
 # In these pairs, neither word starts a cue.

@@ -49,7 +49,7 @@ RELATIVE_DAYS = index_phrases(
             this arvo, this eve, this pm, this aft""",
         PartialDate(day_offset=1): """tomorrow, tomorrow's, tomorrows, tmrw, tmrw's, tmr, tmw, tmro,
             tmrow, tomo, tomoz, tomoro, tomorro, tomm, tomrw, 2moro, 2morro, 2morrow, 2mrw, 2moz""",
-        PartialDate(day_offset=0, is_relative_to_previous=True): "same day",
+        PartialDate(day_offset=0, is_relative_to_previous=True): "same day, that day",
         PartialDate(
             day_offset=0, meridiem=Meridiem.AM, is_relative_to_previous=True
         ): "that morning",

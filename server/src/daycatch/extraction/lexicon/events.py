@@ -16,7 +16,9 @@ ACTIVITY_NOUNS = split_words(
     riding rowing sailing bowling camogie hurling gaa yoga pilates zumba spin ballet dance tap jazz
     piano violin cello guitar drums flute clarinet trumpet choir chorus band orchestra drama art
     pottery chess coding robotics lego debate scouts cubs beavers brownies guides rainbows tutor
-    tutoring kumon daycare playgroup storytime pickleball badminton nippers auskick"""
+    tutoring kumon daycare playgroup storytime pickleball badminton nippers auskick music ceramics
+    cooking baking sewing painting archery surfing parkour capoeira futsal polo squash spanish
+    french mandarin"""
 )
 
 EVENT_NOUNS = (
@@ -63,7 +65,7 @@ EVENT_WORD_PAIRS = split_pairs(
     the meet, meet the, back to, night out, day off, play date, date night, story time, rhyme time,
     run through, time trial, trunk or, trick or, working bee, students return, pupils return,
     moving up, well check, well visit, well child, moving day, all star, set up, move in,
-    office hour"""
+    office hour, kwon do, relay meet, walk in"""
 )
 
 STREET_NOUNS = split_words(
@@ -186,3 +188,6 @@ BUSINESS_NOUNS = PRACTICE_NOUNS | split_words(
 COURSE_NOUNS = PERIOD_NOUNS | split_words(
     "course class lesson program programme camp clinic league workshop club"
 )
+
+
+BOOKING_NOUNS = split_words("booking order")

@@ -16,7 +16,7 @@ PRONOUNS = split_words(
     """i i'm im i'll i've ive i'd me we we're we'll we've we'd us you u you're youre you'll you've
     you'd ya he he's he'll he'd him she she's she'll she'd it it's it'll they they're they'll
     they've them there there's theres that's thats here's let's lets who who's what what's which
-    anyone someone"""
+    anyone someone everyone everybody"""
 )
 AUXILIARIES = split_words(
     """is are was were be been being will would shall should can could must might has have had
@@ -49,7 +49,7 @@ FILLER_WORDS = split_words(
     correction make anyway otherwise noted unless originally previously said says like either
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
     completed am duration length everything ur k np hey yo gotta much itself invitation
-    following"""
+    following hours"""
 )
 
 # Words that end a name inside a sentence, although a fragment may use them: "get haircut".
@@ -63,7 +63,7 @@ SENTENCE_VERBS = split_words(
     submitted bring give giving making made use keep stay miss help try like meet leave arrive
     receive received paid may place down out up back off presents compete present provided reserved
     told wondering fancy visiting thought missed swing stop pop grab lead organizing organising
-    throwing head arranged"""
+    throwing head arranged enrolled registered change"""
 )
 
 # Who a message addresses, and where it asks to put the event.

@@ -124,5 +124,8 @@ NON_LENGTH_PREFIXES = split_words(
 )
 NON_LENGTH_SUFFIXES = split_words(
     """early earlier before beforehand prior ahead late later after ago notice delay delayed away
-    drive per cancellation grace left"""
+    drive per cancellation grace left of"""
 )
+
+
+START_WORDS = split_words("starts start begins kickoff ko")

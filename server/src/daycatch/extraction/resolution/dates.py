@@ -122,6 +122,10 @@ def _resolve_year(
         return ResolvedDate(readings[0]) if readings else None
     upcoming = next(reading for reading in readings if reading >= today)
     if supported := _find_supported_reading(stated, readings, upcoming, context):
+        # The year in "2028 Kindergarten Tours" may be the intake, not the year of the dates.
+        has_only_heading = stated.weekday is None and not context.is_in_sequence
+        if has_only_heading and supported > upcoming and len(context.heading_years) == 1:
+            return ResolvedDate(supported, Assumption.DISTANT_YEAR, upcoming)
         return ResolvedDate(supported)
     if upcoming - today > MAX_CONFIDENT_LEAD:
         alternative = build_date(upcoming.year - 1, month, day)

@@ -8,11 +8,12 @@ from daycatch.extraction.lexicon.events import (
     VENUE_NOUNS,
 )
 from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, TIME_PREPOSITIONS
-from daycatch.extraction.lexicon.times import CORRECTION_ENDINGS, REPLY_PREFIXES
+from daycatch.extraction.lexicon.times import CORRECTION_ENDINGS, REPLY_PREFIXES, START_WORDS
 from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan, Unit
 from daycatch.extraction.rules.engine import Match, Rule
 from daycatch.extraction.rules.times import build_definite_time, to_clock_time
 from daycatch.extraction.tokens import Token, get_token
+from daycatch.extraction.words import is_topic_word
 
 DAY_KEYS = (DateList, Repeat)
 MAX_STREET_NAME_LENGTH = 3
@@ -57,7 +58,7 @@ def is_standalone(match: Match) -> bool:
 
 def follows_time_preposition(match: Match) -> bool:
     preposition = match.get_previous().word
-    if preposition not in TIME_PREPOSITIONS or not is_standalone(match):
+    if preposition not in TIME_PREPOSITIONS | START_WORDS or not is_standalone(match):
         return False
     return ends_phrase(match.get_next()) or (
         preposition in ("at", "@") and match.get_next().word not in ("of", "point")
@@ -137,12 +138,31 @@ def follows_event_noun(match: Match) -> bool:
     )
 
 
+def ends_untimed_note(match: Match) -> bool:
+    """Accept the 7 of "fri dinner with the Parks 7"."""
+    previous = match.get_previous()
+    if (
+        match.get_next().word not in ("", ",")
+        or not is_topic_word(previous)
+        or previous.word in NUMBERED_EVENT_NOUNS
+    ):
+        return False
+    earlier = (match.get_previous(distance).node for distance in range(2, MAX_NOTE_LENGTH))
+    node = next((item for item in earlier if isinstance(item, DateList | TimeSpan)), None)
+    return (
+        isinstance(node, DateList)
+        and node.spans[0].first.day is None
+        and bool(match.first.space_count)
+    )
+
+
 BARE_TIME_RULES = (
     Rule((Number,), build_time, is_corrected_time),
     Rule((Number,), build_time, follows_event_noun),
     Rule((Number,), build_time, follows_time_preposition),
     Rule((Number,), build_time, is_beside_day),
     Rule((Number,), build_possible_time, is_possible_time),
+    Rule((Number,), build_possible_time, ends_untimed_note),
     Rule((TimeSpan,), build_definite_span, follows_time_preposition),
     Rule((TimeSpan,), build_definite_span, is_beside_day),
 )

@@ -20,7 +20,7 @@ def merge_date_lists(tokens: Tokens) -> Tokens:
         if index >= position and isinstance(token.node, DateSpan):
             start, leading_spans = _read_leading_days(tokens, index, token.node.first, position)
             end, spans = _read_following_items(tokens, index, token.node)
-            date_list = DateList(_share_months([*leading_spans, *spans]))
+            date_list = DateList(_share_year(_share_months([*leading_spans, *spans])))
             output += [*tokens[position:start], merge_tokens(tokens[start:end], date_list)]
             position = end
     return [*output, *tokens[position:]]
@@ -101,3 +101,12 @@ def _share_months(spans: list[DateSpan]) -> tuple[DateSpan, ...]:
         for span in spans[:index]
     ]
     return (*leading_spans, *spans[index:])
+
+
+def _share_year(spans: tuple[DateSpan, ...]) -> tuple[DateSpan, ...]:
+    """Give the first date of "28 October and 11 November 2027" the year of the last."""
+    first, last = spans[0].first, spans[-1].first
+    if first.year or first.is_numeric or not (last.year and last.month and first.month):
+        return spans
+    year = last.year if first.month <= last.month else last.year - 1
+    return (replace(spans[0], first=replace(first, year=year)), *spans[1:])

@@ -21,7 +21,7 @@ from daycatch.extraction.tokens import CELL_BREAK
 
 DAY = match_any(Number, Ordinal)
 DATE_PREPOSITIONS = match_any("on", "by", "until", "due", "from", "for", "is", "to", "through")
-WRITTEN_YEARS = range(1900, 2101)
+RECENT_YEARS = range(1900, 2101)
 
 
 def build_month_day(month: Month, day: Number | Ordinal) -> PartialDate | None:
@@ -55,9 +55,15 @@ def build_nth_weekday(ordinal: Ordinal, name: DayName, month: Month) -> PartialD
 
 
 def build_date_with_year(date: PartialDate, year: Number) -> PartialDate | None:
-    if date.month is None or date.year is not None or year.value not in WRITTEN_YEARS:
+    if date.month is None or date.year is not None or not _is_written_year(year.value):
         return None
     return replace(date, year=year.value)
+
+
+def _is_written_year(value: int) -> bool:
+    """Outside the recent years, four digits are a year only if they are not a time: 1666."""
+    is_time = value % 5 == 0 and value % 100 < 60 and value < 2400
+    return value in RECENT_YEARS or (value >= 1300 and not is_time)
 
 
 def build_combined_date(first: PartialDate, second: PartialDate) -> PartialDate | None:

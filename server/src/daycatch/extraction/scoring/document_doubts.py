@@ -11,6 +11,7 @@ from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.resolution.resolver import Resolution
 
 MIN_FOREIGN_WORD_COUNT = 2
+MIN_FOREIGN_WORD_SHARE = 0.1
 LAST_LATIN_LETTER = "\u024f"
 MAX_PROSE_EVENT_COUNT = 2
 
@@ -35,7 +36,7 @@ def find_document_doubts(
 def _is_foreign(mentions: list[Mention]) -> bool:
     words = [token.word for mention in mentions for token in mention.tokens if token.word.isalpha()]
     foreign_count = sum(word in FOREIGN_WORDS or word[0] > LAST_LATIN_LETTER for word in words)
-    if foreign_count < MIN_FOREIGN_WORD_COUNT:
+    if foreign_count < max(MIN_FOREIGN_WORD_COUNT, MIN_FOREIGN_WORD_SHARE * len(words)):
         return False
     return foreign_count > sum(word in FUNCTION_WORDS and len(word) > 1 for word in words)
 
@@ -48,7 +49,11 @@ def _may_matter(rejected: Candidate) -> bool:
     if timing.duration and Cue.LENGTH in rejected.cues:
         return True
     has_date = timing.has_day or timing.last_date or timing.former_dates or timing.excluded_dates
-    return bool(has_date and rejected.topic) or timing.has_definite_time
+    return (
+        bool(has_date and rejected.topic)
+        or timing.has_definite_time
+        or bool(timing.time and rejected.event_nouns)
+    )
 
 
 def _announces_change(mention: Mention) -> bool:

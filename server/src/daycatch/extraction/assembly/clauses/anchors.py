@@ -149,6 +149,15 @@ def _infer_cues(tokens: Tokens, index: int, cues: set[Cue], counts: RoleCounts) 
             and not any(token.word in ("school", "students") for token in recent)
             else set()
         )
+    # "7pm (cast call 5:45)"
+    brackets = [token.word for token in recent if token.word in "()"]
+    if (
+        key is TimeSpan
+        and main_time_count
+        and brackets[-1:] == ["("]
+        and not any(token.key in (DateList, Repeat) for token in recent)
+    ):
+        return {Cue.SECONDARY}
     # "Euston 09:30 → Manchester 11:39"
     if key is TimeSpan and main_time_count == 1 and any(token.word == "→" for token in recent):
         return {Cue.END}

@@ -44,7 +44,7 @@ def find_clause_starts(tokens: Tokens, anchors: list[Anchor], cues: list[CueMatc
             clause, clause_start = [], max(hard_starts)
         elif rivals := _list_anchors_from_conflict(tokens, clause, anchor):
             is_title_first = any(map(is_topic_word, tokens[clause_start : clause[0].token_index]))
-            split_gap = _choose_gap(tokens, [*rivals, anchor])
+            split_gap = _choose_gap(tokens, [*rivals, anchor], is_title_first=is_title_first)
             clause_start = _choose_split(tokens, split_gap, correction_starts, is_title_first)
             starts.add(clause_start)
             clause = [item for item in clause if item.token_index >= clause_start]
@@ -123,22 +123,19 @@ def _names_other_event(between: Tokens) -> bool:
     return bool(set(find_event_nouns(between[start:]).values()) - GENERIC_EVENT_NOUNS)
 
 
-def _choose_gap(tokens: Tokens, anchors: list[Anchor]) -> range:
-    """Return the last gap between `anchors` that has a separator and a word, or either."""
+def _choose_gap(tokens: Tokens, anchors: list[Anchor], *, is_title_first: bool) -> range:
+    """Return the gap between two of `anchors` in which the next event most likely starts."""
+
+    def rank_gap(gap: range) -> tuple[bool, bool, bool, int]:
+        gap_tokens = tokens[gap.start : gap.stop]
+        words = {token.word for token in gap_tokens}
+        has_separator = not SOFT_SEPARATORS.isdisjoint(words)
+        has_title = is_title_first and any(map(is_topic_word, gap_tokens))
+        is_strong = not CONJUNCTION_SEPARATORS.isdisjoint(words) or (has_separator and has_title)
+        return is_strong, has_separator, has_title and bool(find_event_nouns(gap_tokens)), gap.start
+
     indexes = [anchor.token_index for anchor in anchors]
-    gaps = [range(start + 1, end) for start, end in pairwise(indexes)]
-
-    def rank_gap(gap: range) -> tuple[int, int]:
-        words = {tokens[index].word for index in gap}
-        has_topic = any(is_topic_word(tokens[index]) for index in gap)
-        has_conjunction = bool(words & CONJUNCTION_SEPARATORS)
-        has_separator = bool(words & SOFT_SEPARATORS)
-        has_name = has_topic and (
-            has_separator or bool(find_event_nouns(tokens[gap.start : gap.stop]))
-        )
-        return 2 * has_conjunction + 2 * has_name + has_separator, gap.start
-
-    return max(gaps, key=rank_gap)
+    return max((range(start + 1, end) for start, end in pairwise(indexes)), key=rank_gap)
 
 
 def _choose_split(

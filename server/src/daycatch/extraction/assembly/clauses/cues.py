@@ -52,7 +52,11 @@ def find_cues(tokens: Tokens) -> list[CueMatch]:
             matches.append(CueMatch(Cue.NO_EVENT, start, end))
         if word == "by" and _precedes_date(tokens, start):
             matches.append(CueMatch(Cue.DEADLINE, start, start + 1))
-    return [match for match in matches if not _is_hypothetical(tokens, match)]
+    return [
+        match
+        for match in matches
+        if not (_is_hypothetical(tokens, match) or _is_future_passive(tokens, match))
+    ]
 
 
 def _is_hypothetical(tokens: Tokens, match: CueMatch) -> bool:
@@ -69,6 +73,24 @@ def _is_hypothetical(tokens: Tokens, match: CueMatch) -> bool:
         return True
     clause_words = takewhile(lambda word: word != ",", reversed(words))
     return not {"if", "unless", "whether"}.isdisjoint(clause_words)
+
+
+def _is_future_passive(tokens: Tokens, match: CueMatch) -> bool:
+    """Tell "Sent March 5" from "reports will be sent March 5" and "has a review booked on"."""
+    if match.cue is not Cue.METADATA or tokens[match.start].word in (
+        "since",
+        "as",
+        "rain",
+        "dob",
+        "born",
+    ):
+        return False
+    earlier = tokens[max(match.start - MAX_CONDITION_LENGTH, 0) : match.start]
+    words = list(takewhile(str.isalnum, (token.word for token in reversed(earlier))))
+    return (
+        not {"be", "is", "are", "has", "have", "get"}.isdisjoint(words)
+        or get_token(tokens, match.end).word == "by"
+    )
 
 
 def _precedes_date(tokens: Tokens, index: int) -> bool:
@@ -95,11 +117,15 @@ def _find_cancelled_name_end(tokens: Tokens, start: int) -> int | None:
     end = start
     while end < start + MAX_EVENT_NAME_TOKEN_COUNT and _is_name_part(tokens, end):
         end += 1
-    nouns = find_event_nouns(tokens[start:end])
     nearby_words = {token.word for token in tokens[start : end + 2]}
-    if not nouns or nearby_words & NON_CANCELLING_WORDS or tokens[start].word in CLOSED_NOUNS:
+    if end == start or nearby_words & NON_CANCELLING_WORDS or tokens[start].word in CLOSED_NOUNS:
         return None
-    return start + max(nouns) + 1
+    if nouns := find_event_nouns(tokens[start:end]):
+        return start + max(nouns) + 1
+    # An unknown name counts only right before a date: "No Capoeira on Sept 6".
+    date_index = end + (get_token(tokens, end).word == "on")
+    is_dated = get_token(tokens, date_index).key in (DateList, Week) and tokens[start].node is None
+    return end if is_dated and start == 1 and tokens[0].word == "no" else None
 
 
 def _is_name_part(tokens: Tokens, index: int) -> bool:

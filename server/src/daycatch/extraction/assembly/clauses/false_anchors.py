@@ -1,6 +1,6 @@
 """Rejects date and time phrases that are part of a name or describe something else."""
 
-from daycatch.extraction.lexicon.events import COURSE_NOUNS
+from daycatch.extraction.lexicon.events import COURSE_NOUNS, SERIES_NOUNS
 from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS, SCHEDULING_VERBS
 from daycatch.extraction.lexicon.times import NON_LENGTH_PREFIXES, NON_LENGTH_SUFFIXES
 from daycatch.extraction.nodes import DateList, Duration, Repeat, Unit
@@ -26,7 +26,10 @@ def _is_length(tokens: Tokens, index: int) -> bool:
     following = get_token(tokens, index + 1)
     return not (
         get_token(tokens, index - 1).word in NON_LENGTH_PREFIXES
-        or following.word in NON_LENGTH_SUFFIXES
+        or (
+            following.word in NON_LENGTH_SUFFIXES
+            and get_token(tokens, index + 2).word not in SERIES_NOUNS
+        )
         or following.word in ("a day", "a week", "a month", "a night")
         or get_token(tokens, index + 2).word
         in ("advance", "older", "age", "complete", "walk", "park")

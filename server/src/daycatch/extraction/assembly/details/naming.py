@@ -22,12 +22,14 @@ from daycatch.extraction.lexicon.events import (
     START_NOUNS,
     VERSUS_WORDS,
 )
+from daycatch.extraction.lexicon.grammar import AUDIENCE_WORDS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.result import FALLBACK_TITLE
 from daycatch.extraction.tokens import join_words
 
 MIN_SENTENCE_TITLE_SCORE = 1.2
 MIN_SOURCE_SCORE = -2.0
+BELOW_PENALTY = 2.0
 DISTANCE_PENALTY = 0.3
 SENTENCE_PENALTY = 1.5
 LABEL_SCORES = {Label.TITLE: 6.0, Label.SUBJECT: 1.5, None: 0.0}
@@ -60,7 +62,11 @@ def assign_titles(blocks: list[Surroundings], headings: list[Mention]) -> set[Me
 
 
 def _get_best_title(candidate: Candidate) -> Title | None:
-    titles = [title for item in candidate.mentions if (title := item.description.title)]
+    mentions = [
+        candidate.first,
+        *(item for item in candidate.mentions[1:] if item.timing.has_day or item.timing.time),
+    ]
+    titles = [title for mention in mentions if (title := mention.description.title)]
     named = [title for title in titles if title.score >= EVENT_NOUN_SCORE]
     return named[0] if named else max(titles, key=lambda title: title.score, default=None)
 
@@ -165,7 +171,11 @@ def _score_source(mention: Mention, block: Surroundings, candidate_count: int) -
     is_entry_heading = (
         candidate_count > 2 and mention.index == first.index - 1 and is_heading(mention)
     )
-    return score + EVENT_NOUN_SCORE * is_entry_heading - (mention.index > first.index)
+    return (
+        score
+        + EVENT_NOUN_SCORE * is_entry_heading
+        - BELOW_PENALTY * (mention.line_index > first.line_index)
+    )
 
 
 def _get_line_below(block: Surroundings) -> Mention | None:
@@ -227,5 +237,9 @@ def _choose_fallback(
 
 
 def _name_after_location(candidate: Candidate) -> str:
-    locations = (mention.description.location for mention in candidate.mentions)
-    return capitalize_first(next(filter(None, locations), FALLBACK_TITLE))
+    """Name an event that has only a location: "Kids at Nana's"."""
+    mention = candidate.first
+    location = next(filter(None, (item.description.location for item in candidate.mentions)), None)
+    if location and mention.tokens[0].word in AUDIENCE_WORDS:
+        location = f"{mention.tokens[0].text} at {location}"
+    return capitalize_first(location or FALLBACK_TITLE)

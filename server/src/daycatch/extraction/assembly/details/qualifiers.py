@@ -84,7 +84,12 @@ def _is_replacement(candidate: Candidate) -> bool:
 def _add_milestone_verb(candidate: Candidate) -> None:
     """Keep the verb of "School starts" and "Term ends", which is the event."""
     timing = candidate.timing
-    if timing.time or timing.repeat or timing.has_calendar_range or len(timing.list_dates()) > 1:
+    if (
+        (timing.time and candidate.event_nouns)
+        or timing.repeat
+        or timing.has_calendar_range
+        or len(timing.list_dates()) > 1
+    ):
         return
     verbs = [token.word for token in candidate.first.tokens if token.word in MILESTONE_VERBS]
     if verbs and verbs[0] not in candidate.title.lower():

@@ -80,6 +80,8 @@ def _adds_day(mention: Mention, candidate: Candidate) -> bool:
         return not (description.names_event or description.is_sentence or mention.cues)
     if mention.line.is_message or is_in_same_sentence(mention, candidate) or old.reminder_minutes:
         return has_same_subject(mention, candidate)
+    if old.duration and not old.has_time and not old.has_day:
+        return not (candidate.first.is_prose or description.names_event)
     if old.former_dates and not old.has_day:
         return has_same_subject(mention, candidate)
     if not (old.has_definite_time or old.has_day) or candidate.first.is_past_tense:
@@ -124,8 +126,10 @@ def _adds_time(mention: Mention, candidate: Candidate) -> bool:
         return True
     if not is_in_same_paragraph(mention, candidate):
         return new_word_count == 0
+    is_next_sentence = mention.sentence_index == candidate.last.sentence_index + 1
+    has_short_subject = len(list_new_subject_words(mention, candidate)) <= 1
     return _gives_start_time(mention) or (
-        new_word_count <= 1 and has_same_subject(mention, candidate)
+        has_short_subject and (is_next_sentence or has_same_subject(mention, candidate))
     )
 
 
@@ -152,7 +156,11 @@ def _adds_detail(mention: Mention, candidate: Candidate) -> bool:
     if timing.reminder_minutes or timing.excluded_dates or mention.line.label:
         return True
     if timing.duration and mention.is_prose and not is_in_same_sentence(mention, candidate):
-        states_length = Cue.LENGTH in mention.cues or not description.topic
+        states_length = (
+            Cue.LENGTH in mention.cues
+            or not description.topic
+            or (Cue.FUTURE in mention.cues and not new_words)
+        )
         return (
             states_length
             and not mention.is_past_tense

@@ -18,7 +18,10 @@ def find_opening_hours(mentions: list[Mention]) -> set[Mention]:
     is_under_heading = False
     for _, group in groupby(mentions, lambda mention: mention.sentence_index):
         sentence = list(group)
-        has_cue = any(map(_has_hours_cue, sentence))
+        is_camp_field = sentence[0].tokens[0].word in ("hours", "camp") and _is_beside_period(
+            sentence[0], mentions
+        )
+        has_cue = any(map(_has_hours_cue, sentence)) and not is_camp_field
         is_signature = (
             has_single_date
             and _is_bare_weekday_range(sentence[0])

@@ -93,6 +93,8 @@ def _is_plausible_with_day(candidate: Candidate, *, is_note: bool) -> bool:
         return False
     if timing.has_definite_time or _has_definite_date(candidate):
         return True
+    if any(date.is_relative_to_previous and date.day_offset == 0 for date in timing.list_dates()):
+        return False
     if candidate.event_nouns or candidate.cues & EVENT_CUES:
         return True
     if timing.has_calendar_date and _is_among_numbers(mention):

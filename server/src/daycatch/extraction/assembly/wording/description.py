@@ -60,6 +60,7 @@ def describe_clause(tokens: Tokens, anchor_indexes: set[int]) -> Description:
         item for item in texts if title_offsets.isdisjoint(token.start for token in item.tokens)
     ]
     subjects = [item for item in texts if item is phrases[0] or not is_venue_name(item.tokens)]
+    last_anchor_index = max(anchor_indexes, default=len(tokens))
     is_in_sentence = is_sentence(tokens)
     return Description(
         topic=frozenset(
@@ -75,7 +76,11 @@ def describe_clause(tokens: Tokens, anchor_indexes: set[int]) -> Description:
         spare_name=None
         if is_in_sentence
         else _find_spare_name(
-            [item for item in others if item.start > max(anchor_indexes, default=len(tokens))]
+            [
+                item
+                for item in others
+                if item.start > last_anchor_index and tokens[item.start - 1].word != "("
+            ]
         ),
         host=None if is_in_sentence else _find_host(phrases),
         notes=tuple(_list_notes(tokens, phrases, title_offsets)),
@@ -166,7 +171,7 @@ def _find_spare_name(others: list[Phrase]) -> str | None:
             and is_short
             and len(phrase.tokens) > 1
             and not is_person
-            and first.word not in NON_VENUES
+            and NON_VENUES.isdisjoint((first.word, last.word))
         ):
             return join_text(phrase.tokens)
     return None

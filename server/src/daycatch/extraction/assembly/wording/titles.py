@@ -8,6 +8,7 @@ from daycatch.extraction.assembly.wording.phrases import Phrase, PhraseKind
 from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon import grammar
 from daycatch.extraction.lexicon.events import (
+    BOOKING_NOUNS,
     GENERIC_EVENT_NOUNS,
     NON_VENUES,
     STAGE_WORDS,
@@ -95,7 +96,10 @@ def _find_subject(clause: Tokens, names: list[Phrase], anchor_index: int | None)
     # "The Lions Club will offer vision screenings on Friday"
     verbs = {token.word for token in clause[verb_index : objects[0].start]}
     is_count = objects[0].tokens[0].key is Number
-    return objects[0] if verbs & grammar.HOSTING_VERBS and not is_count else None
+    is_hosted = verbs & grammar.HOSTING_VERBS or (
+        "on" in verbs and find_event_nouns(objects[0].tokens)
+    )
+    return objects[0] if is_hosted and not is_count else None
 
 
 def _list_names(phrase: Phrase) -> Iterator[Phrase]:
@@ -174,7 +178,8 @@ def _count_final_verb_tokens(tokens: Tokens) -> int:
 def _narrow_to_noun_phrase(name: Phrase) -> Phrase:
     """Reduce "march in the Homecoming Parade" to its event noun and that noun's modifiers."""
     tokens = name.tokens
-    noun_index = min(find_event_nouns(tokens), default=0)
+    nouns = find_event_nouns(tokens)
+    noun_index = min(nouns, key=lambda i: (nouns[i] in BOOKING_NOUNS, i), default=0)
     start = max((i + 1 for i in range(noun_index) if _starts_noun_phrase(tokens, i)), default=0)
     end = len(tokens)
     if end - start > MAX_TITLE_TOKEN_COUNT:
@@ -249,6 +254,12 @@ def _extend_name(clause: Tokens, names: list[Phrase], index: int) -> Tokens:
         ):
             continue
         between = [token.word for token in clause[first.end : second.start]]
+        if (
+            between == ["("]
+            and first.tokens[-1].word in ("closed", "school")
+            and get_token(clause, second.end).word == ")"
+        ):
+            return clause[first.start : second.end + 1]
         if (
             between in (["-"], [":"])
             and not is_sentence(clause)

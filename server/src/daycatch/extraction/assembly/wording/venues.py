@@ -77,7 +77,11 @@ def find_venue_span(tokens: Tokens, start: int, end: int) -> range | None:
     """Return the first "at the X" of `tokens[start:end]`, regardless of letter case."""
     for index in range(start, end):
         word = tokens[index].word
-        if word in OPEN_PREPOSITIONS or word in RESTRICTED_PREPOSITIONS:
+        is_in_compound = (
+            get_token(tokens, index - 1).word in ("-", "drop", "walk", "check", "sign")
+            and word == "in"
+        )
+        if word in OPEN_PREPOSITIONS | RESTRICTED_PREPOSITIONS and not is_in_compound:
             name = _read_name(tokens[index + 1 : min(index + 1 + MAX_VENUE_TOKEN_COUNT, end)])
             if name and (
                 is_venue_name(_strip_article(name))
