@@ -41,17 +41,20 @@ class Stack:
                 process.wait(STOP_TIMEOUT_SECONDS)
             self.kill_process(process)
 
-    def start_all(self) -> None:
-        self.start_fakes()
-        self.start_api(self.config.api_port)
+    def start_all(self) -> Process:
+        """Return the API process once it is ready."""
         self.start_worker([QueueName.TEXT, QueueName.CALENDAR], WORKER_CONCURRENCY)
         self.start_worker([QueueName.MEDIA], concurrency=1)
         self.start_scheduler()
+        return self.start_http_servers()
+
+    def start_http_servers(self) -> Process:
+        """Return the API process once it and the fakes are ready."""
+        self.start_module("dev_server.fakes")
+        api_process = self.start_api(self.config.api_port)
         self.wait_until_ready(f"{self.config.fakes_url}/logins")
         self.wait_until_ready(f"{self.config.api_url}/health/ready")
-
-    def start_fakes(self) -> Process:
-        return self.start_module("dev_server.fakes")
+        return api_process
 
     def start_api(self, port: int) -> Process:
         host_option = f"--host={self.config.bind_host}"
