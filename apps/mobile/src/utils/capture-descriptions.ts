@@ -98,13 +98,14 @@ export function describeCaptureStatus(
   capture: CaptureSummaryResponse,
   formatter: DateFormatter,
 ): string {
-  const details = listStatusDetails(capture, formatter);
-  if (capture.droppedCount > 0) details.push(`${capture.droppedCount} more didn’t fit`);
-  return details.join(" · ");
+  return listStatusDetails(capture, formatter).join(" · ");
 }
 
-export function describeUploadState({ uploadState }: QueuedCapture, isOnline: boolean): string {
-  if (uploadState === "rejected") return "Couldn’t send this";
+export function describeUploadState(
+  { uploadState, error }: QueuedCapture,
+  isOnline: boolean,
+): string {
+  if (error) return error.message;
   if (!isOnline) return "Sends when you’re online";
   return uploadState === "retrying" ? "We’ll keep trying" : "Sending";
 }

@@ -69,7 +69,8 @@ export function CaptureProgressScreen({
   function replaceCapture(path: string) {
     // A new Text screen would start without the typed text.
     if (source === "text" && path === "/capture/text") return restartCapture();
-    deletion.mutate();
+    // After a server fault the input itself may be readable, so it stays in the Inbox.
+    if (capture?.error !== "processing_failed") deletion.mutate();
     router.replace(path);
   }
 

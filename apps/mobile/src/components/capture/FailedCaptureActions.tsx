@@ -48,6 +48,7 @@ export function FailedCaptureActions({ capture, onOpenCapture }: FailedCaptureAc
         <RetryCaptureButton capture={capture} />
         <ActionButton
           label="Type it instead"
+          className="!px-2"
           variant="secondary"
           onPress={() => openCapture("/capture/text")}
         />

@@ -1,4 +1,5 @@
 import CalendarSearch from "lucide-react-native/icons/calendar-search";
+import MicOff from "lucide-react-native/icons/mic-off";
 import ScanText from "lucide-react-native/icons/scan-text";
 
 import type { CaptureSummaryResponse } from "~/api/generated";
@@ -8,6 +9,7 @@ import { NoticeCard } from "./NoticeCard";
 const ERROR_ICONS = new Map([
   ["no_events_found", CalendarSearch],
   ["no_readable_text", ScanText],
+  ["no_speech", MicOff],
 ]);
 
 /** Renders nothing unless `capture` has failed. */

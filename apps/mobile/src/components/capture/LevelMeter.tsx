@@ -1,43 +1,65 @@
+import type { ReactNode } from "react";
 import { View } from "react-native";
 
-const BAR_COUNT = 28;
-const DOT_COUNT = 9;
-const MIN_BAR_HEIGHT = 4;
+const SLOT_COUNT = 37;
+const LIVE_BAR_COUNT = 28;
 const MIN_BAR_OPACITY = 0.3;
 
-interface LevelMeterProps {
+interface LevelsProps {
   /** Input levels from 0 to 1, oldest first. */
   levels: number[];
-  height: number;
+}
+
+function LevelBar({ level, opacity }: { level: number; opacity?: number }) {
+  // `level` is logarithmic, so squaring it separates speech from background noise.
+  return (
+    <View
+      className="min-h-1 w-1 rounded-pill bg-brand-solid"
+      style={{ height: `${level ** 2 * 100}%`, opacity }}
+    />
+  );
+}
+
+function SlotRow({ renderSlot }: { renderSlot: (index: number) => ReactNode }) {
+  return (
+    <View aria-hidden className="max-h-36 min-h-10 w-full max-w-[332px] grow">
+      <View className="absolute inset-0 flex-row items-center justify-between">
+        {Array.from({ length: SLOT_COUNT }, (_, index) => renderSlot(index))}
+      </View>
+    </View>
+  );
 }
 
 /** Draws the latest `levels` as bars that fade with age, and fills the remaining slots with dots. */
-export function LevelMeter({ levels, height }: LevelMeterProps) {
-  const visibleLevels = levels.slice(-BAR_COUNT);
-
+export function LevelMeter({ levels }: LevelsProps) {
+  const recentLevels = levels.slice(-LIVE_BAR_COUNT);
   return (
-    <View
-      aria-hidden
-      className="w-full max-w-[332px] flex-row items-center justify-between"
-      style={{ height }}
-    >
-      {Array.from({ length: BAR_COUNT + DOT_COUNT }, (_, index) => {
-        const level = visibleLevels[index];
+    <SlotRow
+      renderSlot={(index) => {
+        const level = recentLevels[index];
         if (level === undefined)
           return <View key={index} className="size-1 rounded-pill bg-input" />;
-        const age = (visibleLevels.length - 1 - index) / BAR_COUNT;
+        const age = (recentLevels.length - 1 - index) / LIVE_BAR_COUNT;
         return (
-          <View
-            key={index}
-            className="w-1 rounded-pill bg-brand-solid"
-            style={{
-              // `level` is logarithmic, so squaring it separates speech from background noise.
-              height: Math.max(MIN_BAR_HEIGHT, level ** 2 * height),
-              opacity: Math.max(MIN_BAR_OPACITY, 1 - age ** 3),
-            }}
-          />
+          <LevelBar key={index} level={level} opacity={Math.max(MIN_BAR_OPACITY, 1 - age ** 3)} />
         );
-      })}
-    </View>
+      }}
+    />
+  );
+}
+
+/** Draws a whole recording. Each bar is the peak of its share of `levels`. */
+export function Waveform({ levels }: LevelsProps) {
+  const levelsPerSlot = levels.length / SLOT_COUNT;
+  return (
+    <SlotRow
+      renderSlot={(index) => {
+        const slotLevels = levels.slice(
+          Math.floor(index * levelsPerSlot),
+          Math.ceil((index + 1) * levelsPerSlot),
+        );
+        return <LevelBar key={index} level={Math.max(0, ...slotLevels)} />;
+      }}
+    />
   );
 }

@@ -7,6 +7,7 @@ import { RingTile } from "~/components/ui/DottedRings";
 import { Icon } from "~/components/ui/Icon";
 import type { LocalFile } from "~/device/device-services";
 import { motion } from "~/theme/tokens";
+import { PreviewFrame } from "./PreviewFrame";
 import { ScanLine } from "./ScanLine";
 
 const BACKDROP_BLUR_RADIUS = 40;
@@ -55,9 +56,9 @@ function DocumentPreview({ name }: { name: string }) {
 
 export function MediaPreview({ source, file, isScanning }: MediaPreviewProps) {
   return (
-    <View className="min-h-36 grow justify-center overflow-hidden rounded-card border border-subtle bg-sheet">
+    <PreviewFrame>
       {source === "photo" ? <PhotoPreview uri={file.uri} /> : <DocumentPreview name={file.name} />}
       {isScanning && <ScanLine />}
-    </View>
+    </PreviewFrame>
   );
 }

@@ -84,7 +84,7 @@ export const ParsePreview = memo(function ParsePreview({ preview, isError }: Par
     >
       {droppedCount > 0 && (
         <InlineMessage icon={TriangleAlert} tone="warning" className="px-1 pb-3">
-          One capture holds {events.length} events. Send the other {droppedCount} separately.
+          Only {events.length} fit at once. Send the other {droppedCount} separately.
         </InlineMessage>
       )}
       <ListGroup>

@@ -17,6 +17,7 @@ import { useSubmitCapture } from "~/hooks/useSubmitCapture";
 import { CaptureHeader } from "./CaptureHeader";
 import { CaptureProgressScreen } from "./CaptureProgressScreen";
 import { MediaPreview } from "./MediaPreview";
+import { PreviewFrame } from "./PreviewFrame";
 import { SaveErrorBanner } from "./SaveErrorBanner";
 
 const PICKERS = {
@@ -101,24 +102,26 @@ export function PhotoCaptureScreen() {
       {submission.isError && (
         <SaveErrorBanner onRetry={() => submission.mutate(submission.variables)} />
       )}
-      <View className="grow rounded-card border border-subtle bg-sheet px-2 py-3">
-        {isCameraDenied ? (
-          <StateMessage
-            icon={CameraOff}
-            tone="warning"
-            title="The camera is off"
-            message="Allow it in Settings to snap flyers and letters, or pick a photo you have."
-          >
-            <OpenSettingsButton variant="brandText" />
-          </StateMessage>
-        ) : (
-          <StateMessage
-            icon={ScanText}
-            title="Snap anything with a date"
-            message="A flyer, a letter or a screenshot. PDFs and calendar files work too."
-          />
-        )}
-      </View>
+      <PreviewFrame>
+        <View className="px-2 pb-4">
+          {isCameraDenied ? (
+            <StateMessage
+              icon={CameraOff}
+              tone="warning"
+              title="The camera is off"
+              message="Allow it in Settings to snap flyers and letters, or pick a photo you have."
+            >
+              <OpenSettingsButton variant="brandText" />
+            </StateMessage>
+          ) : (
+            <StateMessage
+              icon={ScanText}
+              title="Snap it, we’ll read it"
+              message="A flyer, a letter or a screenshot. PDFs and calendar files work too."
+            />
+          )}
+        </View>
+      </PreviewFrame>
     </ScreenFrame>
   );
 }

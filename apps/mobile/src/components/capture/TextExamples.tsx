@@ -4,7 +4,7 @@ import { Section } from "~/components/ui/SectionHeading";
 
 const EXAMPLES = [
   { title: "Haircut", datePhrase: "tomorrow 4:30pm", suffix: "" },
-  { title: "Piano", datePhrase: "every Wednesday at 4pm", suffix: "" },
+  { title: "Piano", datePhrase: "every Wednesday 4pm", suffix: "" },
   { title: "Bake sale", datePhrase: "Saturday 10am", suffix: " at the library" },
 ];
 

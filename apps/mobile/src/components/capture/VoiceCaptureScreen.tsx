@@ -1,17 +1,16 @@
-import AudioLines from "lucide-react-native/icons/audio-lines";
 import CirclePause from "lucide-react-native/icons/circle-pause";
 import Mic from "lucide-react-native/icons/mic";
+import { useState } from "react";
 
 import { ScreenFrame } from "~/components/ui/ScreenFrame";
-import { StateMessage } from "~/components/ui/StateMessage";
 import { StatusBanner } from "~/components/ui/StatusBanner";
 import type { Recording } from "~/device/device-services";
 import { usePermission } from "~/device/usePermission";
 import { useSubmitCapture } from "~/hooks/useSubmitCapture";
-import { formatTimer } from "~/utils/durations";
 import { CaptureHeader } from "./CaptureHeader";
 import { CaptureProgressScreen } from "./CaptureProgressScreen";
 import { MicrophoneDeniedScreen } from "./MicrophoneDeniedScreen";
+import { RecordingPreview } from "./RecordingPreview";
 import { SaveErrorBanner } from "./SaveErrorBanner";
 import { VoiceRecorderScreen } from "./VoiceRecorderScreen";
 
@@ -20,17 +19,15 @@ const STOP_TITLES = {
   interruption: "Your recording was interrupted",
 };
 
-function RecordingSummary({ recording }: { recording: Recording }) {
-  return (
-    <StateMessage icon={AudioLines} title={`Voice note, ${formatTimer(recording.durationMs)}`} />
-  );
-}
-
 export function VoiceCaptureScreen() {
   const { status: permissionStatus } = usePermission("microphone");
   const submission = useSubmitCapture();
-  const submitRecording = (recording: Recording) =>
+  const [levels, setLevels] = useState<number[]>([]);
+
+  function submitRecording(recording: Recording, recordedLevels: number[]) {
+    setLevels(recordedLevels);
     submission.mutate({ source: "voice", recording });
+  }
 
   if (submission.variables?.source !== "voice") {
     if (permissionStatus === "denied") return <MicrophoneDeniedScreen />;
@@ -38,11 +35,17 @@ export function VoiceCaptureScreen() {
   }
 
   const { recording } = submission.variables;
+  const preview = <RecordingPreview durationMs={recording.durationMs} levels={levels} />;
   if (!submission.isSuccess) {
     return (
-      <ScreenFrame header={<CaptureHeader title="Voice" unsavedInput="recording" />}>
-        {submission.isError && <SaveErrorBanner onRetry={() => submitRecording(recording)} />}
-        <RecordingSummary recording={recording} />
+      <ScreenFrame
+        header={<CaptureHeader title="Voice" unsavedInput="recording" />}
+        contentClassName="gap-3"
+      >
+        {submission.isError && (
+          <SaveErrorBanner onRetry={() => submitRecording(recording, levels)} />
+        )}
+        {preview}
       </ScreenFrame>
     );
   }
@@ -63,7 +66,7 @@ export function VoiceCaptureScreen() {
           />
         )
       }
-      renderPreview={() => <RecordingSummary recording={recording} />}
+      renderPreview={() => preview}
     />
   );
 }

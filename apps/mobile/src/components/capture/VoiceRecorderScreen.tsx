@@ -1,14 +1,14 @@
 import { useMutation } from "@tanstack/react-query";
 import MicOff from "lucide-react-native/icons/mic-off";
 import { useState } from "react";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppText } from "~/components/ui/AppText";
 import { OfflineBanner } from "~/components/ui/OfflineBanner";
 import { ScreenFrame } from "~/components/ui/ScreenFrame";
 import { StatusBadge } from "~/components/ui/StatusBadge";
 import { StatusBanner } from "~/components/ui/StatusBanner";
-import { MAX_RECORDING_MS, type Recorder, type Recording } from "~/device/device-services";
+import { MAX_RECORDING_MS, type Recording } from "~/device/device-services";
 import { useDeviceServices } from "~/device/DeviceServicesContext";
 import { usePermission } from "~/device/usePermission";
 import { formatTimer } from "~/utils/durations";
@@ -16,24 +16,21 @@ import { CaptureHeader } from "./CaptureHeader";
 import { LevelMeter } from "./LevelMeter";
 import { RecordButton } from "./RecordButton";
 
-const METER_HEIGHT_RATIO = 0.16;
+interface VoiceRecorderScreenProps {
+  onFinish: (recording: Recording, levels: number[]) => void;
+}
 
-/** Collects one level for each `durationMs` that the recorder reports. */
-function useLevelHistory({ durationMs, level }: Recorder): number[] {
-  const [history, setHistory] = useState({ durationMs, levels: [] as number[] });
+export function VoiceRecorderScreen({ onFinish }: VoiceRecorderScreenProps) {
+  const { useRecorder } = useDeviceServices();
+  const permission = usePermission("microphone");
+  const [history, setHistory] = useState({ durationMs: 0, levels: [] as number[] });
+  const recorder = useRecorder((recording) => onFinish(recording, history.levels));
+  const { isRecording, durationMs, level } = recorder;
+
+  // Each new `durationMs` adds a level, so that silence also advances the meter.
   if (history.durationMs !== durationMs) {
     setHistory({ durationMs, levels: [...history.levels, level] });
   }
-  return history.levels;
-}
-
-export function VoiceRecorderScreen({ onFinish }: { onFinish: (recording: Recording) => void }) {
-  const { useRecorder } = useDeviceServices();
-  const recorder = useRecorder(onFinish);
-  const levels = useLevelHistory(recorder);
-  const permission = usePermission("microphone");
-  const windowHeight = useWindowDimensions().height;
-  const { isRecording, durationMs } = recorder;
 
   const {
     mutate: toggleRecording,
@@ -60,7 +57,7 @@ export function VoiceRecorderScreen({ onFinish }: { onFinish: (recording: Record
           message="A call or another app may be using it. Try again in a moment."
         />
       )}
-      <View className="grow items-center justify-evenly">
+      <View className="grow items-center justify-evenly gap-3">
         <View className="items-center gap-1">
           {isRecording ? (
             <StatusBadge label="Recording" tone="danger" dot />
@@ -80,7 +77,7 @@ export function VoiceRecorderScreen({ onFinish }: { onFinish: (recording: Record
             of {formatTimer(MAX_RECORDING_MS)}
           </AppText>
         </View>
-        <LevelMeter levels={levels} height={windowHeight * METER_HEIGHT_RATIO} />
+        <LevelMeter levels={history.levels} />
         <View className="max-w-[320px] gap-1">
           <AppText variant="label" tone="tertiary" className="text-center">
             Try something like

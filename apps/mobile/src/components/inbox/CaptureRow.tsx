@@ -5,6 +5,7 @@ import RotateCw from "lucide-react-native/icons/rotate-cw";
 import { getErrorMessage } from "~/api/api-error";
 import type { CaptureSummaryResponse } from "~/api/generated";
 import { CaptureTile } from "~/components/capture/CaptureTile";
+import { TextSpan } from "~/components/ui/AppText";
 import { Chip } from "~/components/ui/Chip";
 import { Spinner } from "~/components/ui/Spinner";
 import { StatusBadge } from "~/components/ui/StatusBadge";
@@ -58,9 +59,14 @@ export function CaptureRow({
       tile={<CaptureTile capture={capture} />}
       title={title}
       subtitle={
-        canRetry && retry.error
-          ? getErrorMessage(retry.error)
-          : describeCaptureStatus(capture, formatter)
+        <>
+          {canRetry && retry.error
+            ? getErrorMessage(retry.error)
+            : describeCaptureStatus(capture, formatter)}
+          {capture.droppedCount > 0 && (
+            <TextSpan tone="warning">{`\n${capture.droppedCount} more didn’t fit`}</TextSpan>
+          )}
+        </>
       }
       isError={capture.status === "failed"}
       trailing={!canRetry && <StatusIndicator capture={capture} />}

@@ -34,7 +34,9 @@ export const InboxCell = memo(function InboxCell({
 }: InboxCellProps) {
   const formatter = useDateFormatter();
   const handlers = {
-    onPress: () => onOpen(item),
+    onPress: () => {
+      if (!isSwiped) onOpen(item);
+    },
     onDelete: () => {
       onSwipeChange(item.id, false);
       onDelete(item);

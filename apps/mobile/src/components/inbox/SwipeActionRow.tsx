@@ -57,7 +57,7 @@ export function SwipeActionRow({
         </View>
       )}
     >
-      <View style={{ pointerEvents: isOpen ? "none" : "auto" }}>{children}</View>
+      {children}
     </ReanimatedSwipeable>
   );
 }
