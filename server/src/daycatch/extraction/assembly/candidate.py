@@ -8,6 +8,7 @@ from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.document import TextRange
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
+from daycatch.extraction.lexicon.grammar import CONJUNCTIONS
 
 
 @dataclass(eq=False)
@@ -60,7 +61,10 @@ class Candidate:
     def source_range(self) -> TextRange:
         """The text from the first word of the candidate's mentions to the last."""
         tokens = [token for mention in self.mentions for token in mention.tokens]
-        start = min(token.start for token in tokens if not token.is_punctuation)
+        words = [
+            token for token in tokens if not token.is_punctuation and token.word not in CONJUNCTIONS
+        ]
+        start = min(token.start for token in words or tokens)
         return TextRange(start, max(token.end for token in tokens))
 
     @property

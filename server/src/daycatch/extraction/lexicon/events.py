@@ -65,7 +65,7 @@ EVENT_WORD_PAIRS = split_pairs(
     the meet, meet the, back to, night out, day off, play date, date night, story time, rhyme time,
     run through, time trial, trunk or, trick or, working bee, students return, pupils return,
     moving up, well check, well visit, well child, moving day, all star, set up, move in,
-    office hour, kwon do, relay meet, walk in"""
+    office hour, kwon do, relay meet, walk in, running club, run club"""
 )
 
 STREET_NOUNS = split_words(

@@ -10,6 +10,7 @@ from dateutil.relativedelta import relativedelta, weekday
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.nodes import PartialDate
 from daycatch.extraction.resolution.date_order import DateOrder, build_date
+from daycatch.extraction.resolution.upcoming import SUPPORTED_YEARS
 
 WEEK = timedelta(days=7)
 MAX_CONFIDENT_LEAD = timedelta(days=300)
@@ -44,15 +45,16 @@ class ResolvedDate:
 
 
 def resolve_date(stated: PartialDate, context: DateContext) -> ResolvedDate | None:
-    """Return None for a date that does not exist, such as February 30."""
+    """Return None for a date that does not exist, such as February 30, or is out of range."""
     resolved = _resolve_base_date(stated, context)
-    if resolved and stated.added_days:
+    if resolved is None or resolved.value.year not in SUPPORTED_YEARS:
+        return None
+    if stated.added_days:
         return ResolvedDate(resolved.value + timedelta(days=stated.added_days))
-    if resolved and stated.weekday not in (None, resolved.value.weekday()):
-        shift = ((stated.weekday or 0) - resolved.value.weekday() + 3) % 7 - 3
-        alternative = resolved.value + timedelta(days=shift)
-        return ResolvedDate(resolved.value, Assumption.WEEKDAY_MISMATCH, alternative)
-    return resolved
+    if stated.weekday is None or stated.weekday == resolved.value.weekday():
+        return resolved
+    nearest_weekday = resolved.value + relativedelta(days=-3, weekday=stated.weekday)
+    return ResolvedDate(resolved.value, Assumption.WEEKDAY_MISMATCH, nearest_weekday)
 
 
 def resolve_past_date(stated: PartialDate, context: DateContext) -> date | None:

@@ -8,6 +8,7 @@ from daycatch.core.schedule import Schedule, Span, move_schedule
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.resolution.dates import ResolvedDate
+from daycatch.extraction.resolution.upcoming import is_in_supported_years
 from daycatch.extraction.result import Question, QuestionKind
 
 HALF_DAY = timedelta(hours=12)
@@ -42,6 +43,8 @@ def build_question(draft: Draft) -> Question | None:
     times = Span.from_times(schedule.local_start + shift, schedule.local_end + shift)
     span = Span(times.start, times.start + schedule.span.duration, schedule.span.all_day)
     try:
-        return Question(kind, move_schedule(schedule, span))
+        return (
+            Question(kind, move_schedule(schedule, span)) if is_in_supported_years(span) else None
+        )
     except UnsupportedRecurrenceError:
         return None

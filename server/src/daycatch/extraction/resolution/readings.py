@@ -3,7 +3,7 @@
 from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 
-from daycatch.core.recurrence import Frequency, UnsupportedRecurrenceError
+from daycatch.core.recurrence import WEEKDAYS, Frequency, Recurrence, UnsupportedRecurrenceError
 from daycatch.core.schedule import Schedule
 from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assumptions import Assumption
@@ -15,7 +15,12 @@ from daycatch.extraction.resolution.dates import (
     resolve_date,
     resolve_date_from,
 )
-from daycatch.extraction.resolution.series import Bounds, build_series, find_first_date
+from daycatch.extraction.resolution.series import (
+    LAST_SUPPORTED_DATE,
+    Bounds,
+    build_series,
+    find_first_date,
+)
 from daycatch.extraction.resolution.spans import DAY, Hours
 
 MAX_DAILY_RANGE = timedelta(days=20)
@@ -112,15 +117,21 @@ def _read_range(date_range: DateRange, timing: Timing, hours: Hours) -> Reading:
     )
     if hours.times is None or first == last or timing.end_time or is_overnight:
         return Reading(Schedule(hours.build_span(first, last), hours.start_zone), date_range.first)
-    is_long = last - first > MAX_DAILY_RANGE
-    frequency = (
-        Frequency.WEEKLY if is_long and first.weekday() == last.weekday() else Frequency.DAILY
+    schedule = Schedule(
+        hours.build_span(first), hours.start_zone, _build_range_recurrence(first, last)
     )
-    [schedule] = build_series(Repeat(frequency), Bounds(first, last), hours)
     is_guessed = last - first >= 7 * DAY or not (hours.times.end or hours.duration)
     return Reading(
         schedule, date_range.first, Assumption.RECURRENCE_GUESSED if is_guessed else None
     )
+
+
+def _build_range_recurrence(first: date, last: date) -> Recurrence:
+    """A long range that starts and ends on one weekday is a weekly class, not a daily camp."""
+    until = min(last, LAST_SUPPORTED_DATE)
+    if last - first > MAX_DAILY_RANGE and first.weekday() == last.weekday():
+        return Recurrence(Frequency.WEEKLY, weekdays=(WEEKDAYS[first.weekday()],), until=until)
+    return Recurrence(Frequency.DAILY, until=until)
 
 
 def _resolve_bounds(

@@ -11,6 +11,9 @@ from daycatch.core.recurrence import MAX_COUNT, WEEKDAYS, Frequency, Recurrence
 from daycatch.core.schedule import Schedule, build_schedule
 from daycatch.extraction.nodes import Duration, Repeat, Unit
 from daycatch.extraction.resolution.spans import DAY, Hours
+from daycatch.extraction.resolution.upcoming import SUPPORTED_YEARS
+
+LAST_SUPPORTED_DATE = date(max(SUPPORTED_YEARS), 12, 31)
 
 
 @dataclass(frozen=True)
@@ -32,6 +35,7 @@ def build_series(repeat: Repeat, bounds: Bounds, hours: Hours) -> list[Schedule]
     if bounds.count and not bounds.last_date and len(schedules) == 1:
         return [_limit_schedule(schedules[0], count=bounds.count)]
     until = bounds.last_date or _find_last_date(schedules, bounds)
+    until = min(until, LAST_SUPPORTED_DATE) if until else None
     return [
         _limit_schedule(schedule, until=until)
         for schedule in schedules

@@ -8,6 +8,10 @@ from daycatch.core.schedule import Schedule, Span, build_schedule, to_utc_midnig
 SUPPORTED_YEARS = range(2000, 2101)
 
 
+def is_in_supported_years(span: Span) -> bool:
+    return span.start.year in SUPPORTED_YEARS and span.end.year in SUPPORTED_YEARS
+
+
 def is_past(span: Span, now: datetime) -> bool:
     """`now` is in the user's time zone, which decides when an all-day span is over."""
     return span.end <= (to_utc_midnight(now.date()) if span.all_day else now)
@@ -19,7 +23,7 @@ def trim_past(schedule: Schedule, now: datetime) -> Schedule | None:
     for index, span in enumerate(all_occurrences):
         if is_past(span, now) or schedule.get_occurrence_date(span) in schedule.excluded_dates:
             continue
-        if span.start.year not in SUPPORTED_YEARS or span.end.year not in SUPPORTED_YEARS:
+        if not is_in_supported_years(span):
             return None
         recurrence = schedule.recurrence
         if recurrence and recurrence.count:

@@ -21,13 +21,16 @@ from daycatch.extraction.words import is_topic_word
 AMOUNT = match_any(Number, Fraction)
 SESSIONS = match_any("sessions", "classes", "lessons", "practices", "meetings", "visits", "times")
 MAX_ABBREVIATED_HOURS = 6
+MAX_DURATION_MINUTES = 100 * Unit.YEAR
 
 
 def build_duration(amount: Number | Fraction, unit: Unit) -> Duration | ClockTime | None:
     """Read "1400 hrs" as a time of day."""
     if unit is Unit.HOUR and isinstance(amount, Number) and len(amount.digits) == 4:
         return build_definite_time(amount)
-    return Duration(amount.value, unit) if amount.value else None
+    return (
+        Duration(amount.value, unit) if 1 <= amount.value * unit <= MAX_DURATION_MINUTES else None
+    )
 
 
 def build_abbreviated_hours(amount: Number | Fraction) -> Duration | ClockTime | None:

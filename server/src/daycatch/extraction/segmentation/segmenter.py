@@ -8,6 +8,7 @@ from daycatch.extraction.segmentation.field_labels import read_field_labels
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.segmentation.month_headings import apply_month_headings
 from daycatch.extraction.segmentation.sentences import attach_abbreviation_periods
+from daycatch.extraction.segmentation.spacing import collapse_stray_spaces
 from daycatch.extraction.segmentation.tables import flatten_tables
 from daycatch.extraction.segmentation.wrapping import join_wrapped_lines
 from daycatch.extraction.tokens import CELL_BREAK, LINE_BREAK, Tokens, get_token
@@ -16,7 +17,7 @@ BULLETS = frozenset("-•·◦▪‣●○■*+")
 
 
 def segment_lines(tokens: Tokens) -> list[Line]:
-    lines = flatten_tables(list(_read_physical_lines(tokens)))
+    lines = flatten_tables(collapse_stray_spaces(list(_read_physical_lines(tokens))))
     return apply_month_headings(join_wrapped_lines(read_field_labels(lines)))
 
 

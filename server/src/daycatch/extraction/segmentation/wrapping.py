@@ -8,7 +8,7 @@ from daycatch.extraction.lexicon.labels import STAGE_LABELS
 from daycatch.extraction.lexicon.times import MERIDIEMS
 from daycatch.extraction.nodes import Number, Ordinal
 from daycatch.extraction.segmentation.line import Line
-from daycatch.extraction.tokens import Token, join_words
+from daycatch.extraction.tokens import Token, join_text, join_words
 from daycatch.extraction.words import is_date_word, is_sentence
 
 MIN_WRAPPED_LENGTH = 55
@@ -71,7 +71,7 @@ def _is_wrapped(line: Line, following: Line) -> bool:
         return True
     if last.word in MONTHS and first.key in (Number, Ordinal) and is_sentence(line.tokens):
         return line.tokens[-2].node is None and line.tokens[-2].word != "of"
-    is_full = MIN_WRAPPED_LENGTH <= last.end - line.tokens[0].start <= MAX_WRAPPED_LENGTH
+    is_full = MIN_WRAPPED_LENGTH <= len(join_text(line.tokens)) <= MAX_WRAPPED_LENGTH
     if not is_full or line.label or (last.is_punctuation and last.word != ","):
         return False
     if is_date_word(last) or last.word == ",":
@@ -83,7 +83,7 @@ def _is_wrapped(line: Line, following: Line) -> bool:
 
 def _has_sentence_end(line: Line) -> bool:
     """Wrapped prose goes on to a period or fills another line, and separate notes do neither."""
-    length = line.tokens[-1].end - line.tokens[0].start
+    length = len(join_text(line.tokens))
     return length >= MIN_WRAPPED_LENGTH or any(token.word == "." for token in line.tokens)
 
 

@@ -7,6 +7,7 @@ from daycatch.extraction.nodes import DateList, Duration, Repeat, Unit
 from daycatch.extraction.tokens import Tokens, get_token, join_words
 from daycatch.extraction.words import is_topic_word, to_singular
 
+FIRST_EVENT_YEAR = 2000
 MAX_QUOTED_NAME_LENGTH = 7
 MAX_MODIFIED_NAME_LENGTH = 4
 MAX_DATE_DISTANCE = 10
@@ -16,6 +17,8 @@ def is_anchor(tokens: Tokens, index: int) -> bool:
     node = tokens[index].node
     if isinstance(node, Duration):
         return _is_length(tokens, index) and not _is_age(tokens, index, node)
+    if isinstance(node, DateList) and (year := node.spans[0].first.year):
+        return year >= FIRST_EVENT_YEAR
     if isinstance(node, Repeat) and _is_adjective(tokens, index):
         return False
     return not _is_in_quoted_name(tokens, index)

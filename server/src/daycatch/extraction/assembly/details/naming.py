@@ -172,9 +172,7 @@ def _score_source(mention: Mention, block: Surroundings, candidate_count: int) -
         candidate_count > 2 and mention.index == first.index - 1 and is_heading(mention)
     )
     return (
-        score
-        + EVENT_NOUN_SCORE * is_entry_heading
-        - BELOW_PENALTY * (mention.line_index > first.line_index)
+        score + EVENT_NOUN_SCORE * is_entry_heading - BELOW_PENALTY * (mention.index > first.index)
     )
 
 
