@@ -15,7 +15,7 @@ export function formatReminder(offsetMinutes: number): string {
 /** An event without reminders gets its calendar's default. */
 export function summarizeReminders(reminderMinutes: readonly number[]): string {
   const [firstOffset] = reminderMinutes;
-  if (firstOffset === undefined) return "Default reminder";
+  if (firstOffset === undefined) return "Default";
   if (reminderMinutes.length === 1) return formatReminder(firstOffset);
   return formatCount(reminderMinutes.length, "reminder");
 }

@@ -7,6 +7,10 @@ import { isOpenDraft } from "./drafts";
 import { formatTimer } from "./durations";
 import { parseApiDate } from "./event-times";
 import { formatCount } from "./text";
+import { splitTextByRanges, type TextSegment } from "./text-ranges";
+
+/** The server marks headings in the text that it has read, so that a correction keeps them. */
+const HEADING_MARKER = /^#+ /gm;
 
 export function getReviewHeading({ drafts, proposals, source }: CaptureResponse): string {
   const openCount = drafts.filter(isOpenDraft).length;
@@ -37,6 +41,13 @@ export function describeSource(capture: CaptureResponse, formatter: DateFormatte
 export function getSourceTextTitle({ source, linkUrl }: CaptureResponse): string {
   if (source === "voice") return "What we heard";
   return source === "text" && linkUrl === null ? "What you wrote" : "What we read";
+}
+
+export function listSourceSegments({ text, dateRanges }: CaptureResponse): TextSegment[] {
+  return splitTextByRanges(text ?? "", dateRanges).map((segment) => ({
+    ...segment,
+    text: segment.text.replace(HEADING_MARKER, ""),
+  }));
 }
 
 export function hasRecording({ source, fileMediaTypes }: CaptureResponse): boolean {

@@ -12,6 +12,8 @@ import { useCorrectText } from "~/hooks/useReviewActions";
 import { getSourceTextTitle } from "~/utils/review-summary";
 import type { ReviewSheetProps } from "./review-view-props";
 
+const FIELD_HEIGHT = 180;
+
 const correctionSchema = z.object({
   text: z.string().trim().min(1, "Write what’s happening, and when."),
 });
@@ -30,7 +32,7 @@ export function CorrectTextSheet({ capture, onClose }: ReviewSheetProps) {
       title="Correct the text"
       subtitle={
         capture.drafts.length > 0
-          ? "New drafts replace the ones you haven’t added."
+          ? "This replaces drafts not yet added."
           : "Include a day or a date for each event."
       }
       isDirty={formState.isDirty}
@@ -52,6 +54,7 @@ export function CorrectTextSheet({ capture, onClose }: ReviewSheetProps) {
         label={getSourceTextTitle(capture)}
         isLabelHidden
         multiline
+        style={{ height: FIELD_HEIGHT }}
         error={getFieldError(error, "text")}
       />
     </FormSheet>

@@ -13,6 +13,7 @@ import { InlineMessage } from "~/components/ui/InlineMessage";
 import { useCalendars } from "~/hooks/useCalendars";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useIsOnline } from "~/hooks/useIsOnline";
+import { splitDayPeriod } from "~/utils/date-formatter";
 import { parseApiDate } from "~/utils/event-times";
 import { summarizeRecurrence } from "~/utils/recurrence";
 import { summarizeReminders } from "~/utils/reminders";
@@ -45,7 +46,7 @@ export function DraftDetails({ draft, onOpenEditor }: DraftDetailsProps) {
       <View className="flex-row flex-wrap gap-2">
         <Chip
           icon={Clock}
-          {...getChipProps("time", "Time", formatter.formatEventDateTime(draft))}
+          {...getChipProps("time", "Time", omitZeroMinutes(formatter.formatEventDateTime(draft)))}
         />
         {calendar && (
           <Chip
@@ -81,4 +82,10 @@ export function DraftDetails({ draft, onOpenEditor }: DraftDetailsProps) {
       )}
     </View>
   );
+}
+
+/** Shortens `5:00 – 6:00 PM` to `5 – 6 PM`. Leaves 24-hour times and ranges with minutes alone. */
+function omitZeroMinutes(timeText: string): string {
+  const shortText = timeText.replaceAll(":00", "");
+  return splitDayPeriod(timeText).period && !shortText.includes(":") ? shortText : timeText;
 }

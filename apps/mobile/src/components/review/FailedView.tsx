@@ -3,6 +3,7 @@ import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import Pencil from "lucide-react-native/icons/pencil";
 
 import { FailedCaptureActions } from "~/components/capture/FailedCaptureActions";
+import { HighlightedSpans } from "~/components/capture/HighlightedTextInput";
 import { ActionButton } from "~/components/ui/ActionButton";
 import { AppText } from "~/components/ui/AppText";
 import { Card } from "~/components/ui/ListGroup";
@@ -10,7 +11,7 @@ import { QueryStatusBanner } from "~/components/ui/QueryStatusBanner";
 import { Section } from "~/components/ui/SectionHeading";
 import { StateMessage } from "~/components/ui/StateMessage";
 import { getSourceIcon } from "~/utils/capture-sources";
-import { getSourceTextTitle, hasRecording } from "~/utils/review-summary";
+import { getSourceTextTitle, hasRecording, listSourceSegments } from "~/utils/review-summary";
 import { PlaybackButton } from "./PlaybackButton";
 import type { ReviewViewProps } from "./review-view-props";
 import { ReviewFrame } from "./ReviewFrame";
@@ -58,7 +59,7 @@ export function FailedView({ capture, query, onOpenSheet }: ReviewViewProps) {
           <Card className="flex-row items-center gap-3 px-4 py-3.5">
             <SourceThumbnail capture={capture} onOpenSheet={onOpenSheet} />
             <AppText variant="subtitle" numberOfLines={4} className="flex-1">
-              {text}
+              <HighlightedSpans segments={listSourceSegments(capture)} />
             </AppText>
             {hasRecording(capture) && <PlaybackButton captureId={capture.id} />}
           </Card>

@@ -1,5 +1,7 @@
 import Trash2 from "lucide-react-native/icons/trash-2";
 import { useState, type ComponentType } from "react";
+import { View } from "react-native";
+import { useDebounce } from "use-debounce";
 
 import { hasErrorCode } from "~/api/api-error";
 import type { CaptureStatus } from "~/api/generated";
@@ -21,6 +23,7 @@ import { ReviewFrame } from "./ReviewFrame";
 import { ReviewSheet } from "./ReviewSheet";
 import { ReviewSkeleton } from "./ReviewSkeleton";
 
+const DOUBLE_TAP_INTERVAL_MS = 400;
 const STATUS_VIEWS: Record<CaptureStatus, ComponentType<ReviewViewProps>> = {
   queued: ProcessingView,
   processing: ProcessingView,
@@ -60,9 +63,13 @@ function CaptureReview({ capture, query }: Pick<ReviewViewProps, "capture" | "qu
   useHapticWhen(status === "added" && !isRevisit, "success");
   useHapticWhen(status === "partial" || status === "failed", "error");
 
+  // Add and Undo replace each other, so the second tap of a double tap would reverse the first.
+  const [settledStatus] = useDebounce(status, DOUBLE_TAP_INTERVAL_MS);
   const StatusView = STATUS_VIEWS[status];
+  const isViewSettled = StatusView === STATUS_VIEWS[settledStatus];
+
   return (
-    <>
+    <View style={{ flex: 1, pointerEvents: isViewSettled ? "auto" : "none" }}>
       <StatusView
         capture={capture}
         query={query}
@@ -78,7 +85,7 @@ function CaptureReview({ capture, query }: Pick<ReviewViewProps, "capture" | "qu
           onClose={() => setSheetName(undefined)}
         />
       )}
-    </>
+    </View>
   );
 }
 

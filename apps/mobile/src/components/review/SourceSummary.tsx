@@ -13,8 +13,8 @@ import {
   getReviewHeading,
   getSourceTextTitle,
   hasRecording,
+  listSourceSegments,
 } from "~/utils/review-summary";
-import { splitTextByRanges } from "~/utils/text-ranges";
 import { DraftCountBadges } from "./DraftCountBadges";
 import { PlaybackButton } from "./PlaybackButton";
 import type { ReviewViewProps } from "./review-view-props";
@@ -26,7 +26,7 @@ interface SourceSummaryProps extends Pick<ReviewViewProps, "capture" | "onOpenSh
 
 export function SourceSummary({ capture, openDrafts, onOpenSheet }: SourceSummaryProps) {
   const formatter = useDateFormatter();
-  const { text, dateRanges } = capture;
+  const hasText = capture.text !== null;
   const isVoiceNote = capture.source === "voice";
 
   return (
@@ -43,7 +43,7 @@ export function SourceSummary({ capture, openDrafts, onOpenSheet }: SourceSummar
           <DraftCountBadges drafts={openDrafts} />
         </View>
         {hasRecording(capture) && <PlaybackButton captureId={capture.id} />}
-        {!isVoiceNote && text !== null && (
+        {!isVoiceNote && hasText && (
           <IconButton
             icon={ScanText}
             label={getSourceTextTitle(capture)}
@@ -52,7 +52,7 @@ export function SourceSummary({ capture, openDrafts, onOpenSheet }: SourceSummar
           />
         )}
       </View>
-      {isVoiceNote && text !== null && (
+      {isVoiceNote && hasText && (
         <View className="flex-row items-center">
           <AppPressable
             feedback="fade"
@@ -60,7 +60,7 @@ export function SourceSummary({ capture, openDrafts, onOpenSheet }: SourceSummar
             className="min-h-target flex-1 justify-center"
           >
             <AppText tone="secondary" numberOfLines={4}>
-              “<HighlightedSpans segments={splitTextByRanges(text, dateRanges)} />”
+              “<HighlightedSpans segments={listSourceSegments(capture)} />”
             </AppText>
           </AppPressable>
           <IconButton

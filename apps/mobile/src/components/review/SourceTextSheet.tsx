@@ -5,19 +5,18 @@ import { ActionButton } from "~/components/ui/ActionButton";
 import { AppText } from "~/components/ui/AppText";
 import { Card } from "~/components/ui/ListGroup";
 import { ModalSheet } from "~/components/ui/ModalSheet";
-import { getSourceTextTitle, hasRecording } from "~/utils/review-summary";
-import { splitTextByRanges } from "~/utils/text-ranges";
+import { getSourceTextTitle, hasRecording, listSourceSegments } from "~/utils/review-summary";
 import { PlaybackButton } from "./PlaybackButton";
 import type { ReviewSheetProps } from "./review-view-props";
 
 export function SourceTextSheet({ capture, onOpenSheet, onClose }: ReviewSheetProps) {
-  const { status, text, dateRanges, linkUrl } = capture;
+  const { status, linkUrl } = capture;
   const isCorrectable = status === "review" || status === "failed";
 
   return (
     <ModalSheet
       title={getSourceTextTitle(capture)}
-      subtitle={linkUrl ?? "Dates and times are highlighted"}
+      subtitle={linkUrl ?? undefined}
       onClose={onClose}
       footer={
         isCorrectable && (
@@ -32,7 +31,7 @@ export function SourceTextSheet({ capture, onOpenSheet, onClose }: ReviewSheetPr
     >
       <Card className="flex-row items-start gap-3 px-4 py-3.5">
         <AppText selectable className="flex-1">
-          <HighlightedSpans segments={splitTextByRanges(text ?? "", dateRanges)} />
+          <HighlightedSpans segments={listSourceSegments(capture)} />
         </AppText>
         {hasRecording(capture) && <PlaybackButton captureId={capture.id} />}
       </Card>
