@@ -16,6 +16,7 @@ def read_text(markup):
         ("<p>Fair<br>May&nbsp;1<sup>st</sup></p>", "Fair\nMay 1st"),
         ("<p><span>May 1</span><span>5</span></p>", "May 15"),
         ("<span class='date'>May 1</span><span class='time'>5pm</span>", "May 1 5pm"),
+        ("<span class='eventDay'>1</span><span class='eventYear'>2027</span>", "1 2027"),
         ("<ul><li>Fair, May 1<li><p>Play, May 2</p></ul>", "- Fair, May 1\n- Play, May 2"),
         ("<ul><li><p>Fair</p><p>May 1</p></li></ul>", "- Fair, May 1"),
         ("<dl><dt>Start date<dd>May 1<dt>Where:<dd>Gym</dl>", "Start date: May 1\nWhere: Gym"),
@@ -47,6 +48,19 @@ def test_keeps_layout(markup, expected_text):
 )
 def test_reads_table(rows, expected_text):
     assert read_text(f"<table>{rows}</table>") == expected_text
+
+
+def test_date_above_title_stays_with_its_card():
+    markup = """<article><time>May 1</time><div><h3>Fair</h3>Gym</div></article>
+        <article>May 2<h3>Play</h3>Hall</article>"""
+
+    assert " ".join(read_text(markup).split()) == "# Fair May 1 Gym # Play May 2 Hall"
+
+
+def test_sentence_above_heading_stays_above_it():
+    markup = "<div><p>No school on May 3</p><h2>Fair</h2></div>"
+
+    assert read_text(markup).startswith("No school on May 3")
 
 
 def test_month_grid_lists_days_of_its_own_month():

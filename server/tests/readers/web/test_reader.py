@@ -77,6 +77,21 @@ def test_request_names_host_of_link(site):
     assert site.request_headers[0]["Host"] == f"school.test:{site.server_port}"
 
 
+def test_accepts_certificate_for_host_of_link(site):
+    policy = replace(SITE_POLICY, ssl_context=site.enable_tls("school.test"))
+    site.set_response(body=b"Fair", headers={"Content-Length": 4})
+
+    assert read_text(site.get_url(), policy) == "Fair"
+
+
+def test_rejects_certificate_for_other_host(site):
+    policy = replace(SITE_POLICY, ssl_context=site.enable_tls("other.test"))
+    site.set_response(body=b"Fair", headers={"Content-Length": 4})
+
+    with expect_reader_error(ReaderErrorCode.PAGE_UNREACHABLE):
+        read_text(site.get_url(), policy)
+
+
 def test_default_guard_sends_nothing_to_loopback(site):
     with expect_reader_error(ReaderErrorCode.PAGE_BLOCKED):
         read_text(site.get_url(), FetchPolicy(resolve_host=resolve_test_host))

@@ -14,6 +14,7 @@ from daycatch.readers.audio.word_scores import WordScores
 
 FRAMES_PER_SECOND = 100
 MAX_ACTIVE_HMM_COUNT = 3000
+NOISE_PROBABILITY = 1e-4
 
 # The decoder reports silence and noise as words such as "<sil>" and "[NOISE]".
 _FILLER_PREFIXES = ("<", "[")
@@ -26,6 +27,7 @@ class SphinxTranscriber:
             lm=str(model.language_model_path),
             dict=str(model.dictionary_path),
             maxhmmpf=MAX_ACTIVE_HMM_COUNT,
+            fillprob=NOISE_PROBABILITY,
             loglevel="FATAL",
         )
         self._decoder_lock = Lock()

@@ -7,13 +7,14 @@ from lxml.html import HtmlElement
 
 from daycatch.extraction.document import Block, BlockKind
 from daycatch.readers.text import collapse_whitespace
+from daycatch.readers.web.cards import HEADING_TAGS
 from daycatch.readers.web.tables import build_table_blocks, is_data_table
 
 MAX_LABEL_WORD_COUNT = 2
 
 _KINDS_BY_TAG = {
     "li": BlockKind.LIST_ITEM,
-    **dict.fromkeys(("h1", "h2", "h3", "h4", "h5", "h6", "summary"), BlockKind.HEADING),
+    **dict.fromkeys((*HEADING_TAGS, "summary"), BlockKind.HEADING),
 }
 _PARAGRAPH_TAGS = {"p", "ul", "ol", "dl", "table", "article", "section", "blockquote", "pre", "hr"}
 # One of these is a line of its parent's paragraph, unless it has lines or paragraphs of its own.
@@ -34,6 +35,7 @@ _BLOCK_TAGS = {*_KINDS_BY_TAG, *_PARAGRAPH_TAGS, *_LINE_TAGS}
 # Style sheets, which are not read, lay out the parts of a date badge and the fields of a listing.
 _DATE_PART_CLASS_PATTERN = re.compile(r"(?<![a-z])(weekday|day|daynum|month|year)(?![\w-])")
 _FIELD_CLASS_PATTERN = re.compile(r"(?<![a-z])(date|time|title|name|location|venue|label)(?![a-z])")
+_CAMEL_CASE_BOUNDARY_PATTERN = re.compile(r"(?<=[a-z])(?=[A-Z])")
 
 
 class _BlockWriter:
@@ -78,7 +80,7 @@ class _BlockWriter:
         self._lines = [[]]
 
     def _write_boundary(self, element: HtmlElement) -> None:
-        class_names = element.get("class", "").lower()
+        class_names = _get_class_names(element)
         is_item_line = self._kinds[-1] is BlockKind.LIST_ITEM and element.tag in ("p", "div")
         if _is_block(element) and not is_item_line:
             self.end_block()
@@ -125,8 +127,12 @@ def _is_block(element: HtmlElement) -> bool:
 
 
 def _breaks_line(element: HtmlElement) -> bool:
-    is_date_part = _DATE_PART_CLASS_PATTERN.search(element.get("class", "").lower())
+    is_date_part = _DATE_PART_CLASS_PATTERN.search(_get_class_names(element))
     return element.tag in _BLOCK_TAGS and not is_date_part
+
+
+def _get_class_names(element: HtmlElement) -> str:
+    return _CAMEL_CASE_BOUNDARY_PATTERN.sub("-", element.get("class", "")).lower()
 
 
 def _read_cell(cell: HtmlElement) -> list[str]:

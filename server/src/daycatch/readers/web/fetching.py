@@ -5,6 +5,7 @@ from collections.abc import Callable
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import aclosing, suppress
 from dataclasses import dataclass
+from ssl import SSLContext
 
 import httpx2
 
@@ -29,9 +30,12 @@ _RESOLVER_EXECUTOR = ThreadPoolExecutor(thread_name_prefix="resolver")
 
 @dataclass(frozen=True)
 class FetchPolicy:
+    """The defaults are the production policy; without `ssl_context`, the system's CAs apply."""
+
     resolve_host: Callable[[str], list[IPAddress]] = resolve_host
     is_allowed_address: Callable[[IPAddress], bool] = is_public_address
     timeout_seconds: float = TOTAL_TIMEOUT_SECONDS
+    ssl_context: SSLContext | None = None
 
 
 @dataclass(frozen=True)
@@ -49,7 +53,11 @@ class _GuardedTransport(httpx2.AsyncHTTPTransport):
 
     def __init__(self, policy: FetchPolicy) -> None:
         # Connections are pooled by address, and one verified for another host must not be reused.
-        super().__init__(trust_env=False, limits=httpx2.Limits(max_keepalive_connections=0))
+        super().__init__(
+            verify=policy.ssl_context or True,
+            trust_env=False,
+            limits=httpx2.Limits(max_keepalive_connections=0),
+        )
         self._policy = policy
 
     async def handle_async_request(self, request: httpx2.Request) -> httpx2.Response:

@@ -8,6 +8,7 @@ from daycatch.readers.errors import ReaderError, ReaderErrorCode
 from daycatch.readers.structured_events import build_structured_document
 from daycatch.readers.text import collapse_whitespace
 from daycatch.readers.web.blocks import build_blocks
+from daycatch.readers.web.cards import move_headings_before_dates
 from daycatch.readers.web.login import is_login_page
 from daycatch.readers.web.main_content import extract_main_content
 from daycatch.readers.web.schema_org import find_upcoming_events
@@ -27,6 +28,7 @@ def read_html(markup: str, context: ExtractionContext) -> SourceDocument:
     if is_login_page(title, main_content):
         raise ReaderError(ReaderErrorCode.PAGE_NEEDS_LOGIN, "page is a login form")
 
+    move_headings_before_dates(main_content)
     blocks = build_blocks(main_content)
     # A page that scripts draw has no content here, but often describes itself for link previews.
     if description and sum(len(block.text) for block in blocks) < MIN_CONTENT_LENGTH:
