@@ -5,7 +5,7 @@ from pathlib import Path
 
 from pydantic import BaseModel, SecretStr
 
-from daycatch.settings import Settings
+from daycatch.settings import LogLevel, Settings
 from provider_fake.settings import build_google_settings, build_microsoft_settings
 
 DATABASE_URL = os.environ.get("DATABASE_URL", "mysql://root@127.0.0.1:3306/daycatch_dev")
@@ -24,6 +24,7 @@ class StackConfig(BaseModel):
     redis_key_prefix: str
     data_directory: Path
     bind_host: str = LOOPBACK_HOST
+    log_level: LogLevel = "WARNING"
     api_port: int
     fakes_port: int
 
@@ -52,7 +53,7 @@ def build_settings(config: StackConfig, browser_host: str = LOOPBACK_HOST) -> Se
         payload_directory=config.data_directory / "payloads",
         session_secret=SecretStr(SESSION_SECRET),
         token_encryption_keys=SecretStr(TOKEN_ENCRYPTION_KEY),
-        log_level="WARNING",
+        log_level=config.log_level,
         google=build_google_settings(config.fakes_url, browser_fakes_url),
         microsoft=build_microsoft_settings(config.fakes_url, browser_fakes_url),
     )

@@ -10,6 +10,8 @@ from pydantic_settings import BaseSettings, SettingsConfigDict
 from daycatch.providers.settings import GoogleSettings, MicrosoftSettings
 from daycatch.senders.settings import ApnsSettings, FcmSettings, SmtpSettings
 
+LogLevel = Literal["DEBUG", "INFO", "WARNING", "ERROR", "CRITICAL"]
+
 
 def create_token_cipher(keys: SecretStr) -> MultiFernet:
     """`keys` is comma-separated. The first key encrypts, and any of them decrypts."""
@@ -29,7 +31,7 @@ class Settings(BaseSettings):
     payload_directory: Path
     session_secret: SecretStr = Field(min_length=32)
     token_encryption_keys: SecretStr
-    log_level: Literal["DEBUG", "INFO", "WARNING", "ERROR"] = "INFO"
+    log_level: LogLevel = "INFO"
     google: GoogleSettings
     microsoft: MicrosoftSettings
 

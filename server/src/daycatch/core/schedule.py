@@ -144,7 +144,7 @@ def build_schedule(
     if first_span is None:
         raise EmptySeriesError(f"rrule={series.rrule} has no occurrence")
 
-    last_requested_date = max(requested_dates, default=date.min)
+    last_requested_date = max([date.min, *requested_dates])
     rule_dates = map(series.get_occurrence_date, series.iterate_occurrences())
     skipped_dates = requested_dates & set(
         takewhile(lambda day: day <= last_requested_date, rule_dates)
