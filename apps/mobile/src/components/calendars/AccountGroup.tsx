@@ -3,12 +3,12 @@ import { useState } from "react";
 import { View } from "react-native";
 
 import type { AccountResponse } from "~/api/generated";
-import { TextSpan } from "~/components/ui/AppText";
 import { IconButton } from "~/components/ui/IconButton";
 import { Tile } from "~/components/ui/IconTile";
 import { ListGroup } from "~/components/ui/ListGroup";
 import { ListRow } from "~/components/ui/ListRow";
 import { ProviderIcon } from "~/components/ui/ProviderIcon";
+import { StatusBadge } from "~/components/ui/StatusBadge";
 import { useAccountDescription } from "~/hooks/useAccountDescription";
 import { getProviderName, needsReconnect } from "~/utils/accounts";
 import { AccountMenuSheet } from "./AccountMenuSheet";
@@ -26,17 +26,11 @@ export function AccountGroup({ account }: { account: AccountResponse }) {
       <ListGroup>
         <ListRow
           title={name}
-          subtitle={
-            <>
-              {description}
-              {needsReconnect(account) && (
-                <>
-                  {" · "}
-                  <TextSpan tone="warning">Signed&nbsp;out</TextSpan>
-                </>
-              )}
-            </>
+          titleAccessory={
+            needsReconnect(account) && <StatusBadge label="Signed out" tone="warning" />
           }
+          subtitle={description}
+          subtitleLineLimit={1}
           leading={
             <Tile>
               <ProviderIcon provider={account.provider} />

@@ -38,14 +38,15 @@ export function AccountOptionList(listProps: AccountOptionListProps) {
 
   return (
     <View className="gap-3">
+      {optionIds.map((optionId) => (
+        <AdminConsentNotice key={optionId} optionId={optionId} state={states[optionId]} />
+      ))}
       <ListGroup>
         {optionIds.map((optionId) => (
           <AccountOptionRow key={optionId} optionId={optionId} {...listProps} />
         ))}
       </ListGroup>
-      {optionIds.map((optionId) => (
-        <AdminConsentNotice key={optionId} optionId={optionId} state={states[optionId]} />
-      ))}
+
       <DeviceCalendarNotice />
     </View>
   );

@@ -16,6 +16,7 @@ import { useCalendars } from "~/hooks/useCalendars";
 import { useIsOnline } from "~/hooks/useIsOnline";
 import { useMe } from "~/hooks/useMe";
 import { useUpdateMe } from "~/hooks/useUpdateMe";
+import { getProviderName } from "~/utils/accounts";
 
 export function CalendarMenuSheet({
   calendar,
@@ -28,13 +29,14 @@ export function CalendarMenuSheet({
   const { getCalendar } = useCalendars();
   const updateMe = useUpdateMe();
   const isOnline = useIsOnline();
+  const account = getCalendar(calendar.id)?.account;
   const isWorkCalendar = me?.workCalendarId === calendar.id;
   const otherWorkCalendar = isWorkCalendar ? undefined : getCalendar(me?.workCalendarId);
 
   return (
     <ModalSheet
       title={calendar.name}
-      subtitle={getCalendar(calendar.id)?.account.accountLabel}
+      subtitle={account && getProviderName(account)}
       subtitleDotColor={calendar.color}
       onClose={onClose}
       footer={<ActionButton label="Done" loading={updateMe.isPending} onPress={onClose} />}

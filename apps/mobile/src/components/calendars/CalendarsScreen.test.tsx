@@ -12,14 +12,11 @@ import {
 import { createAccount, createCalendar, createUser, createWorkAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { ADMIN_CONSENT_URL, createFakeOAuth } from "~/testing/fake-oauth";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { CalendarsScreen } from "./CalendarsScreen";
 
 const SIGNED_OUT_ACCOUNT = createWorkAccount({ status: "needs_reauth" });
-
-async function pressButton(name: string | RegExp) {
-  await userEvent.press(await screen.findByRole("button", { name }));
-}
 
 function findFamilySwitch() {
   return screen.findByRole("switch", { name: "Check Family for conflicts" });

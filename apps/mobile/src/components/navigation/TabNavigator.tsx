@@ -12,6 +12,7 @@ import {
   openCaptureSheet,
   useCaptureSheetStore,
 } from "~/stores/capture-sheet-store";
+import { useQueuedCaptures } from "~/sync/useQueuedCaptures";
 
 const TABS = [
   { name: "index", label: "Upcoming", icon: CalendarDays },
@@ -21,7 +22,10 @@ const TABS = [
 ];
 
 export function TabNavigator() {
-  const inboxBadgeCount = useCaptureCounts().data?.attentionCount ?? 0;
+  const rejectedUploads = useQueuedCaptures().filter(
+    ({ uploadState }) => uploadState === "rejected",
+  );
+  const inboxBadgeCount = (useCaptureCounts().data?.attentionCount ?? 0) + rejectedUploads.length;
   const isCaptureSheetOpen = useCaptureSheetStore((state) => state.isOpen);
 
   return (
@@ -31,16 +35,16 @@ export function TabNavigator() {
         tabBar={({ state, navigation }) => (
           <TabBar
             onCapture={openCaptureSheet}
-            tabs={TABS.map(({ name, label, icon }, index) => ({
+            tabs={TABS.map(({ name, label, icon }) => ({
               label,
               icon,
               badgeCount: name === "inbox" ? inboxBadgeCount : 0,
-              isSelected: state.index === index,
+              isSelected: state.routes[state.index]?.name === name,
               onPress: () => {
                 // `useScrollToTop` listens for this event.
                 navigation.emit({
                   type: "tabPress",
-                  target: state.routes[index]?.key,
+                  target: state.routes.find((route) => route.name === name)?.key,
                   canPreventDefault: true,
                 });
                 navigation.navigate(name);

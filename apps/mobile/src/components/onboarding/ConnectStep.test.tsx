@@ -1,9 +1,10 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { connectAccount, listAccounts, startOauth } from "~/api/generated";
 import { createAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { createFakeOAuth } from "~/testing/fake-oauth";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { ConnectStep } from "./ConnectStep";
 
@@ -26,7 +27,7 @@ test("connecting one account enables Continue", async () => {
   });
   renderWithProviders(<ConnectStep />, { services: createFakeOAuth({ code: "code-1" }) });
 
-  await userEvent.press(screen.getByRole("button", { name: /^Connect Google/ }));
+  await pressButton(/^Connect Google/);
 
   expect(
     await screen.findByRole("button", { name: "Continue with 1 account", disabled: false }),
@@ -36,7 +37,7 @@ test("connecting one account enables Continue", async () => {
 test("a failed option offers Retry on its row", async () => {
   renderWithProviders(<ConnectStep />, { services: createFakeOAuth({ error: "provider_error" }) });
 
-  await userEvent.press(screen.getByRole("button", { name: /^Connect Google/ }));
+  await pressButton(/^Connect Google/);
 
   expect(await screen.findByRole("button", { name: /^Retry Google/ })).toBeVisible();
 });
@@ -44,7 +45,7 @@ test("a failed option offers Retry on its row", async () => {
 test("Connect all continues after a failure", async () => {
   renderWithProviders(<ConnectStep />, { services: createFakeOAuth({ error: "provider_error" }) });
 
-  await userEvent.press(screen.getByRole("button", { name: "Connect all" }));
+  await pressButton("Connect all");
 
   await waitFor(() =>
     expect(listRequestedProviders()).toEqual(["google", "microsoft", "microsoft"]),
@@ -56,7 +57,7 @@ test("Connect all skips a connected provider", async () => {
   renderWithProviders(<ConnectStep />, { services: createFakeOAuth() });
   await screen.findByText("Connected");
 
-  await userEvent.press(screen.getByRole("button", { name: "Connect all" }));
+  await pressButton("Connect all");
 
   await waitFor(() => expect(listRequestedProviders()).toEqual(["microsoft", "microsoft"]));
 });
@@ -64,7 +65,7 @@ test("Connect all skips a connected provider", async () => {
 test("a closed work sign-in mentions IT approval", async () => {
   renderWithProviders(<ConnectStep />, { services: createFakeOAuth(null) });
 
-  await userEvent.press(screen.getByRole("button", { name: "Connect Outlook, Work or school" }));
+  await pressButton("Connect Outlook, Work or school");
 
   expect(await screen.findByText("Did Microsoft ask for approval?")).toBeVisible();
 });

@@ -4,6 +4,7 @@ import { listAccounts, updateMe } from "~/api/generated";
 import { createAccount, createUser, createWorkAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { DefaultCalendarStep } from "./DefaultCalendarStep";
 
@@ -11,7 +12,7 @@ async function chooseWorkCalendar() {
   fakeApi.setResponse(listAccounts, [createAccount(), createWorkAccount()]);
   renderWithProviders(<DefaultCalendarStep />);
   await userEvent.press(await screen.findByRole("radio", { name: "Work" }));
-  await userEvent.press(screen.getByRole("button", { name: "Use Work" }));
+  await pressButton("Use Work");
 }
 
 test("saves the chosen calendar before the next step", async () => {

@@ -1,8 +1,9 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { updateMe } from "~/api/generated";
 import { createUser } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { NotificationsStep } from "./NotificationsStep";
 
@@ -14,7 +15,7 @@ const permissions = {
 async function finishOnboarding(buttonName: string) {
   fakeApi.setResponse(updateMe, createUser());
   renderWithProviders(<NotificationsStep />, { services: { permissions } });
-  await userEvent.press(screen.getByRole("button", { name: buttonName }));
+  await pressButton(buttonName);
   await waitFor(() =>
     expect(fakeApi.getRequests(updateMe)).toEqual([{ body: { onboardingDone: true } }]),
   );

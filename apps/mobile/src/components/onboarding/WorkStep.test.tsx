@@ -4,6 +4,7 @@ import { listAccounts, updateMe } from "~/api/generated";
 import { createAccount, createUser, createWorkAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { WorkStep } from "./WorkStep";
 
@@ -15,7 +16,7 @@ beforeEach(async () => {
 });
 
 test("Continue saves the suggested work calendar", async () => {
-  await userEvent.press(screen.getByRole("button", { name: "Continue" }));
+  await pressButton("Continue");
 
   await waitFor(() =>
     expect(fakeApi.getRequests(updateMe)).toMatchObject([
@@ -25,7 +26,7 @@ test("Continue saves the suggested work calendar", async () => {
 });
 
 test("Skip opens the next step without saving", async () => {
-  await userEvent.press(screen.getByRole("button", { name: "Skip" }));
+  await pressButton("Skip");
 
   expect(fakeRouter.push).toHaveBeenCalledWith("/onboarding/notifications");
   expect(fakeApi.getRequests(updateMe)).toEqual([]);

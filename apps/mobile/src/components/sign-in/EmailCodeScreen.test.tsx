@@ -4,6 +4,7 @@ import { createSession, sendEmailCode } from "~/api/generated";
 import { useSessionStore } from "~/stores/session-store";
 import { createUser } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { EmailCodeScreen, RESEND_DELAY_MS } from "./EmailCodeScreen";
 
@@ -69,7 +70,7 @@ test("sends a new code after the countdown", async () => {
   renderScreen();
   act(() => jest.advanceTimersByTime(RESEND_DELAY_MS));
 
-  await userEvent.press(screen.getByRole("button", { name: "Send a new code" }));
+  await pressButton("Send a new code");
 
   expect(await screen.findByText(/^New code sent/)).toBeVisible();
 });

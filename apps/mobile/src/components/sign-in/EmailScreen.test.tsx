@@ -3,13 +3,14 @@ import { screen, userEvent, waitFor } from "@testing-library/react-native";
 import { sendEmailCode } from "~/api/generated";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { EmailScreen } from "./EmailScreen";
 
 async function submitEmail(email: string) {
   renderWithProviders(<EmailScreen />, { user: null });
   await userEvent.paste(screen.getByLabelText("Email"), email);
-  await userEvent.press(screen.getByRole("button", { name: "Send code" }));
+  await pressButton("Send code");
 }
 
 test("Send code is disabled while the field is empty", () => {

@@ -1,4 +1,4 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createSession, startOauth } from "~/api/generated";
 import type { OAuthRedirect } from "~/auth/oauth-flow";
@@ -6,12 +6,13 @@ import { endSession, useSessionStore } from "~/stores/session-store";
 import { createUser } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { createFakeOAuth } from "~/testing/fake-oauth";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { SignInScreen } from "./SignInScreen";
 
 async function continueWithMicrosoft(redirect: OAuthRedirect) {
   renderWithProviders(<SignInScreen />, { user: null, services: createFakeOAuth(redirect) });
-  await userEvent.press(screen.getByRole("button", { name: "Continue with Microsoft" }));
+  await pressButton("Continue with Microsoft");
 }
 
 test("a completed consent starts a session", async () => {

@@ -23,6 +23,7 @@ export interface ListRowProps extends Omit<
   /** A string, or text with `TextSpan` runs. */
   subtitle?: ReactNode;
   subtitleTone?: Tone;
+  subtitleLineLimit?: number;
   leading?: ReactNode;
   value?: string;
   valueDotColor?: string;
@@ -41,6 +42,7 @@ export function ListRow({
   titleAccessory,
   subtitle,
   subtitleTone = "secondary",
+  subtitleLineLimit,
   leading,
   value,
   valueDotColor,
@@ -51,8 +53,8 @@ export function ListRow({
 }: ListRowProps) {
   const isLargeText = useIsLargeText();
   const className = clsx(
-    "flex-1 flex-row items-center gap-3 py-2 pl-4",
-    subtitle ? "min-h-row-tall" : "min-h-row",
+    "flex-1 flex-row items-center gap-3 pl-4",
+    subtitle ? "min-h-row-tall py-2.5" : "min-h-row py-2",
     action ? "pr-2" : "pr-4",
   );
   const valueLabel = value !== undefined && (
@@ -67,7 +69,7 @@ export function ListRow({
     <>
       {leading}
       <View className="flex-1">
-        <View className="flex-row flex-wrap items-center gap-x-2">
+        <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
           <AppText
             variant="item"
             tone={pressableProps.disabled ? "secondary" : titleTone}
@@ -79,7 +81,11 @@ export function ListRow({
           {titleAccessory}
         </View>
         {Boolean(subtitle) && (
-          <AppText variant="detail" tone={subtitleTone}>
+          <AppText
+            variant="detail"
+            tone={subtitleTone}
+            numberOfLines={isLargeText ? undefined : subtitleLineLimit}
+          >
             {subtitle}
           </AppText>
         )}

@@ -3,6 +3,7 @@ import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-na
 import { listAccounts, updateMe, type UserChanges, type UserResponse } from "~/api/generated";
 import { createCalendar, createUser, createWorkAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { WorkBlockSettings } from "./WorkBlockSettings";
 
@@ -65,11 +66,11 @@ test("previews the generic title on a calendar without private events", async ()
 test("saves the work days and hours", async () => {
   await renderSettings();
 
-  await userEvent.press(screen.getByRole("button", { name: "When" }));
+  await pressButton("When");
   await userEvent.press(screen.getByRole("switch", { name: "Work hours only" }));
   await userEvent.press(screen.getByRole("checkbox", { name: "Friday" }));
   fireEvent(screen.getByLabelText("Work ends"), "change", new Date(2027, 0, 11, 15, 30));
-  await userEvent.press(screen.getByRole("button", { name: "Save" }));
+  await pressButton("Save");
 
   await expectSavedChanges({
     workHoursOnly: true,
