@@ -4,8 +4,14 @@ import re
 import unicodedata
 from dataclasses import replace
 
+from daycatch.readers.layout.cues import Field
 from daycatch.readers.layout.lines import Line, Word, is_same_band
 
+CALENDAR_EMOJI_DAY = "17"
+
+_DATE_START_PATTERN = re.compile(
+    r"mon|tue|wed|thu|fri|sat|sun|when|date|[a-z]+\.? \d\d?(?:st|nd|rd|th|,|$)", re.IGNORECASE
+)
 _SUBSTITUTIONS = (
     (re.compile(r"^[Il](?=[ap]m\b)"), "1"),
     (re.compile(r"^[CDQ](?=\d:\d\d)"), "0"),
@@ -18,6 +24,15 @@ def correct_word(text: str) -> str:
     for pattern, replacement in _SUBSTITUTIONS:
         text = pattern.sub(replacement, text)
     return text
+
+
+def remove_calendar_emoji(line: Line) -> Line:
+    """The 📅 before a date shows the number 17, which OCR reads as a second day."""
+    if line.words[0].text != CALENDAR_EMOJI_DAY or len(line.words) == 1:
+        return line
+    remainder = replace(line, words=line.words[1:])
+    has_own_day = _DATE_START_PATTERN.match(remainder.text)
+    return remainder if has_own_day and Field.MONTH | Field.DAY in remainder.cues.fields else line
 
 
 def remove_duplicate_words(lines: list[Line]) -> list[Line]:

@@ -5,7 +5,11 @@ from statistics import fmean
 import numpy as np
 from PIL import Image
 
-from daycatch.readers.image.corrections import correct_word, remove_duplicate_words
+from daycatch.readers.image.corrections import (
+    correct_word,
+    remove_calendar_emoji,
+    remove_duplicate_words,
+)
 from daycatch.readers.image.engine import (
     FloatArray,
     RecognizedWord,
@@ -31,7 +35,7 @@ def recognize_lines(image: Image.Image) -> list[Line]:
     """Return the lines of `image`, in the coordinates of an upright, frontal view."""
     image = rectify_image(image)
     lines = (_recognize_line(image, quad) for quad in detect_quads(image, DETECTION_PIXEL_COUNT))
-    return remove_duplicate_words([line for line in lines if line is not None])
+    return remove_duplicate_words([remove_calendar_emoji(line) for line in lines if line])
 
 
 def _recognize_line(image: Image.Image, quad: FloatArray) -> Line | None:

@@ -35,10 +35,10 @@ def find_column_break(lines: list[Line]) -> Gutter | None:
         return None if _is_plain_table(columns, bands) else max(gutters, key=lambda g: g.width)
     if period := _find_repetition_period(columns):
         return gutters[period - 1]
-    key_column = columns[key_indexes[0]]
+    if is_header(bands[0]):
+        return None
     for index, gutter in ((0, gutters[0]), (len(gutters), gutters[-1])):
-        is_sidebar = index not in key_indexes and not _is_aligned(key_column, columns[index])
-        if is_sidebar and not is_header(bands[0]):
+        if not any(_is_aligned(columns[key_index], columns[index]) for key_index in key_indexes):
             return gutter
     return None
 
@@ -54,7 +54,11 @@ def is_header(lines: Sequence[Line]) -> bool:
 
 
 def is_label_column(column: Sequence[Line]) -> bool:
-    return _is_majority([line.cues.is_field_label for line in column])
+    """Whether `column` holds the labels of a form, and is not a header over its values."""
+    label_count = sum(line.cues.is_field_label for line in column)
+    has_lower_label = any(line.cues.is_field_label for line in column[1:])
+    has_values = any(line.cues.fields for line in column)
+    return 2 * label_count >= len(column) and has_lower_label and not has_values
 
 
 def is_temporal_column(column: Sequence[Line]) -> bool:
@@ -100,6 +104,9 @@ def _find_repetition_period(columns: list[list[Line]]) -> int | None:
 def _is_aligned(key_column: list[Line], column: list[Line]) -> bool:
     """Whether the paragraphs of `column` start or are centered where those of `key_column` are."""
     tolerance = ALIGNMENT_TOLERANCE * compute_median_height(key_column)
+    is_level = [any(abs(a.center_y - b.center_y) < tolerance for b in key_column) for a in column]
+    if all(is_level) and not any(map(is_prose, column)):
+        return True
     paragraphs = group_paragraphs(column)
     flags = []
     for key in group_paragraphs(key_column):

@@ -30,9 +30,9 @@ def _build_page_blocks(lines: list[Line]) -> list[Block]:
     while grid := find_month_grid(lines) or find_week_grid(lines):
         lines = grid.other_lines
         # A grid without entries, as on a year's overview, must not split the text beside it.
-        if grid.rows:
+        if grid.elements or grid.legend:
             elements += _build_flow([line for line in lines if line.center_y < grid.top])
-            elements += grid.rows
+            elements += [*grid.elements, *build_elements(grid.legend)]
             lines = [line for line in lines if line.center_y >= grid.top]
     elements += _build_flow(lines)
     return build_blocks(mark_headings(elements))

@@ -1,6 +1,7 @@
 """The parts of a page that layout analysis finds."""
 
-from dataclasses import dataclass
+from collections.abc import Sequence
+from dataclasses import dataclass, field
 
 from daycatch.readers.layout.lines import Line, flatten_bands
 
@@ -31,8 +32,12 @@ Element = Paragraph | Heading | Row
 
 @dataclass(frozen=True)
 class Grid:
-    """A calendar grid that starts at `top`. `other_lines` are the page's lines outside it."""
+    """A calendar grid that starts at `top`.
 
-    rows: list[Row]
+    `legend` is a list of days beside the grid, and `other_lines` are the rest of the page.
+    """
+
+    elements: Sequence[Element]
     top: float
     other_lines: list[Line]
+    legend: list[Line] = field(default_factory=list)

@@ -3,7 +3,10 @@
 import re
 
 from daycatch.readers.layout.lines import Line, group_bands, join_text, merge_lines, replace_text
+from daycatch.readers.layout.sequences import group_adjacent
 
+# In line heights.
+MAX_OPTION_GAP = 3
 # OCR reads an empty box as one of these, and reads a ticked box as a mark or as nothing.
 EMPTY_BOXES = "☐□口○◯"
 TICKED_BOXES = "☒☑✓✔√×■●区"
@@ -22,13 +25,18 @@ def resolve_options(lines: list[Line]) -> list[Line]:
     if not _CARD_PATTERN.search(join_text(lines)):
         return lines
     resolved = []
-    for band in group_bands(lines):
-        text, list_count = _OPTION_LIST_PATTERN.subn(_select_options, join_text(band))
+    phrases = (run for band in group_bands(lines) for run in group_adjacent(band, _is_nearby))
+    for phrase in phrases:
+        text, list_count = _OPTION_LIST_PATTERN.subn(_select_options, join_text(phrase))
         if list_count == 0:
-            resolved += band
+            resolved += phrase
         elif text.strip():
-            resolved.append(replace_text(merge_lines(band), text))
+            resolved.append(replace_text(merge_lines(phrase), text))
     return resolved
+
+
+def _is_nearby(left: Line, right: Line) -> bool:
+    return right.left - left.right < MAX_OPTION_GAP * max(left.height, right.height)
 
 
 def _select_options(option_list: re.Match[str]) -> str:

@@ -1,5 +1,6 @@
 """Repairs line boundaries: OCR can split one phrase in two, or join neighboring table cells."""
 
+import re
 from dataclasses import replace
 from itertools import pairwise
 
@@ -12,8 +13,11 @@ MIN_CERTAIN_CELL_GAP = 1.3
 NEIGHBOR_BAND_COUNT = 4
 MIN_ALIGNED_GAP_COUNT = 2
 
+_LEADER_PATTERN = re.compile(r"^[._]+|(?<![._])(?:\.{4,}|_+)$")
+
 
 def repair_fragments(lines: list[Line]) -> list[Line]:
+    lines = [line for line in map(_remove_leaders, lines) if line.words]
     bands = [_merge_fragments(band) for band in group_bands(lines)]
     repaired = []
     for index, band in enumerate(bands):
@@ -22,6 +26,12 @@ def repair_fragments(lines: list[Line]) -> list[Line]:
         for line in band:
             repaired += _split_cells(line, cell_starts)
     return [line for line in repaired if any(map(str.isalnum, line.text)) or line.text in "#&"]
+
+
+def _remove_leaders(line: Line) -> Line:
+    """Remove the dots that lead to a value, and the rule of a blank to fill in."""
+    words = (replace(word, text=_LEADER_PATTERN.sub("", word.text)) for word in line.words)
+    return replace(line, words=tuple(word for word in words if word.text))
 
 
 def _merge_fragments(band: Band) -> Band:

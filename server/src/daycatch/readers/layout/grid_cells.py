@@ -7,7 +7,7 @@ from itertools import groupby, pairwise
 
 from daycatch.readers.layout.cues import Field
 from daycatch.readers.layout.elements import Cell
-from daycatch.readers.layout.lines import Line, sort_lines
+from daycatch.readers.layout.lines import Line, mark_uncertain
 from daycatch.readers.layout.sequences import split_at
 from daycatch.readers.layout.wrapping import BULLET_PATTERN
 
@@ -50,20 +50,34 @@ def split_at_borders(line: Line, borders: Sequence[float]) -> list[Line]:
     return [replace(line, words=tuple(words)) for _, words in groups]
 
 
-def split_entries(cell: Cell) -> list[Cell]:
-    """Split a cell at bullets and so that each entry has one time."""
-    lines = sort_lines(cell)
+def starts_with_time(line: Line) -> bool:
+    return line.cues.starts_temporal and Field.TIME in line.cues.fields
+
+
+def split_entries(cell: Cell, *, has_leading_times: bool = False) -> list[Cell]:
+    """Split a cell at bullets and so that each entry has one time.
+
+    `has_leading_times` means that other cells of the grid put the time before the title.
+    """
     timed_indexes = [
         index
-        for index, line in enumerate(lines)
-        if Field.TIME in line.cues.fields and not _continues_time(lines[:index], line)
+        for index, line in enumerate(cell)
+        if Field.TIME in line.cues.fields and not _continues_time(cell[:index], line)
     ]
-    if timed_indexes[:1] == [0]:
-        starts = timed_indexes[1:]
+    if timed_indexes and starts_with_time(cell[0]):
+        starts = timed_indexes
     else:
         starts = [index + 1 for index in timed_indexes[:-1]]
-    starts += [index for index, line in enumerate(lines) if BULLET_PATTERN.match(line.text)]
-    return split_at(lines, starts)
+        # Below a title, "6pm Library" is either its time and venue or another entry.
+        ambiguous_indexes = [
+            index
+            for index in timed_indexes
+            if starts_with_time(cell[index]) and not cell[index].cues.ends_temporal
+        ]
+        starts += ambiguous_indexes if has_leading_times else []
+        cell = mark_uncertain(cell) if ambiguous_indexes else cell
+    starts += [index for index, line in enumerate(cell) if BULLET_PATTERN.match(line.text)]
+    return split_at(cell, starts)
 
 
 def _continues_time(previous_lines: list[Line], line: Line) -> bool:

@@ -10,6 +10,7 @@ from daycatch.readers.layout.title import find_title, is_heading_text
 from daycatch.readers.layout.wrapping import SENTENCE_ENDS, is_prose
 
 MIN_HEADING_TO_BODY_RATIO = 1.1
+MIN_CERTAIN_HEADING_RATIO = 1.25
 MAX_HEADING_WORD_COUNT = 7
 # In line heights.
 MAX_GAP_BELOW_HEADING = 1.5
@@ -58,6 +59,7 @@ def _find_section_headings(paragraphs: list[list[Line]], lines: list[Line]) -> s
         for paragraph in paragraphs
         for upper, lower in pairwise(paragraph)
         if upper.text.endswith(SENTENCE_ENDS)
+        or lower.font_size >= MIN_CERTAIN_HEADING_RATIO * upper.font_size
     }
     indexes = [
         index

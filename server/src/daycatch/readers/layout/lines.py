@@ -11,6 +11,8 @@ from daycatch.readers.layout.typography import estimate_em_width
 
 # Lines share a band when they overlap vertically by this share of the smaller height.
 MIN_BAND_OVERLAP = 0.55
+# Below the score that the extractor requires for auto-add.
+UNCERTAIN_LAYOUT_SCORE = 0.85
 
 
 @dataclass(frozen=True)
@@ -143,6 +145,18 @@ def replace_text(line: Line, text: str) -> Line:
         for index, word_text in enumerate(texts)
     )
     return replace(line, words=words)
+
+
+def replace_score(line: Line, score: float) -> Line:
+    return replace(line, words=tuple(replace(word, recognition_score=score) for word in line.words))
+
+
+def mark_uncertain(lines: Iterable[Line]) -> list[Line]:
+    """Lower the score of lines whose layout has a second reading, so that the user reviews them."""
+    return [
+        replace_score(line, min(UNCERTAIN_LAYOUT_SCORE, compute_recognition_score([line])))
+        for line in lines
+    ]
 
 
 def compute_recognition_score(lines: Iterable[Line]) -> float:

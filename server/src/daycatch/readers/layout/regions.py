@@ -13,8 +13,13 @@ from daycatch.readers.layout.gutters import (
 )
 from daycatch.readers.layout.lines import Line, compute_vertical_gap, flatten_bands
 from daycatch.readers.layout.paragraphs import build_paragraphs
+from daycatch.readers.layout.sequences import group_adjacent
 from daycatch.readers.layout.tables import build_table
-from daycatch.readers.layout.wrapping import MAX_LINE_GAP, is_continued_in_next_column
+from daycatch.readers.layout.wrapping import (
+    MAX_LINE_GAP,
+    is_continued_in_next_column,
+    is_same_paragraph,
+)
 
 # The share of a line's height, around its center, that cannot overlap the line above or below.
 CORE_HEIGHT_RATIO = 0.65
@@ -43,7 +48,20 @@ def build_elements(lines: list[Line], depth: int = 0) -> list[Element]:
             region_elements = build_table(table_lines)
         elements += [*build_paragraphs(flatten_bands(strips[: region.start])), *region_elements]
         strips = strips[region.stop :]
-    return [*elements, *build_paragraphs(flatten_bands(strips))]
+    return _rejoin_paragraphs([*elements, *build_paragraphs(flatten_bands(strips))])
+
+
+def _rejoin_paragraphs(elements: list[Element]) -> list[Element]:
+    """Repair a paragraph that the edge of a region has cut in two."""
+
+    def is_cut(upper: Element, lower: Element) -> bool:
+        are_paragraphs = isinstance(upper, Paragraph) and isinstance(lower, Paragraph)
+        return are_paragraphs and is_same_paragraph(upper.lines[-1], lower.lines[0])
+
+    return [
+        run[0] if len(run) == 1 else Paragraph(flatten_bands(part.lines for part in run))
+        for run in group_adjacent(elements, is_cut)
+    ]
 
 
 def _group_strips(lines: list[Line]) -> list[Strip]:

@@ -4,6 +4,7 @@ import re
 from dataclasses import replace
 
 from daycatch.readers.layout.cues import Field, find_cues
+from daycatch.readers.layout.feeds import label_post_dates, label_sent_date
 from daycatch.readers.layout.lines import (
     Band,
     Line,
@@ -11,18 +12,17 @@ from daycatch.readers.layout.lines import (
     estimate_em_size,
     flatten_bands,
     group_bands,
-    replace_text,
 )
 
 # In line heights, from the top of the image.
 MAX_STATUS_BAR_OFFSET = 1.5
-MAX_STATUS_ITEM_LENGTH = 20
 # Relative to the font size of the messages.
 MAX_TIMESTAMP_SIZE_RATIO = 0.92
 MAX_TIMESTAMP_WORD_COUNT = 3
 EVENT_MINUTE_STEP = 5
 
 _CLOCK_PATTERN = re.compile(r"\b\d{1,2}[:.]\d\d")
+_WORD_PATTERN = re.compile(r"[A-Za-z][a-z]{2}|\d/\d")
 # The suffix is the delivery ticks, in the forms that OCR gives them.
 _TIMESTAMP_PATTERN = re.compile(r"\d{1,2}:(?P<minute>\d\d)(?: ?[ap]m)? ?[✓✔√/vw]{0,2}", re.I)
 _COMPOSER_PATTERN = re.compile(
@@ -37,7 +37,7 @@ def remove_screenshot_controls(lines: list[Line]) -> list[Line]:
     if not lines:
         return []
     bands = group_bands(lines)
-    has_status_bar = len(bands) > 1 and _is_status_bar(bands[0])
+    has_status_bar = len(bands) > 1 and _is_status_bar(bands[0], max(line.right for line in lines))
     lines = flatten_bands(bands[1:] if has_status_bar else bands)
     composers = [line for line in flatten_bands(bands[-2:]) if _is_composer(line)]
     receipts = [line for line in lines if _is_receipt(line, has_status_bar)]
@@ -47,21 +47,27 @@ def remove_screenshot_controls(lines: list[Line]) -> list[Line]:
         map(_has_irregular_minute, timestamps.values())
     )
     if not (composers or receipts or has_send_times):
-        return lines
+        return label_post_dates(lines)
     messages = [
         replace(line, words=line.words[: len(line.words) - len(timestamps.get(line, ()))])
         for line in lines
         if line not in composers and line not in receipts
     ]
-    return _label_day_separators([line for line in messages if line.words])
+    return _label_day_separators(label_post_dates([line for line in messages if line.words]))
 
 
-def _is_status_bar(band: Band) -> bool:
-    clock_count = sum(len(_CLOCK_PATTERN.findall(line.text)) for line in band)
-    return clock_count == 1 and all(
-        line.top < MAX_STATUS_BAR_OFFSET * line.height and len(line.text) <= MAX_STATUS_ITEM_LENGTH
-        for line in band
-    )
+def _is_status_bar(band: Band, page_right: float) -> bool:
+    """Tell a clock with its signal and battery from the first line of a cropped schedule."""
+    clocks = [line for line in band if _CLOCK_PATTERN.search(line.text)]
+    if len(clocks) != 1 or clocks[0].top > MAX_STATUS_BAR_OFFSET * clocks[0].height:
+        return False
+    clock = clocks[0]
+    if any(_WORD_PATTERN.search(line.text) for line in band if line is not clock):
+        return False
+    if not _WORD_PATTERN.search(clock.text):
+        return len(_CLOCK_PATTERN.findall(clock.text)) == 1
+    # Tablets and desktops also show the date.
+    return clock.cues.is_temporal and (len(band) > 1 or clock.left > page_right / 2)
 
 
 def _is_composer(line: Line) -> bool:
@@ -103,11 +109,7 @@ def _has_irregular_minute(words: tuple[Word, ...]) -> bool:
 
 
 def _label_day_separators(lines: list[Line]) -> list[Line]:
-    """Label a date between bubbles as a sent date, from which "tomorrow" below it counts."""
-    return [
-        replace_text(line, f"Sent: {line.text}") if _is_day_separator(line, lines) else line
-        for line in lines
-    ]
+    return [label_sent_date(line) if _is_day_separator(line, lines) else line for line in lines]
 
 
 def _is_day_separator(line: Line, lines: list[Line]) -> bool:

@@ -2,7 +2,7 @@
 
 from dataclasses import replace
 
-from daycatch.readers.layout.lines import Band, Line, replace_text
+from daycatch.readers.layout.lines import Band, Line, replace_score, replace_text
 
 WEEKDAY_NAMES = ("Monday", "Tuesday", "Wednesday", "Thursday", "Friday", "Saturday", "Sunday")
 SUNDAY_FIRST_NAMES = (WEEKDAY_NAMES[-1], *WEEKDAY_NAMES[:-1])
@@ -16,7 +16,10 @@ def find_weekday_header(band: Band) -> list[Line]:
         for names in HEADER_SEQUENCES:
             run = words[start : start + len(names)]
             if len(run) == len(names) and _is_match(run, names):
-                return [replace_text(word, name) for word, name in zip(run, names, strict=True)]
+                return [
+                    replace_score(replace_text(word, name), 1)
+                    for word, name in zip(run, names, strict=True)
+                ]
     return []
 
 

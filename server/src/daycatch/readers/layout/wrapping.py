@@ -8,7 +8,7 @@ from daycatch.readers.layout.sequences import group_adjacent
 
 # Gaps are in line heights.
 MAX_LINE_GAP = 0.6
-MAX_MID_SENTENCE_GAP = 1.2
+MAX_MID_SENTENCE_GAP = 1.5
 MAX_HEIGHT_RATIO = 1.45
 MIN_CELL_TITLE_RATIO = 1.14
 MIN_PROSE_WORD_COUNT = 4
@@ -23,7 +23,7 @@ _SEPARATOR_PATTERN = re.compile(r":\s|\s[-–—·|]\s|\.{3}")
 
 def group_paragraphs(lines: list[Line]) -> list[list[Line]]:
     """Group `lines`, which are in reading order, where they are stacked closely."""
-    return group_adjacent(lines, _is_same_paragraph)
+    return group_adjacent(lines, is_same_paragraph)
 
 
 def group_wrapped_lines(paragraph: list[Line]) -> list[list[Line]]:
@@ -70,8 +70,8 @@ def _is_same_cell_phrase(upper: Line, lower: Line) -> bool:
     return not ends_with_time and upper.font_size < MIN_CELL_TITLE_RATIO * lower.font_size
 
 
-def _is_same_paragraph(upper: Line, lower: Line) -> bool:
-    if lower.left > upper.right or lower.right < upper.left:
+def is_same_paragraph(upper: Line, lower: Line) -> bool:
+    if lower.left > upper.right or lower.right < upper.left or lower.top < upper.top:
         return False
     is_mid_sentence = is_prose(upper) and _is_mid_sentence(upper, lower)
     is_aligned = (

@@ -1,0 +1,139 @@
+from daycatch.readers.layout.lines import merge_lines
+from tests.readers.layout.pages import create_line, parse_page, read_layout
+
+
+def test_empty_cell_keeps_its_column():
+    lines = parse_page("""
+        Date        Time       Opponent
+        Sat 1/16    9:00 AM    Falcons
+        Sat 1/23               BYE
+        Sun 2/7     1:30 PM    Comets
+    """)
+
+    assert read_layout(lines) == [
+        "Date | Time | Opponent",
+        "Sat 1/16 | 9:00 AM | Falcons",
+        "Sat 1/23 |  | BYE",
+        "Sun 2/7 | 1:30 PM | Comets",
+    ]
+
+
+def test_wrapped_cells_stay_in_their_row():
+    lines = parse_page("""
+        Date            Activity          Time
+        Saturday,       Creek cleanup     9:00 am -
+        September 11    and picnic        12:00 pm
+        Tuesday,        First aid         6:30 pm
+        September 28
+    """)
+
+    assert read_layout(lines)[1:] == [
+        "Saturday, September 11 | Creek cleanup and picnic | 9:00 am - 12:00 pm",
+        "Tuesday, September 28 | First aid | 6:30 pm",
+    ]
+
+
+def test_vertically_centered_cells_stay_in_their_row():
+    lines = parse_page("""
+        Date      Event
+
+                  Trip to the
+        May 4     science museum and
+                  planetarium
+
+        May 11    Book fair
+    """)
+
+    assert read_layout(lines)[1:] == [
+        "May 4 | Trip to the science museum and planetarium",
+        "May 11 | Book fair",
+    ]
+
+
+def test_row_without_a_date_takes_the_date_above():
+    lines = parse_page("""
+        Mon 14 June    09:00    English
+                       13:30    Biology
+        Tue 15 June    09:00    Maths
+    """)
+
+    assert read_layout(lines)[1] == "Mon 14 June | 13:30 | Biology"
+
+
+def test_centered_date_also_covers_the_row_above_it():
+    lines = parse_page("""
+        Tue 15 June    09:00    Maths
+                       09:00    French
+        Wed 16 June    11:15    Chemistry
+                       13:30    History
+    """)
+
+    assert read_layout(lines)[1] == "Wed 16 June | 09:00 | French"
+
+
+def test_placeholder_date_starts_its_own_row():
+    lines = parse_page("""
+        May 1     Semifinal
+        TBD       Team party
+        May 15    Final
+    """)
+
+    assert read_layout(lines) == ["May 1 | Semifinal", "TBD | Team party", "May 15 | Final"]
+
+
+def test_spanning_cell_does_not_merge_the_columns_of_other_rows():
+    lines = parse_page("""
+        Date      Opponent    Field    Time
+        May 1     Cubs        North    5:00 PM
+        May 8     No game during the spring break week
+        May 15    Mets        South    6:00 PM
+    """)
+
+    assert read_layout(lines)[3] == "May 15 | Mets | South | 6:00 PM"
+
+
+def test_cells_that_ocr_joined_are_separated():
+    lines = parse_page("""
+        May 1     5:00 PM  Cubs
+        May 8     5:30 PM  Astros
+        May 15
+    """)
+    joined = merge_lines([create_line("6:00 PM", 100, 56), create_line("Mets", 190, 56)])
+
+    assert read_layout([*lines, joined])[2] == "May 15 | 6:00 PM | Mets"
+
+
+def test_caption_and_footer_are_not_cells():
+    lines = parse_page("""
+        Spring
+        Date      Event       Place
+        May 1     Practice    Gym
+        May 8     Photos      Hall
+        Bring a water bottle.
+    """)
+
+    assert read_layout(lines) == [
+        "Spring",
+        "Date | Event | Place",
+        "May 1 | Practice | Gym",
+        "May 8 | Photos | Hall",
+        "Bring a water bottle.",
+    ]
+
+
+def test_labels_beside_values_become_fields():
+    lines = parse_page("""
+        WHEN     Thursday 11 February
+        WHERE    Main Hall
+    """)
+
+    assert read_layout(lines) == ["WHEN: Thursday 11 February", "WHERE: Main Hall"]
+
+
+def test_labels_above_values_become_fields():
+    lines = parse_page("""
+        When               Time        Where
+        Sunday, July 25    1:30-4pm    Swim Club
+    """)
+
+    assert read_layout(lines) == ["When: Sunday, July 25", "Time: 1:30-4pm", "Where: Swim Club"]
