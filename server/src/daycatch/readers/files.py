@@ -1,6 +1,5 @@
 """Chooses the reader for a file."""
 
-from daycatch.core.limits import MAX_SOURCE_TEXT_LENGTH
 from daycatch.extraction.document import ExtractionContext, SourceDocument
 from daycatch.readers.audio.reader import read_audio
 from daycatch.readers.errors import ReaderError, ReaderErrorCode
@@ -11,7 +10,7 @@ from daycatch.readers.media_types import (
     PDF_MEDIA_TYPE,
     detect_media_type,
 )
-from daycatch.readers.text import decode_text
+from daycatch.readers.text import decode_text, validate_text_length
 from daycatch.readers.web.page import read_html
 
 
@@ -40,15 +39,7 @@ def read_content(
     text = decode_text(data, charset)
     is_html = media_type == HTML_MEDIA_TYPE
     document = read_html(text, context) if is_html else SourceDocument.from_text(text)
-    _validate_text_length(document.text)
-    return document
-
-
-def _validate_text_length(text: str) -> None:
-    if not text.strip():
+    if not document.text.strip():
         raise ReaderError(ReaderErrorCode.NO_READABLE_TEXT, "text is blank")
-    if len(text) > MAX_SOURCE_TEXT_LENGTH:
-        raise ReaderError(
-            ReaderErrorCode.TEXT_TOO_LONG,
-            f"text length is {len(text)}, limit is {MAX_SOURCE_TEXT_LENGTH}",
-        )
+    validate_text_length(len(document.text))
+    return document

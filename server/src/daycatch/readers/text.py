@@ -1,9 +1,12 @@
-"""Text conversions that several readers need."""
+"""Text conversions and checks that several readers need."""
 
 import html
 import re
 
 from bs4.dammit import UnicodeDammit
+
+from daycatch.core.limits import MAX_SOURCE_TEXT_LENGTH
+from daycatch.readers.errors import ReaderError, ReaderErrorCode
 
 # `html.unescape` alone also converts names without a semicolon, such as a URL's "&region=".
 _ENTITY_PATTERN = re.compile(r"&#?\w+;")
@@ -16,6 +19,14 @@ def decode_text(data: bytes, charset: str | None = None) -> str:
     """Decode by byte order mark, else as UTF-8, else as `charset`, else as Windows-1252."""
     encodings = ["utf-8", charset or "utf-8", "windows-1252"]
     return UnicodeDammit(data, user_encodings=encodings).unicode_markup or ""
+
+
+def validate_text_length(text_length: int) -> None:
+    if text_length > MAX_SOURCE_TEXT_LENGTH:
+        raise ReaderError(
+            ReaderErrorCode.TEXT_TOO_LONG,
+            f"text_length is {text_length}, limit is {MAX_SOURCE_TEXT_LENGTH}",
+        )
 
 
 def collapse_whitespace(text: str) -> str:

@@ -57,6 +57,12 @@ def test_reads_text_fields():
     assert event.notes == "Bring glue\nMap <https://school.example/?a=1&region=2>"
 
 
+def test_unescaped_line_break_does_not_lose_event():
+    [event] = read_events(build_event("DESCRIPTION:Fair", "Bring cash", "End: 5pm", START))
+
+    assert format_first_spans([event]) == ["2027-03-05 15:00-16:00"]
+
+
 def test_truncates_long_title():
     [event] = read_events(build_event(START, f"SUMMARY:{'a' * 500}"))
 
@@ -107,10 +113,10 @@ def test_highest_sequence_replaces_earlier_revision():
     assert format_first_spans(events) == ["2027-03-06 10:00-11:00"]
 
 
-def test_keeps_different_events_that_share_uid():
+def test_uid_that_different_events_share_is_dropped():
     events = read_events(build_event("UID:a", START), build_event("UID:a", "DTSTART:20270306"))
 
-    assert len(events) == 2
+    assert [event.uid for event in events] == [None, None]
 
 
 def test_keeps_only_events_that_have_not_ended():

@@ -20,7 +20,7 @@ MARCH_3, MARCH_10, MARCH_17 = (f"2027-03-{day:02} 16:00-17:00" for day in (3, 10
         "FREQ=WEEKLY;BYDAY=WE;UNTIL=20270317T210000Z",
         "FREQ=WEEKLY;UNTIL=20270317",
         "FREQ=WEEKLY;WKST=SU;UNTIL=20270324T155959",
-        "freq=weekly;count=3;",
+        "freq=weekly; count=3;",
     ],
 )
 def test_supported_rule_is_one_series(rule):

@@ -125,6 +125,7 @@ def test_reads_event_page_that_has_login_form():
     assert read_text("<p>Fair on May 1</p><input type='password'>") == "Fair on May 1"
 
 
-def test_rejects_page_with_too_many_tags():
+@pytest.mark.parametrize(("tag", "count"), [("<p>", MAX_TAG_COUNT + 1), ("<font>", 3000)])
+def test_rejects_page_that_cannot_be_parsed_whole(tag, count):
     with expect_reader_error(ReaderErrorCode.PAGE_TOO_LARGE):
-        read_text("<p>" * (MAX_TAG_COUNT + 1))
+        read_text(tag * count)

@@ -160,7 +160,7 @@ def _parse_periods(
 
 def _add_duration(start: datetime, value: str) -> datetime:
     """RFC 5545 counts the days of a duration on the wall clock, and the rest as elapsed time."""
-    duration = vDuration.from_ical(value.upper())
+    duration: timedelta = vDuration.from_ical(value.upper())
     days = timedelta(days=duration.days)
     return ((start + days).astimezone(UTC) + (duration - days)).astimezone(start.tzinfo)
 

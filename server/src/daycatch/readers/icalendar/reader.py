@@ -2,8 +2,9 @@
 
 import re
 import time
-from collections import defaultdict
+from collections import Counter, defaultdict
 from collections.abc import Iterator
+from dataclasses import replace
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
@@ -81,12 +82,22 @@ def _group_entries(
             overrides_by_uid[entry.uid][entry.recurrence_id] = entry
         else:
             masters.append(entry)
-    # Some publishers give all their events one UID, so only a higher SEQUENCE replaces an entry.
-    sequences = {entry.uid: entry.sequence for entry in masters if entry.uid}
-    latest_masters = [
-        entry for entry in masters if entry.sequence >= sequences.get(entry.uid or "", 0)
+    return _select_latest_revisions(masters), overrides_by_uid
+
+
+def _select_latest_revisions(ordered_masters: list[Entry]) -> list[Entry]:
+    sequences = {entry.uid: entry.sequence for entry in ordered_masters}
+    latest_masters = {
+        (entry.uid, entry.start, entry.title): entry
+        for entry in ordered_masters
+        if entry.uid is None or entry.sequence == sequences[entry.uid]
+    }.values()
+    # Some publishers give all their events one UID, which then identifies none of them.
+    uid_counts = Counter(entry.uid for entry in latest_masters)
+    return [
+        entry if uid_counts[entry.uid] == 1 else replace(entry, uid=None)
+        for entry in latest_masters
     ]
-    return latest_masters, overrides_by_uid
 
 
 def _convert_series(

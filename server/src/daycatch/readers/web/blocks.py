@@ -65,7 +65,9 @@ class _BlockWriter:
             self._preformatted_depth -= 1
 
     def write_text(self, text: str | None) -> None:
-        first_line, *other_lines = (text or "").split("\n") if self._preformatted_depth else [text]
+        if not text:
+            return
+        first_line, *other_lines = text.split("\n") if self._preformatted_depth else [text]
         if first_line and (self._lines[-1] or not first_line.isspace()):
             self._lines[-1].append(first_line)
         self._lines += [[line] for line in other_lines]

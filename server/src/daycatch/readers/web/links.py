@@ -18,7 +18,7 @@ _SCHEME_PATTERN = re.compile(r"[a-z][a-z0-9+.-]*://", re.IGNORECASE)
 _WEBCAL_SCHEME_PATTERN = re.compile(r"^webcals?://", re.IGNORECASE)
 _INVISIBLE_CHARACTER_PATTERN = re.compile("[\u200b-\u200f\u202a-\u202e\u2060\ufeff]")
 _TRAILING_PUNCTUATION = ".,;:!?'’*…"
-_BRACKET_PAIRS = ("()", "[]")
+_BRACKET_PAIRS = (("(", ")"), ("[", "]"))
 
 
 def find_links(text: str) -> list[str]:

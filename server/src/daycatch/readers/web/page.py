@@ -25,6 +25,7 @@ def read_html(markup: str, context: ExtractionContext) -> SourceDocument:
     title = _get_metadata(root, "og:title") or collapse_whitespace(root.findtext("head/title", ""))
     description = _get_metadata(root, "og:description") or _get_metadata(root, "description")
     main_content = extract_main_content(root)
+    validate_text_length(int(main_content.xpath("string-length(normalize-space())")))
     if is_login_page(title, main_content):
         raise ReaderError(ReaderErrorCode.PAGE_NEEDS_LOGIN, "page is a login form")
 
@@ -44,12 +45,15 @@ def _parse_html(markup: str) -> HtmlElement:
         raise ReaderError(
             ReaderErrorCode.PAGE_TOO_LARGE, f"tag_count is {tag_count}, limit is {MAX_TAG_COUNT}"
         )
-    # Without `huge_tree`, text nested in more than 256 unclosed tags is dropped silently.
+    # Without `huge_tree`, the parser stops at 256 nested tags, which unclosed tags soon reach.
     parser = HTMLParser(encoding="utf-8", remove_comments=True, remove_pis=True, huge_tree=True)
     try:
-        return document_fromstring(markup.encode(), parser=parser)
+        root = document_fromstring(markup.encode(), parser=parser)
     except ParserError as error:
         raise ReaderError(ReaderErrorCode.NO_READABLE_TEXT, "page has no elements") from error
+    if parser.error_log.filter_from_fatals():
+        raise ReaderError(ReaderErrorCode.PAGE_TOO_LARGE, "parser stopped at its nesting limit")
+    return root
 
 
 def _get_metadata(root: HtmlElement, name: str) -> str:
