@@ -132,6 +132,14 @@ class ConflictChecker:
         self, schedule: Schedule, spans: list[Span], other_drafts: Sequence[DraftOccurrence]
     ) -> list[Span]:
         """Return the nearest times of the same day at which every checked occurrence is free."""
+        reach = MAX_FREE_TIME_STEP_COUNT * FREE_TIME_STEP
+        busy_spans = {
+            conflict.span
+            for span in spans
+            for conflict in self._list_conflicts(
+                Span(span.start - reach, span.end + reach), other_drafts
+            )
+        }
         offsets = (
             direction * step_count * FREE_TIME_STEP
             for step_count in range(1, MAX_FREE_TIME_STEP_COUNT + 1)
@@ -140,8 +148,8 @@ class ConflictChecker:
         free_offsets = (
             offset
             for offset in offsets
-            if self._is_suitable_time(schedule, spans[0], offset)
-            and not any(self._list_conflicts(span.shift(offset), other_drafts) for span in spans)
+            if not any(any(map(span.shift(offset).overlaps, busy_spans)) for span in spans)
+            and self._is_suitable_time(schedule, spans[0], offset)
         )
         return [
             schedule.span.shift(offset) for offset in sorted(islice(free_offsets, FREE_TIME_COUNT))

@@ -3,6 +3,8 @@
 from collections.abc import Callable
 from datetime import datetime
 
+from pymysql.constants import FIELD_TYPE
+from pymysql.converters import conversions
 from sqlalchemy import Engine, create_engine, make_url
 from sqlalchemy.orm import Session
 
@@ -12,6 +14,9 @@ Clock = Callable[[], datetime]
 
 POOL_SIZE = 10
 MAX_POOL_OVERFLOW = 40
+
+# PyMySQL's own DATETIME decoder is a regular expression, and a large part of reading a row.
+_CONVERSIONS = conversions | {FIELD_TYPE.DATETIME: datetime.fromisoformat}
 
 
 def create_database_engine(database_url: str) -> Engine:
@@ -23,6 +28,7 @@ def create_database_engine(database_url: str) -> Engine:
         pool_size=POOL_SIZE,
         max_overflow=MAX_POOL_OVERFLOW,
         hide_parameters=True,
+        connect_args={"conv": _CONVERSIONS},
     )
 
 
