@@ -113,6 +113,13 @@ class PartialDate:
         other_fields = (self.day, self.week_ordinal, self.day_offset)
         return self.weekday is not None and other_fields == (None, None, None)
 
+    @property
+    def is_definite(self) -> bool:
+        """Whether this can only be a date, unlike "3/4" and "the 5th"."""
+        if self.is_numeric:
+            return self.year is not None or self.weekday is not None
+        return self.month is not None
+
 
 @dataclass(frozen=True, slots=True)
 class Holiday:

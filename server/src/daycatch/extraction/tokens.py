@@ -1,6 +1,6 @@
 """The unit of text that every stage shares."""
 
-from collections.abc import Sequence
+from collections.abc import Sequence, Set
 from typing import NamedTuple
 
 LINE_BREAK = "\n"
@@ -38,13 +38,43 @@ def get_token(tokens: Tokens, index: int) -> Token:
     return tokens[index] if 0 <= index < len(tokens) else BOUNDARY
 
 
+def get_word(tokens: Tokens, index: int) -> str:
+    """Return "" for an `index` outside `tokens`."""
+    return tokens[index].word if 0 <= index < len(tokens) else ""
+
+
+def get_preceding(tokens: Tokens, index: int, max_count: int) -> Tokens:
+    return tokens[max(index - max_count, 0) : index]
+
+
+def list_words(tokens: Tokens) -> list[str]:
+    return [token.word for token in tokens]
+
+
+def has_word(tokens: Tokens, words: Set[str]) -> bool:
+    return not words.isdisjoint(list_words(tokens))
+
+
+def has_node(tokens: Tokens, *node_types: type) -> bool:
+    return any(token.key in node_types for token in tokens)
+
+
+def find_word(tokens: Tokens, words: Set[str]) -> int | None:
+    """Return the index of the first token that is one of `words`."""
+    return next((index for index, token in enumerate(tokens) if token.word in words), None)
+
+
+def add_leading_space(tokens: Tokens) -> list[Token]:
+    return [tokens[0]._replace(space_count=1), *tokens[1:]]
+
+
 def join_text(tokens: Tokens) -> str:
     parts = [f" {token.text}" if token.space_count else token.text for token in tokens]
     return "".join(parts).strip()
 
 
 def join_words(tokens: Tokens) -> str:
-    return " ".join([token.word for token in tokens])
+    return " ".join(list_words(tokens))
 
 
 def merge_tokens(tokens: Tokens, node: object) -> Token:

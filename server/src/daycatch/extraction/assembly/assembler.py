@@ -1,10 +1,10 @@
 """Runs the passes of the assemble stage in order."""
 
 from dataclasses import dataclass
-from itertools import pairwise
 
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention, list_mentions
+from daycatch.extraction.assembly.day_headings import apply_day_headings
 from daycatch.extraction.assembly.details import locations
 from daycatch.extraction.assembly.details.naming import assign_titles
 from daycatch.extraction.assembly.details.notes import collect_notes
@@ -20,13 +20,10 @@ from daycatch.extraction.assembly.linking.defaults import (
     find_document_zone,
 )
 from daycatch.extraction.assembly.linking.linker import link_mentions
+from daycatch.extraction.assembly.linking.non_events import find_empty_days
 from daycatch.extraction.assembly.linking.opening_hours import find_opening_hours
 from daycatch.extraction.assembly.linking.periods import apply_periods
-from daycatch.extraction.assembly.linking.plausibility import (
-    find_empty_days,
-    split_by_plausibility,
-)
-from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.assembly.linking.plausibility import split_by_plausibility
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import join_text
 
@@ -44,7 +41,7 @@ class Assembly:
 
 
 def assemble_candidates(lines: list[Line]) -> Assembly:
-    mentions = list_mentions(lines)
+    mentions = list_mentions(apply_day_headings(lines))
     opening_hours = find_opening_hours(mentions)
     defaults = [mention for mention in find_defaults(mentions) if mention not in opening_hours]
     skipped = opening_hours.union(defaults, find_empty_days(mentions))
@@ -53,7 +50,7 @@ def assemble_candidates(lines: list[Line]) -> Assembly:
     apply_defaults(candidates, defaults)
 
     zone = find_document_zone(mentions)
-    blocks = list(list_surroundings(candidates, mentions))
+    blocks = list_surroundings(candidates, mentions)
     for block in blocks:
         block.candidate.timing = block.candidate.timing._replace(zone=zone)
         block.candidate.context += block.section[-MAX_CONTEXT_MENTION_COUNT:]
@@ -72,26 +69,13 @@ def _describe_candidates(
     for block in blocks:
         block.candidate.location = locations.find_own_location(block.candidate)
     qualify_titles(blocks, headings)
-    is_only_event = (
-        sum(
-            Cue.DEADLINE not in block.candidate.cues and not block.candidate.is_cancelled
-            for block in blocks
-        )
-        == 1
-    )
     for block in blocks:
-        block.candidate.notes = collect_notes(block, is_only_event=is_only_event)
+        block.candidate.notes = collect_notes(block)
         block.candidate.location = (
             block.candidate.location
-            or locations.find_nearby_location(block, title_sources, is_only_event=is_only_event)
+            or locations.find_nearby_location(block, title_sources)
             or locations.find_shared_location(block, defaults)
             or block.candidate.last.description.spare_name
-            or locations.find_letterhead(headings, block)
+            or locations.find_letterhead(block, headings)
         )
-    candidates = [block.candidate for block in blocks]
-    for source, target in [*pairwise(candidates), *pairwise(reversed(candidates))]:
-        is_in_same_paragraph = (
-            source.first.line.paragraph_index == target.first.line.paragraph_index
-        )
-        if source.title == target.title and is_in_same_paragraph:
-            target.location = target.location or source.location
+    locations.share_locations([block.candidate for block in blocks])

@@ -49,9 +49,18 @@ class Candidate:
         return self.mentions[-1]
 
     @property
+    def is_deadline(self) -> bool:
+        return Cue.DEADLINE in self.cues
+
+    @property
+    def is_deadline_or_closure(self) -> bool:
+        """Neither takes a time or a venue from the text around it."""
+        return self.is_deadline or Cue.CLOSURE in self.cues
+
+    @property
     def is_aside(self) -> bool:
         """Whether this is a "no class Feb 15" or "RSVP by Friday" among another event's fields."""
-        return (self.is_cancelled or Cue.DEADLINE in self.cues) and not self.first.line.is_paragraph
+        return (self.is_cancelled or self.is_deadline) and not self.first.line.is_paragraph
 
     @property
     def specific_nouns(self) -> set[str]:
@@ -72,7 +81,8 @@ class Candidate:
         tokens = [
             item.tokens[anchor.token_index] for item in self.mentions for anchor in item.anchors
         ]
-        return tuple(dict.fromkeys(TextRange(token.start, token.end) for token in tokens))
+        ranges = [TextRange(token.start, token.end) for token in tokens if token.end > token.start]
+        return tuple(dict.fromkeys(ranges))
 
     def fill_timing(self, timing: Timing) -> None:
         self.timing = self.timing.fill_from(timing)

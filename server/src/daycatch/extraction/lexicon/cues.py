@@ -1,11 +1,11 @@
 """Phrases that change what a nearby date or time means."""
 
-from enum import Enum, auto
+from enum import StrEnum, auto
 
 from daycatch.extraction.lexicon.entries import split_pairs, split_words
 
 
-class Cue(Enum):
+class Cue(StrEnum):
     # These apply to the date or time that follows them.
     START = auto()
     FROM = auto()
@@ -100,7 +100,7 @@ CUE_PHRASES = {
         im working, not great, not good, no can do""",
     Cue.CLOSURE: """no school, no classes, closed, closure, no preschool, no daycare, no nursery,
         no kindergarten, no kinder, no childcare, no aftercare, no students, close early,
-        closes early, closing early""",
+        closes early, closing early, off school""",
     Cue.DEADLINE: "due, deadline, rsvp, no later than, closes, expires, last day to, cutoff",
     Cue.PAST: """was, were, had, did, went, came, won, lost, beat, drew, scored, raised, took, saw,
         enjoyed, loved, visited, attended, joined, played, helped, travelled, traveled, celebrated,

@@ -10,7 +10,7 @@ def split_words(text: str) -> frozenset[str]:
     return frozenset(text.split())
 
 
-def split_phrases(text: str) -> frozenset[str]:
+def split_entries(text: str) -> frozenset[str]:
     """Split comma-separated phrases."""
     return frozenset(" ".join(phrase.split()) for phrase in text.split(","))
 
@@ -20,7 +20,7 @@ def index_phrases(phrases_by_value: Mapping[Value, str]) -> dict[str, Value]:
     return {
         phrase: value
         for value, phrases in phrases_by_value.items()
-        for phrase in sorted(split_phrases(phrases))
+        for phrase in sorted(split_entries(phrases))
     }
 
 

@@ -134,7 +134,8 @@ HEADING_WORDS = SCHEDULE_NOUNS | split_words(
 
 # Nouns that a sports schedule uses for one kind of event.
 MATCH_NOUNS = VERSUS_WORDS | split_words(
-    "game match fixture race round final semifinal playoff championship scrimmage cup kickoff"
+    """game match fixture race round final semifinal playoff championship scrimmage cup kickoff
+    doubleheader"""
 )
 
 UPPER_CASE_WORDS = split_words(
@@ -191,3 +192,7 @@ COURSE_NOUNS = PERIOD_NOUNS | split_words(
 
 
 BOOKING_NOUNS = split_words("booking order")
+
+
+# Alone, these name the venue that a family goes to every day, which needs no location.
+OWN_VENUES = split_words("school daycare nursery preschool")

@@ -130,3 +130,9 @@ HOSTING_VERBS = split_words(
     """has have having got host hosts hosting hold holding offer offering lead present organizing
     organising throwing"""
 )
+
+
+# Words that end in "ed" without putting their sentence in the past.
+TENSELESS_WORDS = split_words("invited excited wanted signed closed dismissed need needed red bed")
+
+MODAL_VERBS = split_words("may might could can cannot not")

@@ -1,11 +1,11 @@
 """Labels of form fields, email headers and table columns."""
 
-from enum import Enum, auto
+from enum import StrEnum, auto
 
-from daycatch.extraction.lexicon.entries import index_phrases, split_phrases, split_words
+from daycatch.extraction.lexicon.entries import index_phrases, split_entries, split_words
 
 
-class Label(Enum):
+class Label(StrEnum):
     TITLE = auto()
     SUBJECT = auto()
     WHEN = auto()
@@ -29,7 +29,7 @@ FIELD_LABELS = index_phrases(
         Label.SUBJECT: "subject, re",
         Label.WHEN: """when, date, dates, day, days, time, times, date and time, date & time,
             date / time, day / time, day & time, start time, appointment date, appointment time,
-            event date, duration, length, schedule, meets, day and time, days & times,
+            event date, duration, length, day and time, days & times,
             dates & times""",
         Label.END: "end time, end date, finish time",
         Label.LOCATION: "where, location, venue, place, address, room, site, facility",
@@ -76,7 +76,7 @@ STATUS_WORDS = split_words("bye cancelled canceled postponed no")
 
 
 # On a line of its own, each of these applies to the date or time on the next line.
-STAGE_LABELS = split_phrases(
+STAGE_LABELS = split_entries(
     """check - in, check in, checkin, check - out, check out, checkout, depart, departs, departure,
     arrive, arrives, arrival, starts, ends, doors, previous, previously, was, now, new"""
 )

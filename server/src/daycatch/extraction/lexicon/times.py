@@ -1,7 +1,7 @@
 """Words for times of day, units, time zones and repetition."""
 
 from daycatch.core.recurrence import Frequency
-from daycatch.extraction.lexicon.entries import index_phrases, split_words
+from daycatch.extraction.lexicon.entries import index_phrases, split_entries, split_words
 from daycatch.extraction.nodes import ClockTime, DayPart, Duration, Meridiem, Repeat, Unit, Zone
 
 MERIDIEMS = index_phrases({Meridiem.AM: "am, a.m, a. m", Meridiem.PM: "pm, p.m, p. m"})
@@ -119,12 +119,14 @@ CORRECTION_ENDINGS = split_words("it that not mean meant actually or no sorry wa
 REPLY_PREFIXES = CORRECTION_ENDINGS | split_words(". ? ! : * say like maybe to now do of for")
 
 # A duration beside one of these words is not the length of an event.
-NON_LENGTH_PREFIXES = split_words(
-    """within least than under over first every after arrive twice once times"""
+NON_LENGTH_PREFIXES = split_entries(
+    """within, least, than, under, over, first, the last, the past, every, after, arrive, once,
+    twice, times"""
 )
-NON_LENGTH_SUFFIXES = split_words(
-    """early earlier before beforehand prior ahead late later after ago notice delay delayed away
-    drive per cancellation grace left of"""
+NON_LENGTH_SUFFIXES = split_entries(
+    """early, earlier, before, beforehand, prior, ahead, in advance, late, later, after, ago,
+    notice, delay, delayed, away, drive, per, cancellation, grace, left, of, a day, a week,
+    a month, a night, and older, to complete, to walk, to park"""
 )
 
 

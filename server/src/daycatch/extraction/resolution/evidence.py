@@ -7,7 +7,7 @@ from daycatch.extraction.lexicon.times import DAY_PARTS, EVENING_EVENTS, MERIDIE
 from daycatch.extraction.nodes import Meridiem, Number, TimeSpan
 from daycatch.extraction.resolution.times import MeridiemHints
 from daycatch.extraction.resolution.upcoming import SUPPORTED_YEARS
-from daycatch.extraction.tokens import get_token
+from daycatch.extraction.tokens import get_word
 from daycatch.extraction.words import is_sentence
 
 
@@ -43,7 +43,7 @@ def read_heading_years(mentions: list[Mention]) -> tuple[int, ...]:
                 and not is_sentence(tokens)
             ):
                 year = token.node.value
-                is_season = get_token(tokens, index + 2).word in (str(year + 1), str(year + 1)[2:])
+                is_season = get_word(tokens, index + 2) in (str(year + 1), str(year + 1)[2:])
                 return (year, year + 1) if is_season else (year,)
     return ()
 

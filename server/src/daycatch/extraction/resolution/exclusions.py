@@ -49,9 +49,7 @@ def _is_about(cancellation: Resolution, series: Resolution) -> bool:
     )
     if activities and series_activities and not activities & series_activities:
         return False
-    is_in_same_paragraph = (
-        candidate.first.line.paragraph_index == series.candidate.last.line.paragraph_index
-    )
+    is_in_same_paragraph = candidate.first.shares_paragraph_with(series.candidate.last)
     is_next_to_series = (
         is_in_same_paragraph
         and abs(candidate.first.line_index - series.candidate.last.line_index) <= 1

@@ -3,7 +3,6 @@
 from datetime import datetime
 
 from daycatch.extraction.assembly.candidate import Candidate
-from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import SCHEDULE_NOUNS
 from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS
 from daycatch.extraction.nodes import Meridiem
@@ -41,4 +40,4 @@ def _is_dateline(candidate: Candidate) -> bool:
     is_entry = mention.line.is_row or (
         mention.anchors[0].token_index == 0 and candidate.names_event
     )
-    return bool(has_year) and not is_entry and not candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}
+    return bool(has_year) and not is_entry and not candidate.is_deadline_or_closure

@@ -7,18 +7,21 @@ from daycatch.extraction.lexicon.events import (
     STREET_NOUNS,
     VENUE_NOUNS,
 )
-from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, TIME_PREPOSITIONS
+from daycatch.extraction.lexicon.grammar import TIME_PREPOSITIONS
 from daycatch.extraction.lexicon.times import CORRECTION_ENDINGS, REPLY_PREFIXES, START_WORDS
 from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan, Unit
 from daycatch.extraction.rules.engine import Match, Rule
 from daycatch.extraction.rules.times import build_definite_time, to_clock_time
-from daycatch.extraction.tokens import Token, get_token
-from daycatch.extraction.words import is_topic_word
+from daycatch.extraction.tokens import Token, get_word
+from daycatch.extraction.words import ends_phrase, is_topic_word
 
 DAY_KEYS = (DateList, Repeat)
 MAX_STREET_NAME_LENGTH = 3
 MAX_CORRECTION_LENGTH = 9
 MAX_NOTE_LENGTH = 12
+
+
+_COUNTING_WORDS = (NUMBERED_EVENT_NOUNS - ACTIVITY_NOUNS) | {"for", "of"}
 
 
 def build_time(number: Number) -> TimeSpan | None:
@@ -27,6 +30,7 @@ def build_time(number: Number) -> TimeSpan | None:
 
 
 def build_possible_time(number: Number) -> TimeSpan | None:
+    """Return a bare time, which counts only if its event has no other."""
     time = to_clock_time(number)
     is_plausible = time and time.minute % 5 == 0 and time.meridiem is None
     return TimeSpan(time) if time and is_plausible and number != Number(1) else None
@@ -37,10 +41,8 @@ def build_definite_span(span: TimeSpan) -> TimeSpan | None:
     return TimeSpan(start, span.end) if start and span.is_bare else None
 
 
-def ends_phrase(token: Token) -> bool:
-    if token.word in ("of", "+"):
-        return False
-    return token.node is not None or token.is_punctuation or token.word in NON_TOPIC_WORDS
+def can_follow_time(token: Token) -> bool:
+    return ends_phrase(token) and token.word not in ("of", "+")
 
 
 def is_standalone(match: Match) -> bool:
@@ -49,7 +51,7 @@ def is_standalone(match: Match) -> bool:
     if not following.space_count and (following.word.isalnum() or following.word == "-"):
         return False
     for distance in range(1, MAX_STREET_NAME_LENGTH + 1):
-        if ends_phrase(match.get_next(distance)):
+        if can_follow_time(match.get_next(distance)):
             break
         if match.get_next(distance + 1).word in STREET_NOUNS:
             return match.first.key is not Number
@@ -60,7 +62,7 @@ def follows_time_preposition(match: Match) -> bool:
     preposition = match.get_previous().word
     if preposition not in TIME_PREPOSITIONS | START_WORDS or not is_standalone(match):
         return False
-    return ends_phrase(match.get_next()) or (
+    return can_follow_time(match.get_next()) or (
         preposition in ("at", "@") and match.get_next().word not in ("of", "point")
     )
 
@@ -81,42 +83,49 @@ def is_beside_day(match: Match) -> bool:
     return False
 
 
-def is_possible_time(match: Match) -> bool:
-    """Accept a number that may be a time if its event has no other: "dentist 3 friday", "10?"."""
+def is_before_day(match: Match) -> bool:
+    """Accept "dentist 3 friday", but not "Game 3 Friday" or "table for 3 on Friday"."""
+    previous, following = match.get_previous(), match.get_next()
+    day = match.get_next(2) if following.word == "on" else following
+    return (
+        day.key in DAY_KEYS and match.first.space_count > 0 and previous.word not in _COUNTING_WORDS
+    )
+
+
+def is_reply(match: Match) -> bool:
+    """Accept a number that is a message, or the end of one: "10?", "can we say 9"."""
     previous, following = match.get_previous(), match.get_next()
     if (
         not is_standalone(match)
-        or following.key is Unit
-        or (following.word in (":", "on") and match.get_next(2).key is Number)
+        or not can_follow_time(following)
+        or following.word in (")", "x", "&", "/")
     ):
         return False
-    if following.key in DAY_KEYS or (following.word == "on" and match.get_next(2).key in DAY_KEYS):
-        is_count = (
-            previous.word in ("for", "of") or previous.word in NUMBERED_EVENT_NOUNS - ACTIVITY_NOUNS
-        )
-        return bool(match.first.space_count) and not is_count
-    if previous.word in ("for", "of") and match.get_previous(2).word not in ("booked", "instead"):
+    # "2 year old", "1:1", "7 on 7"
+    if following.key is Unit or (following.word in (":", "on") and match.get_next(2).key is Number):
         return False
-    starts_reply = (
-        not previous.word
-        or (previous.word == "," and following.word == "?")
-        or previous.word in REPLY_PREFIXES
-    )
-    return (
-        starts_reply
-        and (previous.word != ":" or bool(match.first.space_count))
-        and ends_phrase(following)
-        and following.word not in (")", "x", "&", "/")
-    )
+    if previous.word in ("for", "of"):
+        return match.get_previous(2).word in ("booked", "instead")
+    if previous.word == ",":
+        return following.word == "?"
+    return not previous.word or (previous.word in REPLY_PREFIXES and not is_ratio(match))
+
+
+def is_ratio(match: Match) -> bool:
+    return match.get_previous().word == ":" and not match.first.space_count
 
 
 def is_corrected_time(match: Match) -> bool:
     """Accept the "five" of "at four, no wait, five"."""
     earlier = [match.get_previous(distance) for distance in range(1, MAX_CORRECTION_LENGTH)]
     words = [token for token in earlier if not token.is_punctuation]
-    if not words or words[0].word not in CORRECTION_ENDINGS or not ends_phrase(match.get_next()):
+    if (
+        not words
+        or words[0].word not in CORRECTION_ENDINGS
+        or not can_follow_time(match.get_next())
+    ):
         return False
-    if words[0].word in ("it", "that") and get_token(words, 1).word != "make":
+    if words[0].word in ("it", "that") and get_word(words, 1) != "make":
         return False
     return any(token.key is TimeSpan or token.word in ("at", "@") for token in earlier)
 
@@ -161,7 +170,8 @@ BARE_TIME_RULES = (
     Rule((Number,), build_time, follows_event_noun),
     Rule((Number,), build_time, follows_time_preposition),
     Rule((Number,), build_time, is_beside_day),
-    Rule((Number,), build_possible_time, is_possible_time),
+    Rule((Number,), build_possible_time, is_before_day),
+    Rule((Number,), build_possible_time, is_reply),
     Rule((Number,), build_possible_time, ends_untimed_note),
     Rule((TimeSpan,), build_definite_span, follows_time_preposition),
     Rule((TimeSpan,), build_definite_span, is_beside_day),

@@ -5,9 +5,10 @@ A list has no bounded length, so this layer is a function instead of a set of pa
 
 from dataclasses import replace
 
-from daycatch.extraction.lexicon.grammar import LIST_WORDS, NON_TOPIC_WORDS, TIME_PREPOSITIONS
+from daycatch.extraction.lexicon.grammar import LIST_WORDS, TIME_PREPOSITIONS
 from daycatch.extraction.nodes import DateList, DateSpan, Number, Ordinal, PartialDate
-from daycatch.extraction.tokens import Token, Tokens, get_token, merge_tokens
+from daycatch.extraction.tokens import Token, Tokens, get_token, get_word, merge_tokens
+from daycatch.extraction.words import ends_phrase
 
 MAX_SEPARATOR_LENGTH = 2
 
@@ -35,7 +36,7 @@ def _read_leading_days(
     next_day = date.day if is_day_first else None
     while next_day and index - 2 >= min_index and tokens[index - 1].word in LIST_WORDS:
         number = tokens[index - 2].node
-        is_hour = get_token(tokens, index - 3).word in TIME_PREPOSITIONS
+        is_hour = get_word(tokens, index - 3) in TIME_PREPOSITIONS
         if is_hour or not isinstance(number, Number | Ordinal) or not 0 < number.value < next_day:
             break
         next_day, index = number.value, index - 2
@@ -48,11 +49,10 @@ def _read_following_items(tokens: Tokens, index: int, span: DateSpan) -> tuple[i
     while True:
         item_index = end
         while (
-            get_token(tokens, item_index).word in LIST_WORDS
-            and item_index < end + MAX_SEPARATOR_LENGTH
+            get_word(tokens, item_index) in LIST_WORDS and item_index < end + MAX_SEPARATOR_LENGTH
         ):
             item_index += 1
-        if get_token(tokens, end).word == ";" and _is_last_date(tokens, end + 1):
+        if get_word(tokens, end) == ";" and _is_last_date(tokens, end + 1):
             item_index += 1
         item = _read_item(tokens, item_index, spans[-1], has_separator=item_index > end)
         if item is None:
@@ -82,9 +82,9 @@ def _read_item(
         return node if (node.first.day is None) == (previous.day is None) else None
     if not isinstance(node, Number | Ordinal) or previous.day is None:
         return None
-    ends_item = following.node or following.is_punctuation or following.word in NON_TOPIC_WORDS
+
     is_day = (has_separator or isinstance(node, Ordinal)) and previous.day < node.value <= 31
-    if is_day and (ends_item or tokens[index - 1].word in ("and", "&")):
+    if is_day and (ends_phrase(following) or tokens[index - 1].word in ("and", "&")):
         return DateSpan(PartialDate(day=node.value))
     return None
 

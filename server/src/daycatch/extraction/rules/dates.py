@@ -4,23 +4,19 @@ from dataclasses import replace
 
 from daycatch.core.recurrence import LAST_WEEK_ORDINAL
 from daycatch.extraction.lexicon.events import NUMBERED_EVENT_NOUNS
-from daycatch.extraction.lexicon.grammar import NON_TOPIC_WORDS, RANGE_WORDS
+from daycatch.extraction.lexicon.grammar import RANGE_WORDS
 from daycatch.extraction.nodes import (
     ClockTime,
     DayName,
-    DayPart,
-    Duration,
     Month,
     Number,
     Ordinal,
     PartialDate,
-    Unit,
 )
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 from daycatch.extraction.tokens import CELL_BREAK
 
 DAY = match_any(Number, Ordinal)
-DATE_PREPOSITIONS = match_any("on", "by", "until", "due", "from", "for", "is", "to", "through")
 RECENT_YEARS = range(1900, 2101)
 
 
@@ -42,10 +38,6 @@ def build_compact_date(day: Number, month: Month, year: Number) -> PartialDate |
 def build_dashed_date(first: Number, second: Number) -> PartialDate | None:
     is_valid = 1 <= min(first.value, second.value) <= 12 and max(first.value, second.value) <= 31
     return PartialDate(None, first.value, second.value, is_numeric=True) if is_valid else None
-
-
-def build_day(day: Number | Ordinal) -> PartialDate | None:
-    return PartialDate(day=day.value) if 1 <= day.value <= 31 else None
 
 
 def build_nth_weekday(ordinal: Ordinal, name: DayName, month: Month) -> PartialDate | None:
@@ -98,58 +90,6 @@ def is_day_before_month(match: Match) -> bool:
     )
 
 
-def is_day_of_month(match: Match) -> bool:
-    """Accept "on the 5th" and "Sat 21st", but not "the first game" or "5th birthday"."""
-    previous, following = match.get_previous(), match.get_next()
-    if (
-        following.key in (DayName, Unit, DayPart)
-        or (following.key is Duration and match.last.word == "first")
-        or following.word in ("one", "time", "place")
-    ):
-        return previous.key is DayName and not match.last.word.isalpha()
-    if following.word in ("and", "&", "/") and match.get_next(3).key is DayName:
-        return False
-    has_article, is_word = match.first.word == "the", match.last.word[0].isalpha()
-    follows_day_name = DayName in (
-        previous.key,
-        match.get_previous(2).key if previous.is_punctuation else None,
-    )
-    ends_phrase = (
-        following.node is not None or following.is_punctuation or following.word in NON_TOPIC_WORDS
-    )
-    if is_word:
-        return (follows_day_name and (has_article or ends_phrase)) or (has_article and ends_phrase)
-    if follows_day_name or following.key is ClockTime:
-        return True
-    if has_article:
-        return ends_phrase or (previous.word == "on" and following.word != "floor")
-    return ends_phrase and (
-        previous.word in DATE_PREPOSITIONS or following.word in ("of", "at", "is", "works")
-    )
-
-
-def is_day_after_day_name(match: Match) -> bool:
-    """Accept "Wed 17", whose number cannot be a 12-hour time, and "Wed 3 at 4pm"."""
-    number, following = match.first.node, match.get_next()
-    if match.get_previous().key is not DayName or not isinstance(number, Number):
-        return False
-    has_own_time = following.key is ClockTime or (
-        following.word in ("at", "@", ",") and match.get_next(2).key is ClockTime
-    )
-    return has_own_time or (number.value > 12 and bool(number.digits))
-
-
-def is_day_in_month_row(match: Match) -> bool:
-    previous, following = match.get_previous(), match.get_next()
-    starts_time_range = following.word in RANGE_WORDS and match.get_next(2).key is ClockTime
-    if match.first.word[0].isalpha() or (starts_time_range and not following.space_count):
-        return False
-    ends_weekday_range = (
-        match.get_previous(2).word in RANGE_WORDS and match.get_previous(3).key is DayName
-    )
-    return (previous.key is DayName and not ends_weekday_range) or previous.word in ("", CELL_BREAK)
-
-
 def is_last_month(match: Match) -> bool:
     return match.get_previous().word in ("through", "thru")
 
@@ -199,8 +139,6 @@ DATE_RULES = (
         is_unspaced,
     ),
     Rule((Number, "-", Number), build_dashed_date, is_dashed_date),
-    Rule((Maybe("the"), Ordinal), build_day, is_day_of_month),
-    Rule((Number,), build_day, is_day_after_day_name),
     Rule((Maybe("the"), "end", "of", Month), lambda month: PartialDate(month=month.value)),
     Rule((Month,), lambda month: PartialDate(month=month.value), is_last_month),
     Rule((Maybe("the"), Ordinal, DayName, match_any("of", "in"), Month), build_nth_weekday),
@@ -210,8 +148,6 @@ DATE_RULES = (
     ),
 )
 
-# Under a month heading, a row's leading number is its day.
-MONTH_ROW_RULES = (Rule((DAY,), build_day, is_day_in_month_row),)
 
 YEAR_RULES = (
     Rule(

@@ -5,6 +5,7 @@ from collections.abc import Callable
 from daycatch.extraction.rules import dates, durations, numbers, relative_dates, reminders, times
 from daycatch.extraction.rules.bare_times import BARE_TIME_RULES
 from daycatch.extraction.rules.date_lists import merge_date_lists
+from daycatch.extraction.rules.days_of_month import DAY_OF_MONTH_RULES, MONTH_ROW_RULES
 from daycatch.extraction.rules.engine import Layer
 from daycatch.extraction.rules.month_ranges import MONTH_RANGE_RULES
 from daycatch.extraction.rules.ranges import RANGE_RULES
@@ -19,9 +20,15 @@ _VALUE_LAYERS: Layers = (
     Layer(numbers.COMPOUND_NUMBER_RULES),
     Layer(numbers.SPELLED_YEAR_RULES, numbers.LITERAL_RULES, times.SPOKEN_TIME_RULES),
     Layer(times.MERIDIEM_RULES, durations.DURATION_RULES, reminders.REMINDER_OFFSET_RULES),
-    Layer(dates.DATE_RULES, MONTH_RANGE_RULES, times.ZONE_RULES, durations.COMPOUND_DURATION_RULES),
+    Layer(
+        dates.DATE_RULES,
+        DAY_OF_MONTH_RULES,
+        MONTH_RANGE_RULES,
+        times.ZONE_RULES,
+        durations.COMPOUND_DURATION_RULES,
+    ),
 )
-_MONTH_ROW_LAYERS: Layers = (Layer(dates.MONTH_ROW_RULES),)
+_MONTH_ROW_LAYERS: Layers = (Layer(MONTH_ROW_RULES),)
 _PHRASE_LAYERS: Layers = (
     Layer(dates.YEAR_RULES, relative_dates.WEEKDAY_RULES, reminders.REMINDER_RULES),
     Layer(relative_dates.OFFSET_RULES, dates.COMBINED_DATE_RULES),

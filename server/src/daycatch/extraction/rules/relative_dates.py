@@ -18,12 +18,23 @@ from daycatch.extraction.nodes import (
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 
 NEXT = match_any("next", "nxt")
-
+LAST = match_any("last", "past")
+FROM = match_any("from", "on")
 LAST_DAY_OF_MONTH = 31
 
 
 def build_weekday(name: DayName) -> PartialDate:
     return PartialDate(weekday=name.weekday, is_plural=name.is_plural)
+
+
+def build_next_weekday(name: DayName) -> PartialDate:
+    return PartialDate(weekday=name.weekday, week_offset=1, is_next=True)
+
+
+def build_following_weekday(name: DayName) -> PartialDate | None:
+    if name.is_plural:
+        return None
+    return PartialDate(weekday=name.weekday, is_relative_to_previous=True)
 
 
 def build_weekday_in_week(name: DayName, week: Week) -> PartialDate:
@@ -46,8 +57,25 @@ def build_offset_from_date(duration: Duration, date: PartialDate) -> PartialDate
     return replace(date, added_days=duration.minutes // Unit.DAY)
 
 
-def build_date_with_day_part(date: PartialDate, part: DayPart, *, is_plural: bool) -> PartialDate:
-    return replace(date, meridiem=part.meridiem, is_plural=date.is_plural or is_plural)
+def build_one_unit_after(unit: Unit, date: PartialDate) -> PartialDate | None:
+    return build_offset_from_date(Duration(1, unit), date)
+
+
+def build_day_of_next_month(date: PartialDate, unit: Unit) -> PartialDate | None:
+    return replace(date, month_offset=1) if unit is Unit.MONTH and date.day else None
+
+
+def build_end_of_month(unit: Unit) -> PartialDate | None:
+    return PartialDate(day=LAST_DAY_OF_MONTH, month_offset=0) if unit is Unit.MONTH else None
+
+
+def build_date_with_day_part(date: PartialDate, part: DayPart) -> PartialDate | None:
+    """After a calendar date, the word more often starts a title: "May 3 Morning Tea"."""
+    return None if date.day else replace(date, meridiem=part.meridiem)
+
+
+def build_weekly_day_part(date: PartialDate, part: DayPart) -> PartialDate:
+    return replace(date, meridiem=part.meridiem, is_plural=True)
 
 
 def is_previous_weekday(match: Match) -> bool:
@@ -67,80 +95,43 @@ def is_week_suffix(match: Match) -> bool:
     return match.last.word == "week" and following.word != "of" and not following.word.isdigit()
 
 
+def is_delay(match: Match) -> bool:
+    """Reject "log in 10 minutes early"."""
+    return match.get_next().word not in NON_LENGTH_SUFFIXES
+
+
+def follows_date_preposition(match: Match) -> bool:
+    return match.get_previous().word in ("on", "until", "by", "through")
+
+
+def is_plural_day_part(match: Match) -> bool:
+    return match.last.word.endswith("s")
+
+
 WEEKDAY_RULES = (
+    Rule((DayName,), build_weekday),
+    Rule(("this", Maybe(match_any("coming", "upcoming")), DayName), build_weekday),
+    Rule((NEXT, DayName), build_next_weekday),
     Rule(
-        (Maybe("this"), Maybe(match_any("coming", "upcoming")), DayName),
-        build_weekday,
-        lambda match: match.first.word != "coming",
-    ),
-    Rule(
-        (NEXT, DayName), lambda name: PartialDate(weekday=name.weekday, week_offset=1, is_next=True)
-    ),
-    Rule(
-        (Maybe("this"), match_any("last", "past"), DayName),
-        lambda name: PartialDate(weekday=name.weekday, week_offset=-1),
+        (Maybe("this"), LAST, DayName),
+        partial(build_weekday_in_week, week=Week(-1)),
         is_previous_weekday,
     ),
-    Rule(
-        ("following", DayName),
-        lambda name: (
-            None
-            if name.is_plural
-            else PartialDate(weekday=name.weekday, is_relative_to_previous=True)
-        ),
-    ),
+    Rule(("following", DayName), build_following_weekday),
     Rule((DayName, "after", "next"), partial(build_weekday_in_week, week=Week(2))),
     Rule((DayName, Maybe("of"), Week), build_weekday_in_week),
-    Rule(
-        (Holiday,),
-        lambda holiday: holiday.date,
-        lambda match: match.get_previous().word in ("on", "until", "by", "through"),
-    ),
+    Rule((Holiday,), lambda holiday: holiday.date, follows_date_preposition),
 )
 
 OFFSET_RULES = (
-    Rule((PartialDate, Meridiem), lambda date, meridiem: replace(date, meridiem=meridiem)),
-    Rule(
-        ("in", Maybe("about"), Duration, Maybe("time")),
-        build_offset_from_now,
-        lambda match: match.get_next().word not in NON_LENGTH_SUFFIXES,
-    ),
-    Rule(
-        (Maybe("in"), Duration, match_any("from", "on"), PartialDate),
-        build_offset_from_date,
-        is_offset,
-    ),
+    Rule(("in", Maybe("about"), Duration, Maybe("time")), build_offset_from_now, is_delay),
     Rule((Duration, "from", "now"), build_offset_from_now),
-    Rule(
-        (Maybe("the"), Unit, "after", PartialDate),
-        lambda unit, date: build_offset_from_date(Duration(1, unit), date),
-    ),
-    Rule(
-        (PartialDate, Unit),
-        lambda date, unit: build_offset_from_date(Duration(1, unit), date),
-        is_week_suffix,
-    ),
-    Rule(
-        (PartialDate, Maybe("of"), NEXT, Unit),
-        lambda date, unit: (
-            replace(date, month_offset=1) if unit is Unit.MONTH and date.day else None
-        ),
-    ),
-    Rule(
-        ("end", "of", Maybe(match_any("the", "this")), Unit),
-        lambda unit: (
-            PartialDate(day=LAST_DAY_OF_MONTH, month_offset=0) if unit is Unit.MONTH else None
-        ),
-    ),
-    Rule(
-        (PartialDate, DayPart),
-        partial(build_date_with_day_part, is_plural=True),
-        lambda match: match.last.word.endswith("s"),
-    ),
-    Rule(
-        (PartialDate, DayPart),
-        lambda date, part: (
-            None if date.day else build_date_with_day_part(date, part, is_plural=False)
-        ),
-    ),
+    Rule((Maybe("in"), Duration, FROM, PartialDate), build_offset_from_date, is_offset),
+    Rule((Maybe("the"), Unit, "after", PartialDate), build_one_unit_after),
+    Rule((PartialDate, Unit), lambda date, unit: build_one_unit_after(unit, date), is_week_suffix),
+    Rule((PartialDate, Maybe("of"), NEXT, Unit), build_day_of_next_month),
+    Rule(("end", "of", Maybe(match_any("the", "this")), Unit), build_end_of_month),
+    Rule((PartialDate, Meridiem), lambda date, meridiem: replace(date, meridiem=meridiem)),
+    Rule((PartialDate, DayPart), build_weekly_day_part, is_plural_day_part),
+    Rule((PartialDate, DayPart), build_date_with_day_part),
 )

@@ -2,8 +2,9 @@
 
 from daycatch.extraction.lexicon import dates, numbers, times
 from daycatch.extraction.lexicon.events import STAGE_WORDS
-from daycatch.extraction.lexicon.grammar import HONORIFICS, NON_TOPIC_WORDS
+from daycatch.extraction.lexicon.grammar import HONORIFICS
 from daycatch.extraction.rules.engine import Match, build_phrase_rules
+from daycatch.extraction.words import is_date_word, is_topic_word
 
 
 def is_not_surname(match: Match) -> bool:
@@ -17,6 +18,8 @@ def is_day_name(match: Match) -> bool:
         return match.get_previous().word != "a" or not match.get_next().is_punctuation
     if match.get_previous().word.isdigit() and not match.first.space_count:
         return False
+    if match.get_next().word == "on" and is_date_word(match.get_next(2)):
+        return False
     if match.get_next().node is not None:
         return True
     return (
@@ -27,17 +30,10 @@ def is_day_name(match: Match) -> bool:
 
 def is_zone_name(match: Match) -> bool:
     following = match.get_next()
-    return (
-        match.last.word not in times.AMBIGUOUS_ZONES
-        or not following.word.isalpha()
-        or following.space_count > 1
-        or following.word in NON_TOPIC_WORDS | STAGE_WORDS
-        or following.word in ("standard", "daylight")
-        or any(
-            following.word in names
-            for names in (dates.DAY_NAMES, dates.RELATIVE_DAYS, dates.MONTHS)
-        )
-    )
+    if match.last.word not in times.AMBIGUOUS_ZONES or following.space_count > 1:
+        return True
+    is_zone_suffix = following.word in ("standard", "daylight") or following.word in STAGE_WORDS
+    return is_zone_suffix or is_date_word(following) or not is_topic_word(following)
 
 
 VOCABULARY_RULES = (

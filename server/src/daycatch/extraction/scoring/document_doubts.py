@@ -9,6 +9,7 @@ from daycatch.extraction.lexicon.grammar import FOREIGN_WORDS, FUNCTION_WORDS
 from daycatch.extraction.nodes import Number, Ordinal, TimeSpan
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.resolution.resolver import Resolution
+from daycatch.extraction.tokens import has_node
 
 MIN_FOREIGN_WORD_COUNT = 2
 MIN_FOREIGN_WORD_SHARE = 0.1
@@ -68,7 +69,6 @@ def _count_dated_messages(used: set[Mention], unused: list[Mention]) -> int:
     numeric = [
         mention
         for mention in unused
-        if mention.anchors
-        or any(token.key in (Number, Ordinal, TimeSpan) for token in mention.tokens)
+        if mention.anchors or has_node(mention.tokens, Number, Ordinal, TimeSpan)
     ]
     return len({mention.line_index for mention in [*used, *numeric]})

@@ -12,7 +12,7 @@ from daycatch.extraction.nodes import Month, Number, Ordinal, TimeSpan
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.result import FALLBACK_TITLE
 from daycatch.extraction.rules.bare_times import build_possible_time
-from daycatch.extraction.tokens import get_token
+from daycatch.extraction.tokens import get_token, get_word
 
 MIN_RECOGNITION_SCORES = {Medium.TEXT: 0.9, Medium.IMAGE: 0.9, Medium.SPEECH: 0.8}
 MAX_USUAL_DURATION = timedelta(hours=12)
@@ -48,14 +48,13 @@ def _is_unnamed(candidate: Candidate) -> bool:
     """Whether nothing but a date suggests an event."""
     if candidate.title == FALLBACK_TITLE:
         return True
-    if (
-        candidate.timing.has_time
-        or candidate.event_nouns
-        or candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}
-    ):
+    if candidate.timing.has_time or candidate.event_nouns or candidate.is_deadline_or_closure:
         return False
-    mention = candidate.first
-    return mention.is_prose or mention.line.is_message or mention.line.number_count > 1
+    mention, line = candidate.first, candidate.first.line
+    if mention.is_prose or line.is_message:
+        return True
+    is_vague = not any(item.is_definite for item in candidate.timing.list_dates())
+    return is_vague and line.number_count > 0 and not line.is_row
 
 
 def _has_unparsed_number(mention: Mention) -> bool:
@@ -63,7 +62,7 @@ def _has_unparsed_number(mention: Mention) -> bool:
     tokens = mention.tokens
     for index in mention.anchor_indexes:
         is_followed = get_token(tokens, index + 1).key in (Number, Ordinal, Month)
-        if is_followed and not get_token(tokens, index + 2).word.isalpha():
+        if is_followed and not get_word(tokens, index + 2).isalpha():
             return True
         if get_token(tokens, index - 1).key in (Ordinal, Month):
             return True
@@ -73,7 +72,7 @@ def _has_unparsed_number(mention: Mention) -> bool:
     ):
         return not mention.line.is_row
     # "thursday bunco 7"
-    last, previous_word = tokens[-1].node, get_token(tokens, len(tokens) - 2).word
+    last, previous_word = tokens[-1].node, get_word(tokens, len(tokens) - 2)
     is_count = previous_word in NUMBERED_EVENT_NOUNS or previous_word in ("for", "of")
     is_hour = isinstance(last, Number) and build_possible_time(last) is not None
     return is_hour and not is_count and not mention.line.is_row

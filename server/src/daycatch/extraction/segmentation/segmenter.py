@@ -11,7 +11,7 @@ from daycatch.extraction.segmentation.sentences import attach_abbreviation_perio
 from daycatch.extraction.segmentation.spacing import collapse_stray_spaces
 from daycatch.extraction.segmentation.tables import flatten_tables
 from daycatch.extraction.segmentation.wrapping import join_wrapped_lines
-from daycatch.extraction.tokens import CELL_BREAK, LINE_BREAK, Tokens, get_token
+from daycatch.extraction.tokens import CELL_BREAK, LINE_BREAK, Tokens, get_token, get_word
 
 BULLETS = frozenset("-•·◦▪‣●○■*+")
 
@@ -50,7 +50,7 @@ def _read_markers(tokens: Tokens, paragraph_index: int, *, starts_paragraph: boo
 
 
 def _skip_marks(tokens: Tokens, index: int, mark: str) -> int:
-    while get_token(tokens, index).word == mark:
+    while get_word(tokens, index) == mark:
         index += 1
     return index
 

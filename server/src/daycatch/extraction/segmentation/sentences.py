@@ -9,7 +9,7 @@ from daycatch.extraction.lexicon.grammar import (
     SENTENCE_WORDS,
 )
 from daycatch.extraction.lexicon.times import DAY_PARTS, ZONES
-from daycatch.extraction.tokens import Token, Tokens, get_token
+from daycatch.extraction.tokens import Token, Tokens, get_token, get_word
 from daycatch.extraction.words import is_date_word, is_sentence
 
 TERMINATORS = frozenset(".!?…")
@@ -47,12 +47,12 @@ def _ends_sentence(tokens: Tokens, index: int) -> bool:
     """An emoji before a pronoun does. The leader dots of "Book fair ..... May 3" do not."""
     if tokens[index].word not in TERMINATORS:
         return (
-            get_token(tokens, index + 1).word in SENTENCE_WORDS
+            get_word(tokens, index + 1) in SENTENCE_WORDS
             and tokens[index].is_punctuation
             and index > 0
         )
     is_ellipsis = tokens[index].word == "…" or len(tokens[index].text) > 1
-    return not is_ellipsis and get_token(tokens, index + 1).word not in TERMINATORS | {")"}
+    return not is_ellipsis and get_word(tokens, index + 1) not in TERMINATORS | {")"}
 
 
 def _is_abbreviation_period(tokens: Tokens, index: int) -> bool:
@@ -60,7 +60,7 @@ def _is_abbreviation_period(tokens: Tokens, index: int) -> bool:
     is_initial = len(previous.word) == 1 and previous.word.isalpha() and previous.space_count > 0
     if previous.word in NAME_ABBREVIATIONS or is_initial or following.word in (",", "-", "&", "/"):
         return True
-    if get_token(tokens, index + 2).word in ("case", "addition"):
+    if get_word(tokens, index + 2) in ("case", "addition"):
         return False
     continues_phrase = following.word in SENTENCE_CONTINUATIONS or is_date_word(following)
     if previous.word in DOTTED_MERIDIEMS:

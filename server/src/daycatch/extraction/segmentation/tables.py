@@ -9,7 +9,15 @@ from daycatch.extraction.lexicon.events import NON_VENUES, VERSUS_WORDS
 from daycatch.extraction.lexicon.labels import COLUMN_LABELS, STATUS_WORDS, Label
 from daycatch.extraction.nodes import ClockTime, Number, PartialDate
 from daycatch.extraction.segmentation.line import Line
-from daycatch.extraction.tokens import CELL_BREAK, Token, Tokens, join_text, join_words
+from daycatch.extraction.tokens import (
+    CELL_BREAK,
+    Token,
+    Tokens,
+    add_leading_space,
+    has_node,
+    join_text,
+    join_words,
+)
 
 MAX_HEADER_TOKEN_COUNT = 40
 MIN_GRID_DAY_COUNT = 4
@@ -74,7 +82,7 @@ def _read_header(tokens: Tokens) -> Header | None:
         day_count = sum(cell[0].word in DAY_NAMES and len(cell) <= 3 for cell in cells if cell)
         if day_count >= MIN_GRID_DAY_COUNT and split_cells is _split_at_cell_breaks:
             return Header(split_cells, cells, labels, is_weekday_grid=True)
-        has_values = any(token.key in (ClockTime, PartialDate) for token in tokens)
+        has_values = has_node(tokens, ClockTime, PartialDate)
         if Label.WHEN in labels and len(labels) - labels.count(None) >= 2 and not has_values:
             return Header(split_cells, cells, labels, is_weekday_grid=False)
     return None
@@ -92,7 +100,7 @@ def _is_aligned(cells: list[list[Token]], header: Header) -> bool:
         return all(
             label in (Label.WHEN, Label.END, Label.ARRIVAL)
             for label, cell in zip(header.labels, cells, strict=False)
-            if any(token.key in (ClockTime, PartialDate) for token in cell)
+            if has_node(cell, ClockTime, PartialDate)
         )
     return len(cells) == len(header.cells)
 
@@ -141,7 +149,7 @@ def _choose_prefix(
 def _prefix_cell(cell: Tokens, *words: str) -> list[Token]:
     offset = cell[0].start
     prefix = [Token(word, word, word, offset, offset, space_count=1) for word in words]
-    return [*prefix, cell[0]._replace(space_count=1), *cell[1:]]
+    return [*prefix, *add_leading_space(cell)]
 
 
 def _split_grid_row(line: Line, cells: list[list[Token]], header: Header) -> Iterator[Line]:

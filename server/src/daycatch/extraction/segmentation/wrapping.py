@@ -8,7 +8,14 @@ from daycatch.extraction.lexicon.labels import STAGE_LABELS
 from daycatch.extraction.lexicon.times import MERIDIEMS
 from daycatch.extraction.nodes import Number, Ordinal
 from daycatch.extraction.segmentation.line import Line
-from daycatch.extraction.tokens import Token, join_text, join_words
+from daycatch.extraction.tokens import (
+    Token,
+    Tokens,
+    add_leading_space,
+    has_word,
+    join_text,
+    join_words,
+)
 from daycatch.extraction.words import is_date_word, is_sentence
 
 MIN_WRAPPED_LENGTH = 55
@@ -33,7 +40,7 @@ def _join_lines(lines: list[Line]) -> Line:
         return lines[0]
     tokens: list[Token] = []
     for line in lines:
-        tokens += [line.tokens[0]._replace(space_count=1), *line.tokens[1:]]
+        tokens += add_leading_space(line.tokens)
     return replace(lines[0], tokens=tokens)
 
 
@@ -58,33 +65,42 @@ def _get_date_part(line: Line) -> str | None:
 
 
 def _is_wrapped(line: Line, following: Line) -> bool:
-    if following.label or following.is_row or following.is_heading or line.is_heading:
+    if line.is_heading or line.is_quoted != following.is_quoted or _starts_new_entry(following):
         return False
-    if (line.paragraph_index, line.is_quoted) != (following.paragraph_index, following.is_quoted):
-        return False
-    if any(token.word in (":", "[") for token in following.tokens[:MAX_SPEAKER_TOKEN_COUNT]):
-        return False
+    return _is_unfinished(line.tokens, following.tokens[0]) or _is_wrapped_prose(line, following)
+
+
+def _starts_new_entry(line: Line) -> bool:
+    has_speaker = has_word(line.tokens[:MAX_SPEAKER_TOKEN_COUNT], {":", "["})
+    return any([line.starts_paragraph, line.label, line.is_row, line.is_heading, has_speaker])
+
+
+def _is_unfinished(tokens: Tokens, next_token: Token) -> bool:
+    """Whether the line breaks off after "on" or "Check-in", or inside "4:30 pm" or "May 20"."""
+    last = tokens[-1]
+    if last.word in UNFINISHED_LINE_ENDINGS or (last.node and next_token.word in MERIDIEMS):
+        return True
+    if last.word in MONTHS and next_token.key in (Number, Ordinal) and is_sentence(tokens):
+        return tokens[-2].node is None and tokens[-2].word != "of"
+    return join_words(tokens).removesuffix(" :") in STAGE_LABELS
+
+
+def _is_wrapped_prose(line: Line, following: Line) -> bool:
     last, first = line.tokens[-1], following.tokens[0]
-    if last.word in UNFINISHED_LINE_ENDINGS or (last.node and first.word in MERIDIEMS):
-        return True
-    if len(line.tokens) <= 4 and join_words(line.tokens).removesuffix(" :") in STAGE_LABELS:
-        return True
-    if last.word in MONTHS and first.key in (Number, Ordinal) and is_sentence(line.tokens):
-        return line.tokens[-2].node is None and line.tokens[-2].word != "of"
-    is_full = MIN_WRAPPED_LENGTH <= len(join_text(line.tokens)) <= MAX_WRAPPED_LENGTH
-    if not is_full or line.label or (last.is_punctuation and last.word != ","):
+    if line.label or (last.is_punctuation and last.word != ","):
+        return False
+    if not MIN_WRAPPED_LENGTH <= len(join_text(line.tokens)) <= MAX_WRAPPED_LENGTH:
         return False
     if is_date_word(last) or last.word == ",":
         return True
-    has_period = any(token.word == "." for token in following.tokens)
-    starts_row = (is_date_word(first) or first.node) and not has_period
+    starts_row = (is_date_word(first) or first.node) and not has_word(following.tokens, {"."})
     return not starts_row and _is_running_text(line) and _has_sentence_end(following)
 
 
 def _has_sentence_end(line: Line) -> bool:
     """Wrapped prose goes on to a period or fills another line, and separate notes do neither."""
     length = len(join_text(line.tokens))
-    return length >= MIN_WRAPPED_LENGTH or any(token.word == "." for token in line.tokens)
+    return length >= MIN_WRAPPED_LENGTH or has_word(line.tokens, {"."})
 
 
 def _is_running_text(line: Line) -> bool:

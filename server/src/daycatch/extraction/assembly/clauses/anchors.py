@@ -1,13 +1,13 @@
 """Gives each date and time in a sentence its role, from the cue before it."""
 
 from collections import Counter
-from enum import Enum, auto
-from typing import NamedTuple
 
 from daycatch.extraction.assembly.clauses.cues import CueMatch
 from daycatch.extraction.assembly.clauses.false_anchors import is_anchor
+from daycatch.extraction.assembly.clauses.implied_cues import RoleCounts, find_implied_cue
+from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.grammar import LINKING_WORDS, RANGE_WORDS
+from daycatch.extraction.lexicon.grammar import LINKING_WORDS
 from daycatch.extraction.nodes import (
     DateList,
     Delay,
@@ -19,7 +19,7 @@ from daycatch.extraction.nodes import (
     TimeSpan,
     Week,
 )
-from daycatch.extraction.tokens import Token, Tokens, get_token
+from daycatch.extraction.tokens import Token, Tokens, get_token, get_word
 
 ANCHOR_KEYS = frozenset(
     {DateList, TimeSpan, Repeat, Delay, Duration, SessionCount, Reminder, Week, MonthRange}
@@ -28,28 +28,6 @@ MAX_LINKING_WORD_COUNT = 4
 MAX_EXCEPTION_NAME_LENGTH = 7
 MAX_STATION_NAME_LENGTH = 5
 
-
-class Role(Enum):
-    MAIN = auto()
-    START = auto()
-    END = auto()
-    EXCLUDED = auto()
-    FORMER = auto()
-    SECONDARY = auto()
-    METADATA = auto()
-
-
-class Anchor(NamedTuple):
-    """A date, time or recurrence node at `token_index` of its sentence."""
-
-    token_index: int
-    node: object
-    role: Role = Role.MAIN
-    is_whole_week: bool = False
-
-
-# How many anchors of each node type and role the sentence has had so far.
-RoleCounts = Counter[tuple[object, Role]]
 
 # Each table is in order of precedence.
 _ROLES_BY_KEY: dict[object, dict[Cue, Role]] = {
@@ -85,7 +63,7 @@ def find_anchors(tokens: Tokens, cue_matches: list[CueMatch]) -> list[Anchor]:
     for index, token in enumerate(tokens):
         if token.key in ANCHOR_KEYS and is_anchor(tokens, index):
             cues, previous_index = _collect_preceding_cues(tokens, index, cues_by_end)
-            role = _choose_role(token, cues | _infer_cues(tokens, index, cues, counts))
+            role = _choose_role(token, {*cues, find_implied_cue(tokens, index, cues, counts)})
             if role is Role.MAIN and anchors and anchors[-1].token_index == previous_index:
                 role = _inherit_role(token, anchors[-1], counts)
             counts[token.key, Role.MAIN if role is Role.START else role] += 1
@@ -93,7 +71,7 @@ def find_anchors(tokens: Tokens, cue_matches: list[CueMatch]) -> list[Anchor]:
     return anchors
 
 
-def _choose_role(token: Token, cues: set[Cue]) -> Role:
+def _choose_role(token: Token, cues: set[Cue | None]) -> Role:
     roles = _ROLES_BY_KEY.get(token.key, {})
     return next((role for cue, role in roles.items() if cue in cues), Role.MAIN)
 
@@ -102,9 +80,7 @@ def _find_distant_anchor(tokens: Tokens, match: CueMatch) -> int | None:
     """Return the index of an anchor that the cue describes without standing right before it."""
     # "5:30 arrival, 6:00 show"
     if match.cue is Cue.SECONDARY and get_token(tokens, match.start - 1).key is TimeSpan:
-        return (
-            match.start - 1 if get_token(tokens, match.end).word in (",", ")", "/", "for") else None
-        )
+        return match.start - 1 if get_word(tokens, match.end) in (",", ")", "/", "for") else None
     # "except spring break (March 25)"
     if match.cue in (Cue.EXCEPT, Cue.NO_EVENT):
         indexes = range(match.end, match.end + MAX_EXCEPTION_NAME_LENGTH)
@@ -118,54 +94,11 @@ def _collect_preceding_cues(
     """Return the cues that only linking words separate from `index`, and the index before them."""
     cues = set(cues_by_end.get(index, ()))
     end = index
-    while index - end < MAX_LINKING_WORD_COUNT and get_token(tokens, end - 1).word in LINKING_WORDS:
+    while index - end < MAX_LINKING_WORD_COUNT and get_word(tokens, end - 1) in LINKING_WORDS:
         end -= 1
         if tokens[end].word != ",":
             cues.update(cues_by_end.get(end, ()))
     return cues, end - 1
-
-
-def _infer_cues(tokens: Tokens, index: int, cues: set[Cue], counts: RoleCounts) -> set[Cue]:
-    """Return the cues that depend on what the sentence has already said."""
-    key = tokens[index].key
-    main_time_count = counts[TimeSpan, Role.MAIN]
-    # "Mondays at 4, no class Feb 15"
-    if Cue.NO_EVENT in cues and counts[Repeat, Role.MAIN]:
-        return {Cue.EXCEPT}
-    # "except March 23 or April 6"
-    if key is DateList and counts[key, Role.EXCLUDED] and tokens[index - 1].word in ("or", "and"):
-        return {Cue.EXCEPT}
-    # "drop off at 5, pick up at 8"
-    if Cue.PICKUP in cues and (
-        counts[TimeSpan, Role.SECONDARY] or (key is TimeSpan and main_time_count == 1)
-    ):
-        return {Cue.END}
-    # "arriving March 12, leaving March 15"
-    recent = tokens[max(index - MAX_STATION_NAME_LENGTH, 0) : index]
-    if Cue.PICKUP in cues and key is DateList and not main_time_count:
-        return (
-            {Cue.END}
-            if any(token.key is DateList for token in recent[-4:])
-            and not any(token.word in ("school", "students") for token in recent)
-            else set()
-        )
-    # "7pm (cast call 5:45)"
-    brackets = [token.word for token in recent if token.word in "()"]
-    if (
-        key is TimeSpan
-        and main_time_count
-        and brackets[-1:] == ["("]
-        and not any(token.key in (DateList, Repeat) for token in recent)
-    ):
-        return {Cue.SECONDARY}
-    # "Euston 09:30 → Manchester 11:39"
-    if key is TimeSpan and main_time_count == 1 and any(token.word == "→" for token in recent):
-        return {Cue.END}
-    # "Friday 6pm to Saturday 10am"
-    is_after_range_word = get_token(tokens, index - 1).word in RANGE_WORDS
-    is_mixed_range = {key, get_token(tokens, index - 2).key} == {DateList, TimeSpan}
-    has_start = main_time_count == 1 and counts[DateList, Role.MAIN] == 1
-    return {Cue.END} if is_after_range_word and is_mixed_range and has_start else set()
 
 
 def _inherit_role(token: Token, previous: Anchor, counts: RoleCounts) -> Role:

@@ -3,13 +3,13 @@
 from collections.abc import Iterator
 from itertools import pairwise
 
-from daycatch.extraction.assembly.clauses.anchors import Anchor, Role
 from daycatch.extraction.assembly.clauses.cues import CueMatch
+from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
 from daycatch.extraction.lexicon.grammar import LINKING_WORDS
 from daycatch.extraction.nodes import DateList, Delay, Repeat, TimeSpan
-from daycatch.extraction.tokens import CELL_BREAK, Tokens, get_token, is_inside_word
+from daycatch.extraction.tokens import CELL_BREAK, Tokens, get_word, is_inside_word
 from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
 
 # These always start a clause.
@@ -57,7 +57,7 @@ def _is_hard_separator(tokens: Tokens, index: int) -> bool:
     word = tokens[index].word
     if word == "and" and tokens[index - 1].word == ",":
         return is_sentence(tokens[index + 1 : index + 4])
-    is_proposal = (word, get_token(tokens, index + 1).word) in PROPOSAL_OPENINGS
+    is_proposal = (word, get_word(tokens, index + 1)) in PROPOSAL_OPENINGS
     return word in HARD_SEPARATORS or is_proposal
 
 

@@ -11,9 +11,17 @@ from daycatch.extraction.lexicon.cues import (
     NON_CANCELLING_WORDS,
     Cue,
 )
+from daycatch.extraction.lexicon.grammar import MODAL_VERBS
 from daycatch.extraction.nodes import DateList, Repeat, TimeSpan, Week
 from daycatch.extraction.tokenizer import tokenize_text
-from daycatch.extraction.tokens import Tokens, get_token
+from daycatch.extraction.tokens import (
+    Tokens,
+    get_preceding,
+    get_token,
+    get_word,
+    has_word,
+    list_words,
+)
 from daycatch.extraction.words import find_event_nouns, is_topic_word
 
 MAX_EVENT_NAME_TOKEN_COUNT = 4
@@ -42,7 +50,7 @@ _PHRASES_BY_FIRST_WORD = _index_by_first_word()
 
 
 def find_cues(tokens: Tokens) -> list[CueMatch]:
-    words = [token.word for token in tokens]
+    words = list_words(tokens)
     matches = []
     for start, word in enumerate(words):
         for phrase, cue in _PHRASES_BY_FIRST_WORD.get(word, ()):
@@ -60,42 +68,38 @@ def find_cues(tokens: Tokens) -> list[CueMatch]:
 
 
 def _is_hypothetical(tokens: Tokens, match: CueMatch) -> bool:
-    """Reject "if the game is cancelled", "may be moved" and "will not be postponed"."""
+    """Reject "if the game is cancelled", "may be moved" and "refunds for cancelled tickets"."""
     if match.cue not in CHANGE_CUES:
         return False
-    words = [
-        token.word for token in tokens[max(match.start - MAX_CONDITION_LENGTH, 0) : match.start]
-    ]
-    if words[-1:] == ["for"] or (
-        words[-1:] == ["be"]
-        and not {"may", "might", "could", "not", "can", "cannot"}.isdisjoint(words[-2:])
+    previous_word = get_word(tokens, match.start - 1)
+    if previous_word == "for" or (
+        previous_word == "be" and get_word(tokens, match.start - 2) in MODAL_VERBS
     ):
         return True
-    clause_words = takewhile(lambda word: word != ",", reversed(words))
-    return not {"if", "unless", "whether"}.isdisjoint(clause_words)
+    return has_word(_get_preceding_phrase(tokens, match.start), {"if", "unless", "whether"})
+
+
+def _get_preceding_phrase(tokens: Tokens, index: int) -> Tokens:
+    """Return the words between the last punctuation mark and `index`, in reverse order."""
+    preceding = get_preceding(tokens, index, MAX_CONDITION_LENGTH)
+    return list(takewhile(lambda token: not token.is_punctuation, reversed(preceding)))
 
 
 def _is_future_passive(tokens: Tokens, match: CueMatch) -> bool:
     """Tell "Sent March 5" from "reports will be sent March 5" and "has a review booked on"."""
-    if match.cue is not Cue.METADATA or tokens[match.start].word in (
-        "since",
-        "as",
-        "rain",
-        "dob",
-        "born",
+    if match.cue is not Cue.METADATA or not tokens[match.start].word.endswith(
+        ("ed", "sent", "paid")
     ):
         return False
-    earlier = tokens[max(match.start - MAX_CONDITION_LENGTH, 0) : match.start]
-    words = list(takewhile(str.isalnum, (token.word for token in reversed(earlier))))
-    return (
-        not {"be", "is", "are", "has", "have", "get"}.isdisjoint(words)
-        or get_token(tokens, match.end).word == "by"
+    has_verb = has_word(
+        _get_preceding_phrase(tokens, match.start), {"be", "is", "are", "has", "have"}
     )
+    return has_verb or get_word(tokens, match.end) == "by"
 
 
 def _precedes_date(tokens: Tokens, index: int) -> bool:
     keys = [token.key for token in tokens[index + 1 : index + 4] if token.word != "on"]
-    is_arrival = get_token(tokens, index - 1).word in ("arrive", "there", "stop", "come", "drop")
+    is_arrival = get_word(tokens, index - 1) in ("arrive", "there", "stop", "come", "drop")
     return not is_arrival and (keys[:1] == [DateList] or keys[:2] == [TimeSpan, DateList])
 
 
@@ -123,7 +127,7 @@ def _find_cancelled_name_end(tokens: Tokens, start: int) -> int | None:
     if nouns := find_event_nouns(tokens[start:end]):
         return start + max(nouns) + 1
     # An unknown name counts only right before a date: "No Capoeira on Sept 6".
-    date_index = end + (get_token(tokens, end).word == "on")
+    date_index = end + (get_word(tokens, end) == "on")
     is_dated = get_token(tokens, date_index).key in (DateList, Week) and tokens[start].node is None
     return end if is_dated and start == 1 and tokens[0].word == "no" else None
 
@@ -132,9 +136,6 @@ def _is_name_part(tokens: Tokens, index: int) -> bool:
     token = get_token(tokens, index)
     if token.key in (DateList, Repeat, TimeSpan, Week):
         return tokens[index - 1].word == "no"
-    is_glued = (
-        bool(token.word)
-        and not token.space_count
-        and (token.word == "-" or not token.is_punctuation)
-    )
-    return is_topic_word(token) or token.word in ("regular", "u") or is_glued
+    if token.is_punctuation:
+        return token.word == "-" and not token.space_count
+    return is_topic_word(token) or token.word in ("regular", "u") or not token.space_count

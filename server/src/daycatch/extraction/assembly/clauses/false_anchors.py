@@ -4,7 +4,14 @@ from daycatch.extraction.lexicon.events import COURSE_NOUNS, SERIES_NOUNS
 from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS, SCHEDULING_VERBS
 from daycatch.extraction.lexicon.times import NON_LENGTH_PREFIXES, NON_LENGTH_SUFFIXES
 from daycatch.extraction.nodes import DateList, Duration, Repeat, Unit
-from daycatch.extraction.tokens import Tokens, get_token, join_words
+from daycatch.extraction.tokens import (
+    Tokens,
+    get_preceding,
+    get_token,
+    get_word,
+    join_words,
+    list_words,
+)
 from daycatch.extraction.words import is_topic_word, to_singular
 
 FIRST_EVENT_YEAR = 2000
@@ -26,33 +33,21 @@ def is_anchor(tokens: Tokens, index: int) -> bool:
 
 def _is_length(tokens: Tokens, index: int) -> bool:
     """Reject "15 minutes early", "within 2 days" and "20 minutes a day"."""
-    following = get_token(tokens, index + 1)
-    return not (
-        get_token(tokens, index - 1).word in NON_LENGTH_PREFIXES
-        or (
-            following.word in NON_LENGTH_SUFFIXES
-            and get_token(tokens, index + 2).word not in SERIES_NOUNS
-        )
-        or following.word in ("a day", "a week", "a month", "a night")
-        or get_token(tokens, index + 2).word
-        in ("advance", "older", "age", "complete", "walk", "park")
-        or join_words(tokens[max(index - 2, 0) : index]) in ("the last", "the past")
-    )
+    if get_word(tokens, index + 2) in SERIES_NOUNS:
+        return True
+    prefixes = {join_words(get_preceding(tokens, index, length)) for length in (1, 2)}
+    suffixes = {join_words(tokens[index + 1 : index + 1 + length]) for length in (1, 2)}
+    return prefixes.isdisjoint(NON_LENGTH_PREFIXES) and suffixes.isdisjoint(NON_LENGTH_SUFFIXES)
 
 
 def _is_age(tokens: Tokens, index: int, duration: Duration) -> bool:
     """Tell an "18 month checkup" from an "8 week course"."""
-    following = tokens[index + 1 : index + MAX_MODIFIED_NAME_LENGTH]
-    is_modifier = duration.amount > 1 and not tokens[index].word.endswith("s")
-    next_word = get_token(following, 0).word
-    if (
-        duration.unit < Unit.WEEK
-        or not is_modifier
-        or not next_word.isalpha()
-        or next_word in FUNCTION_WORDS | SCHEDULING_VERBS
-    ):
+    if duration.unit not in (Unit.WEEK, Unit.MONTH):
         return duration.unit is Unit.YEAR
-    return not any(to_singular(token.word) in COURSE_NOUNS for token in following)
+    words = list_words(tokens[index + 1 : index + MAX_MODIFIED_NAME_LENGTH]) or [""]
+    is_singular = duration.amount > 1 and not tokens[index].word.endswith("s")
+    precedes_noun = words[0].isalpha() and words[0] not in FUNCTION_WORDS | SCHEDULING_VERBS
+    return is_singular and precedes_noun and COURSE_NOUNS.isdisjoint(map(to_singular, words))
 
 
 def _is_adjective(tokens: Tokens, index: int) -> bool:
@@ -65,10 +60,10 @@ def _is_adjective(tokens: Tokens, index: int) -> bool:
             return False
         if isinstance(token.node, DateList):
             span = token.node.spans[0]
-            return (span.first.day is not None and span.last is None) or get_token(
+            return (span.first.day is not None and span.last is None) or get_word(
                 tokens, index - 1
-            ).word in ("our", "the")
-    return get_token(tokens, index - 1).word in ARTICLES
+            ) in ("our", "the")
+    return get_word(tokens, index - 1) in ARTICLES
 
 
 def _is_in_quoted_name(tokens: Tokens, index: int) -> bool:

@@ -6,10 +6,11 @@ from dataclasses import dataclass
 from functools import cached_property
 from itertools import islice
 
-from daycatch.extraction.assembly.clauses.anchors import Anchor, find_anchors
+from daycatch.extraction.assembly.clauses.anchors import find_anchors
 from daycatch.extraction.assembly.clauses.boundaries import find_clause_starts
 from daycatch.extraction.assembly.clauses.cues import find_cues
 from daycatch.extraction.assembly.clauses.moves import mark_moves
+from daycatch.extraction.assembly.clauses.roles import Anchor
 from daycatch.extraction.assembly.clauses.timing import (
     EMPTY_TIMING,
     Timing,
@@ -17,18 +18,14 @@ from daycatch.extraction.assembly.clauses.timing import (
     is_bare_time,
     to_end_timing,
 )
-from daycatch.extraction.assembly.wording.description import (
-    Description,
-    describe_clause,
-    describe_date_field,
-)
+from daycatch.extraction.assembly.wording.description import Description
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.nodes import Repeat, TimeSpan
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.segmentation.sentences import split_sentences
-from daycatch.extraction.tokens import Tokens
+from daycatch.extraction.tokens import Tokens, has_word
 from daycatch.extraction.words import has_past_verb, is_sentence
 
 UNDATED_LABELS = (Label.LOCATION, Label.SENDER, Label.DETAIL)
@@ -60,9 +57,8 @@ class Mention:
     @cached_property
     def description(self) -> Description:
         """Computed on demand, since most sentences of a long text are far from any date."""
-        if self.line.label in (Label.WHEN, Label.END):
-            return describe_date_field(self.tokens, self.anchor_indexes)
-        return describe_clause(self.tokens, self.anchor_indexes)
+        is_date_field = self.line.label in (Label.WHEN, Label.END)
+        return Description(self.tokens, self.anchor_indexes, is_date_field=is_date_field)
 
     @cached_property
     def anchor_indexes(self) -> set[int]:
@@ -71,15 +67,11 @@ class Mention:
     @cached_property
     def is_prose(self) -> bool:
         """Whether the clause is a sentence, or a part of a long paragraph."""
-        is_full_sentence = (
-            self.tokens[-1].word == "."
-            and sum(token.word in FUNCTION_WORDS for token in self.tokens) > 1
-        )
-        return (
-            self.line.is_paragraph
-            or is_sentence(self.tokens)
-            or (is_full_sentence and not self.line.is_row)
-        )
+        if self.line.is_paragraph or is_sentence(self.tokens):
+            return True
+        if self.line.is_row or self.tokens[-1].word != ".":
+            return False
+        return sum(token.word in FUNCTION_WORDS for token in self.tokens) > 1
 
     @cached_property
     def is_past_tense(self) -> bool:
@@ -90,7 +82,7 @@ class Mention:
             return False
         return Cue.PAST in self.cues or (self.line.is_paragraph and has_past_verb(self.tokens))
 
-    @property
+    @cached_property
     def is_cancellation(self) -> bool:
         if self.cues & {Cue.MOVE, Cue.CONDITION, Cue.CONTINGENCY, Cue.DEADLINE}:
             return False
@@ -98,6 +90,9 @@ class Mention:
             return Cue.NO_EVENT in self.cues and "school" not in self.description.topic
         is_withdrawal = Cue.WITHDRAWAL in self.cues and not self.anchors
         return is_withdrawal or bool(self.cues & {Cue.CANCEL, Cue.NO_EVENT})
+
+    def shares_paragraph_with(self, other: "Mention") -> bool:
+        return self.line.paragraph_index == other.line.paragraph_index
 
 
 def list_mentions(lines: list[Line]) -> list[Mention]:
@@ -110,7 +105,7 @@ def list_mentions(lines: list[Line]) -> list[Mention]:
         )
     )
     for sentence_index, (line_index, line, sentence) in enumerate(sentences):
-        is_question = any(token.word == "?" for token in sentence[-2:])
+        is_question = has_word(sentence[-2:], {"?"})
         for clause in _split_clauses(sentence, is_undated=line.label in UNDATED_LABELS):
             timing = _read_timing(clause, line)
             mentions.append(

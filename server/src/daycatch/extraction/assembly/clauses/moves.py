@@ -2,11 +2,11 @@
 
 from bisect import bisect_left
 
-from daycatch.extraction.assembly.clauses.anchors import Anchor, Role
 from daycatch.extraction.assembly.clauses.cues import CueMatch
+from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.nodes import DateList, DateSpan, PartialDate, Repeat, TimeSpan
-from daycatch.extraction.tokens import Tokens, get_token
+from daycatch.extraction.tokens import Tokens, get_word, list_words
 from daycatch.extraction.words import find_event_nouns, is_topic_word
 
 TARGET_WORDS = frozenset({"to", "for", "until", "till", "til", "→", ":", "it's", "its"})
@@ -35,10 +35,8 @@ def _mark_move(tokens: Tokens, anchors: list[Anchor], cue: CueMatch) -> bool:
         gap = tokens[gap_start : anchors[index].token_index]
         gap_start = anchors[index].token_index + 1
         marker = _read_marker(cue, gap)
-        if len(gap) > MAX_GAP_LENGTH or (
-            cue.cue is Cue.NOW
-            and (marker is None or anchors[index].role not in (Role.MAIN, Role.START))
-        ):
+        is_new_time = marker is not None and anchors[index].role in (Role.MAIN, Role.START)
+        if len(gap) > MAX_GAP_LENGTH or (cue.cue is Cue.NOW and not is_new_time):
             break
         if marker == "from":
             origin_index = index
@@ -63,7 +61,7 @@ def _read_marker(cue: CueMatch, gap: Tokens) -> str | None:
             token.word in ("through", "thru", "until", "and", ")") for token in gap[:1]
         )
         return None if is_unrelated or any(map(is_topic_word, gap[:MAX_GAP_LENGTH])) else "to"
-    words = [token.word for token in gap[:MAX_GAP_LENGTH]]
+    words = list_words(gap[:MAX_GAP_LENGTH])
     markers = [word for word in words if word in TARGET_WORDS or word == "from"]
     if not markers or words[0] == "off":
         return None
@@ -99,7 +97,7 @@ def _starts_new_subject(gap: Tokens) -> bool:
 def _split_range(tokens: Tokens, anchor: Anchor) -> list[Anchor]:
     """Return both ends of a "from X to Y" that the rules read as a range, or nothing."""
     node, index = anchor.node, anchor.token_index
-    if " to " not in tokens[index].word or get_token(tokens, index + 1).word == "to":
+    if " to " not in tokens[index].word or get_word(tokens, index + 1) == "to":
         return []
     return [Anchor(index, end) for end in _list_range_ends(node)]
 

@@ -3,7 +3,7 @@
 from dataclasses import replace
 from typing import Any, NamedTuple
 
-from daycatch.extraction.assembly.clauses.anchors import Anchor, Role
+from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.nodes import (
     DateList,
     DateSpan,
@@ -72,7 +72,19 @@ class Timing(NamedTuple):
 
     @property
     def has_definite_time(self) -> bool:
-        return self.has_time and not (self.time and self.time.is_bare)
+        return self.has_time and not self.has_bare_time
+
+    @property
+    def has_bare_time(self) -> bool:
+        return self.time is not None and self.time.is_bare
+
+    @property
+    def has_time_range(self) -> bool:
+        return self.time is not None and self.time.end is not None
+
+    @property
+    def has_bounds(self) -> bool:
+        return self.has_calendar_range or bool(self.first_date or self.last_date)
 
     def list_dates(self) -> list[PartialDate]:
         bounds = [date for date in (self.first_date, self.last_date) if date]
@@ -176,7 +188,11 @@ def _read_date_fields(anchor: Anchor, spans: tuple[DateSpan, ...]) -> dict[str, 
     return {"dates": spans}
 
 
-def to_week_span(first: PartialDate, day_count: int = 7) -> DateSpan:
+def to_week_span(first: PartialDate) -> DateSpan:
+    return to_span_of_days(first, 7)
+
+
+def to_span_of_days(first: PartialDate, day_count: int) -> DateSpan:
     return DateSpan(first, replace(first, added_days=day_count - 1))
 
 

@@ -14,6 +14,7 @@ from daycatch.extraction.lexicon.events import (
     TASK_VERBS,
     VERSUS_WORDS,
 )
+from daycatch.extraction.tokens import list_words
 
 MAX_QUALIFIER_WORD_COUNT = 6
 
@@ -25,7 +26,7 @@ def qualify_titles(blocks: list[Surroundings], headings: list[Mention]) -> None:
         candidate = block.candidate
         if candidate.is_cancelled:
             candidate.title = _format_cancelled(candidate.title)
-        elif Cue.DEADLINE in candidate.cues:
+        elif candidate.is_deadline:
             candidate.title = _format_deadline(candidate.title, previous)
         elif Cue.CLOSURE in candidate.cues:
             candidate.title = _format_closure(candidate)
@@ -59,7 +60,7 @@ def _format_deadline(title: str, previous: Candidate | None) -> str:
 def _format_closure(candidate: Candidate) -> str:
     """Write "School closed" or "No school", with the reason if the title gives one."""
     title, tokens = candidate.title, candidate.first.tokens
-    words = [token.word for token in tokens]
+    words = list_words(tokens)
     if "no" in words[:-1]:
         closure = f"no {words[words.index('no') + 1]}"
     elif "closed" in words:
@@ -84,12 +85,8 @@ def _is_replacement(candidate: Candidate) -> bool:
 def _add_milestone_verb(candidate: Candidate) -> None:
     """Keep the verb of "School starts" and "Term ends", which is the event."""
     timing = candidate.timing
-    if (
-        (timing.time and candidate.event_nouns)
-        or timing.repeat
-        or timing.has_calendar_range
-        or len(timing.list_dates()) > 1
-    ):
+    is_one_day = len(timing.list_dates()) == 1 and not (timing.repeat or timing.has_calendar_range)
+    if not is_one_day or (timing.time and candidate.event_nouns):
         return
     verbs = [token.word for token in candidate.first.tokens if token.word in MILESTONE_VERBS]
     if verbs and verbs[0] not in candidate.title.lower():

@@ -1,7 +1,5 @@
 """Adds to a title the team, activity or person that the text names elsewhere."""
 
-from itertools import pairwise
-
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
@@ -16,7 +14,7 @@ from daycatch.extraction.lexicon.events import (
 )
 from daycatch.extraction.lexicon.grammar import HONORIFICS
 from daycatch.extraction.lexicon.labels import Label
-from daycatch.extraction.tokens import Tokens, join_text
+from daycatch.extraction.tokens import Tokens, join_text, list_words
 from daycatch.extraction.words import is_topic_word, to_singular
 
 MAX_QUALIFIED_WORD_COUNT = 8
@@ -52,12 +50,15 @@ def add_subject(block: Surroundings, headings: list[Mention], *, is_in_list: boo
 
 def add_person(candidate: Candidate) -> None:
     """Keep the name of a row such as "Mr. Diaz - Tuesday 4:10", whose title is its heading."""
-    if candidate.event_nouns or candidate.last.is_prose:
-        return
-    pairs = pairwise(candidate.last.tokens)
-    name = next((join_text(pair) for pair in pairs if pair[0].word in HONORIFICS), "")
-    if name.lower() not in candidate.title.lower():
-        candidate.title = f"{candidate.title} with {name}"
+    own = candidate.last.description.title
+    if (
+        own
+        and own.tokens[0].word in HONORIFICS
+        and not (candidate.event_nouns or candidate.last.is_prose)
+    ):
+        name = join_text(own.tokens)
+        if own.tokens[-1].word not in candidate.title.lower():
+            candidate.title = f"{candidate.title} with {name}"
 
 
 def add_birthday_child(block: Surroundings) -> None:
@@ -82,7 +83,7 @@ def _find_birthday_child(tokens: Tokens) -> str | None:
 
 def _is_list_heading(mention: Mention) -> bool:
     """Whether `mention` says what every row is: "Snack schedule", "Games:"."""
-    words = [token.word for token in mention.tokens]
+    words = list_words(mention.tokens)
     has_plural = any(word in SCHEDULE_NOUNS or to_singular(word) != word for word in words)
     return has_plural and bool(mention.description.specific_nouns)
 

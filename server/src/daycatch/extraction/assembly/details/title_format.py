@@ -2,12 +2,13 @@
 
 from daycatch.extraction.lexicon.events import (
     HEADING_WORDS,
+    SCHEDULE_NOUNS,
     TITLE_ABBREVIATIONS,
     UPPER_CASE_WORDS,
 )
 from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS
 from daycatch.extraction.nodes import Month
-from daycatch.extraction.tokens import Token, Tokens, join_text
+from daycatch.extraction.tokens import Token, Tokens, has_word, join_text
 from daycatch.extraction.words import find_event_nouns, is_topic_word, to_singular
 
 MAX_SUBJECT_WORD_COUNT = 4
@@ -41,6 +42,10 @@ def format_subject(tokens: Tokens) -> str:
     if last.word.startswith(singular := to_singular(last.word)):
         kept[-1] = last._replace(text=last.text[: len(last.text) - len(last.word) + len(singular)])
     return format_title(kept)
+
+
+def format_heading(tokens: Tokens) -> str:
+    return format_subject(tokens) if has_word(tokens, SCHEDULE_NOUNS) else format_title(tokens)
 
 
 def capitalize_first(text: str) -> str:

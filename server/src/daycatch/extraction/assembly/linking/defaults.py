@@ -4,9 +4,13 @@ from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, MATCH_NOUNS, SHOW_NOUNS
+from daycatch.extraction.lexicon.events import (
+    MATCH_NOUNS,
+    SHOW_NOUNS,
+    VERSUS_WORDS,
+)
 from daycatch.extraction.nodes import Zone
-from daycatch.extraction.tokens import get_token
+from daycatch.extraction.tokens import get_word
 from daycatch.extraction.words import find_event_nouns
 
 MAX_DEFAULT_COUNT = 8
@@ -16,15 +20,15 @@ ROW_LOOKAHEAD = 8
 def find_defaults(mentions: list[Mention]) -> list[Mention]:
     """Return the undated mentions that speak of several dated rows at once."""
     dated = [mention for mention in mentions if mention.timing.has_day]
-    if sum(max(len(mention.timing.dates), 1) for mention in dated) < 2:
+    if sum(len(mention.timing.dates) or 1 for mention in dated) < 2:
         return []
     dated_sentences = {mention.sentence_index for mention in dated}
     defaults = [
         mention
         for mention in mentions
         if not (mention.timing.has_date or mention.timing.last_date or mention.is_cancellation)
-        and (mention.sentence_index not in dated_sentences or mention.timing.repeat)
-        and _is_default(mention, mentions, is_before_rows=mention.index <= dated[0].index)
+        if mention.sentence_index not in dated_sentences or mention.timing.repeat
+        if _is_default(mention, mentions, is_before_rows=mention.index <= dated[0].index)
     ]
     return defaults[:MAX_DEFAULT_COUNT]
 
@@ -46,7 +50,7 @@ def apply_defaults(candidates: list[Candidate], defaults: list[Mention]) -> set[
 
 def list_covering_defaults(candidate: Candidate, defaults: list[Mention]) -> list[Mention]:
     """Return the defaults about this kind of event: those above it first, nearest first."""
-    if candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}:
+    if candidate.is_deadline_or_closure:
         return []
     above = [default for default in reversed(defaults) if default.index < candidate.first.index]
     below = [default for default in defaults if default.index > candidate.first.index]
@@ -59,7 +63,7 @@ def find_document_zone(mentions: list[Mention]) -> str | None:
         for index, token in enumerate(mention.tokens):
             if isinstance(token.node, Zone):
                 nearby_words = {item.word for item in mention.tokens[max(index - 4, 0) : index]}
-                is_named = get_token(mention.tokens, index + 1).word in (
+                is_named = get_word(mention.tokens, index + 1) in (
                     "time",
                     "standard",
                     "daylight",
@@ -74,21 +78,18 @@ def find_document_zone(mentions: list[Mention]) -> str | None:
 def _is_default(mention: Mention, mentions: list[Mention], *, is_before_rows: bool) -> bool:
     timing = mention.timing
     if timing.repeat and timing.repeat.weekdays:
-        return _precedes_unnamed_dates(mention, mentions)
-    if mention.line.is_message or timing.excluded_dates or mention.is_past_tense:
+        return _precedes_own_dates(mention, mentions)
+    if any([mention.line.is_message, timing.excluded_dates, timing.has_bare_time]):
         return False
-    if timing.time and timing.time.is_bare:
+    if Cue.DEFAULT in mention.cues and Cue.NO_TIME not in mention.cues:
+        return not mention.is_past_tense and (
+            _speaks_of_several(mention) or not mention.description.topic
+        )
+    if not (timing.time or timing.duration) or mention.is_past_tense:
         return False
-    if Cue.DEFAULT in mention.cues and not mention.cues & {Cue.NO_TIME}:
-        return _speaks_of_several(mention) or not mention.description.topic - {"kickoff", "ko"}
-    if not (timing.time or timing.duration):
-        return False
-    is_introduction = is_before_rows and (not mention.is_prose or _speaks_of_several(mention))
-    return is_introduction or (
-        mention.description.is_sentence
-        and _speaks_of_several(mention)
-        and _follows_rows(mention, mentions)
-    )
+    if not mention.is_prose:
+        return is_before_rows
+    return _speaks_of_several(mention) and (is_before_rows or _follows_rows(mention, mentions))
 
 
 def _speaks_of_several(mention: Mention) -> bool:
@@ -101,44 +102,40 @@ def _speaks_of_several(mention: Mention) -> bool:
 def _follows_rows(mention: Mention, mentions: list[Mention]) -> bool:
     earlier = mentions[max(mention.index - ROW_LOOKAHEAD, 0) : mention.index]
     rows = [item for item in earlier if item.timing.dates][-2:]
-    return len(rows) == 2 and not any(
-        row.description.is_sentence or row.line is mention.line for row in rows
+    return (
+        sum(not row.description.is_sentence and row.line is not mention.line for row in rows) == 2
     )
 
 
-def _precedes_unnamed_dates(mention: Mention, mentions: list[Mention]) -> bool:
+def _precedes_own_dates(mention: Mention, mentions: list[Mention]) -> bool:
     """Whether "Tuesdays at 5" introduces a list of the dates themselves."""
     following = mentions[mention.index + 1 : mention.index + 1 + ROW_LOOKAHEAD]
     rows = [item for item in following if item.timing.has_day and not item.is_cancellation][:2]
-    weekdays = {None, *(mention.timing.repeat.weekdays if mention.timing.repeat else ())}
-    return len(rows) == 2 and all(
-        row.timing.dates
-        and not row.description.is_sentence
-        and not row.timing.dates[0].last
-        and row.timing.dates[0].first.day
-        and row.timing.dates[0].first.weekday in weekdays
-        and not row.description.event_nouns
-        - mention.description.event_nouns
-        - MATCH_NOUNS
-        - GENERIC_EVENT_NOUNS
-        and not (row.timing.time and mention.timing.time)
-        for row in rows
-    )
+    return len(rows) == 2 and all(_is_occurrence(row, mention) for row in rows)
+
+
+def _is_occurrence(row: Mention, series: Mention) -> bool:
+    if not row.timing.dates or series.timing.repeat is None or row.description.is_sentence:
+        return False
+    other_nouns = row.description.specific_nouns - series.description.event_nouns - MATCH_NOUNS
+    if other_nouns or (row.timing.time and series.timing.time):
+        return False
+    span = row.timing.dates[0]
+    is_on_weekday = span.first.weekday in (None, *series.timing.repeat.weekdays)
+    return span.first.day is not None and span.last is None and is_on_weekday
 
 
 def _covers(default: Mention, candidate: Candidate) -> bool:
     nouns = default.description.event_nouns
-    if nouns & candidate.event_nouns or (
-        nouns & MATCH_NOUNS and candidate.event_nouns & MATCH_NOUNS
+    if any(
+        nouns & kind and candidate.event_nouns & kind for kind in (nouns, MATCH_NOUNS, SHOW_NOUNS)
     ):
-        return True
-    if nouns & SHOW_NOUNS and candidate.event_nouns & SHOW_NOUNS:
         return True
     if candidate.first.is_prose:
         return not candidate.names_event or (not nouns and Cue.DEFAULT in default.cues)
-    is_other_kind = candidate.event_nouns - MATCH_NOUNS or (
-        candidate.names_event and not nouns & MATCH_NOUNS
-    )
-    if nouns and is_other_kind and default.index > candidate.first.index:
-        return False
-    return not (nouns - GENERIC_EVENT_NOUNS) or not candidate.specific_nouns - {"vs", "v"}
+    # A footnote covers only rows that name nothing, or only an opponent.
+    if nouns and default.index > candidate.first.index:
+        return not candidate.event_nouns and (
+            bool(nouns & MATCH_NOUNS) or not candidate.names_event
+        )
+    return not default.description.specific_nouns or candidate.specific_nouns <= VERSUS_WORDS

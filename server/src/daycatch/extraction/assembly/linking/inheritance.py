@@ -4,6 +4,7 @@ from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assembly.linking.proximity import (
+    is_agenda_row,
     is_in_same_line,
     is_in_same_sentence,
     is_near,
@@ -65,25 +66,24 @@ def _share_list_fields(candidate: Candidate, previous: Candidate) -> None:
 
 
 def _is_on_same_day(mention: Mention, previous: Candidate) -> bool:
-    time = mention.timing.time or mention.timing.secondary_time
-    if (
-        time is None
-        or mention.timing.former_dates
-        or mention.timing.repeat
-        or mention.is_past_tense
-    ):
+    timing, description = mention.timing, mention.description
+    time = timing.time or timing.secondary_time
+    if time is None or any([timing.former_dates, timing.repeat, mention.is_past_tense]):
         return False
     if not is_near(mention, previous) or Cue.DEADLINE in previous.cues | mention.cues:
         return False
-    description = mention.description
-    is_agenda_row = mention.anchors[0].token_index == 0 and not is_in_same_line(mention, previous)
-    if is_agenda_row and not description.is_sentence:
-        is_lone_number = time.is_bare and mention.tokens[0].word.isdigit()
-        return not time.is_bare or (previous.timing.has_time and not is_lone_number)
-    if (time.is_bare and not description.event_nouns) or _is_during(
-        time.start, previous.timing.time
+    if is_agenda_row(mention) and not (
+        description.is_sentence or is_in_same_line(mention, previous)
     ):
+        return not time.is_bare or previous.timing.has_time
+    if time.is_bare and not description.event_nouns:
         return False
+    return not _is_during(time.start, previous.timing.time) and _is_next_event(mention, previous)
+
+
+def _is_next_event(mention: Mention, previous: Candidate) -> bool:
+    """Tell "then dinner at 6" from "Pizza will be served at 6"."""
+    description = mention.description
     if is_in_same_sentence(mention, previous):
         return description.names_event or not description.is_sentence or Cue.FUTURE in mention.cues
     is_addition = mention.tokens[0].word in ADDITION_WORDS and bool(description.event_nouns)

@@ -18,14 +18,19 @@ def _is_arrival(mention: Mention, candidate: Candidate) -> bool:
     timing = candidate.timing
     if Cue.CHECK_OUT in mention.cues:
         return Cue.SECONDARY in candidate.cues and not timing.last_date
-    if not timing.has_time or (timing.time and timing.time.end) or not is_near(mention, candidate):
+    start = timing.time or timing.secondary_time
+    if start is None or start.end or not is_near(mention, candidate):
         return False
+    # "By 11:00" on the line under "Check-out Sunday"
     if Cue.CHECK_OUT in candidate.last.cues:
         return not mention.timing.has_day and not mention.description.topic
-    if timing.secondary_time and timing.secondary_time.end:
-        return False
     if Cue.PICKUP in mention.cues and mention.timing.has_time:
-        has_left = "dropoff" in candidate.event_nouns or Cue.DEPARTURE in candidate.cues
-        return has_left and len(list_new_words(mention, candidate)) <= (not mention.timing.has_day)
+        return _is_pickup(mention, candidate)
     is_arrival = Cue.ARRIVAL in mention.cues and not mention.cues & {Cue.DEPARTURE, Cue.REQUEST}
     return is_arrival and Cue.DEPARTURE in candidate.cues
+
+
+def _is_pickup(mention: Mention, candidate: Candidate) -> bool:
+    has_left = "dropoff" in candidate.event_nouns or Cue.DEPARTURE in candidate.cues
+    max_new_word_count = 0 if mention.timing.has_day else 1
+    return has_left and len(list_new_words(mention, candidate)) <= max_new_word_count

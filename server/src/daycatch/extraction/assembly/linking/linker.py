@@ -33,13 +33,11 @@ def _list_targets(mention: Mention, candidates: list[Candidate]) -> list[Candida
     if len(candidates) < 2 or mention.is_cancellation or mention.timing.dates:
         return candidates[-1:]
     event, last = candidates[-2:]
-    is_aside = last.is_cancelled or Cue.DEADLINE in last.cues
-    is_detail = (
-        (mention.timing.reminder_minutes and last.is_cancelled)
-        or mention.line.label
-        or (event.timing.repeat and not mention.description.specific_nouns)
-    )
-    return [event, last] if is_aside and is_detail else [last]
+    if not (last.is_cancelled or last.is_deadline):
+        return [last]
+    is_reminder = last.is_cancelled and mention.timing.reminder_minutes
+    is_series_detail = event.timing.repeat and not mention.description.specific_nouns
+    return [event, last] if is_reminder or is_series_detail or mention.line.label else [last]
 
 
 def _merge_mention(mention: Mention, candidate: Candidate) -> bool:
@@ -53,20 +51,15 @@ def _merge_mention(mention: Mention, candidate: Candidate) -> bool:
 
 
 def _affects_schedule(mention: Mention) -> bool:
-    timing = mention.timing
     if mention.is_cancellation or Cue.DECLINE in mention.cues:
         return True
-    if timing == EMPTY_TIMING:
+    if mention.timing == EMPTY_TIMING:
         return False
     # "I thought it was Friday?"
     if mention.line.is_message and mention.is_past_tense and not mention.description.event_nouns:
         return False
     # "We are learning the numbers 7-10."
-    has_only_bare_number = timing.time and timing.time.is_bare and len(mention.anchors) == 1
-    is_suggestion = mention.cues & {Cue.CORRECTION, Cue.PROPOSAL}
-    return not (
-        has_only_bare_number
-        and len(mention.description.topic) > 1
-        and mention.is_prose
-        and not is_suggestion
-    )
+    if mention.timing.has_bare_time and len(mention.anchors) == 1 and mention.is_prose:
+        is_suggestion = bool(mention.cues & {Cue.CORRECTION, Cue.PROPOSAL})
+        return is_suggestion or len(mention.description.topic) <= 1
+    return True

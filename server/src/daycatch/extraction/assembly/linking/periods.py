@@ -5,13 +5,13 @@ from itertools import pairwise
 from daycatch.core.recurrence import Frequency
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.timing import Timing, to_weekly_timing
-from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import (
     GENERIC_EVENT_NOUNS,
     PERIOD_NOUNS,
     SCHEDULE_NOUNS,
     SERIES_NOUNS,
 )
+from daycatch.extraction.nodes import Repeat
 
 MAX_SERIES_DISTANCE = 12
 MAX_ADJACENT_SENTENCE_DISTANCE = 2
@@ -37,11 +37,11 @@ def apply_periods(candidates: list[Candidate]) -> list[Candidate]:
 
 def _is_period(candidate: Candidate) -> bool:
     timing = candidate.timing
-    if candidate.is_cancelled or timing.time or candidate.cues & {Cue.DEADLINE, Cue.CLOSURE}:
+    if candidate.is_cancelled or timing.time or candidate.is_deadline_or_closure:
         return False
     if timing.repeat and timing.repeat.weekdays:
         return False
-    return timing.has_calendar_range or bool(timing.first_date or timing.last_date or timing.repeat)
+    return timing.has_bounds or timing.repeat is not None
 
 
 def _list_covered_series(candidates: list[Candidate], index: int) -> list[Candidate]:
@@ -83,25 +83,12 @@ def _names_term(period: Candidate) -> bool:
 
 
 def _covers(period: Candidate, series: Candidate) -> bool:
-    if not series.timing.repeat:
-        # Under "Classes run March 9 - May 13", the row "Ballet, Tuesday 4:00" is a series.
-        is_weekday_row = series.timing.has_only_weekdays and series.timing.has_time
-        is_weekly = (
-            period.timing.repeat is not None
-            and period.timing.repeat.frequency is Frequency.WEEKLY
-            and not period.first.is_prose
-        )
-        return (
-            is_weekday_row
-            and not series.first.is_prose
-            and (
-                _names_term(period)
-                or (is_weekly and not period.topic - SCHEDULE_NOUNS - period.event_nouns)
-            )
-        )
-    if not (series.timing.has_day or series.timing.has_time) or (
-        period.timing.repeat and not period.timing.has_calendar_date
-    ):
+    timing = series.timing
+    if not timing.repeat:
+        is_weekday_row = timing.has_only_weekdays and timing.has_time and not series.first.is_prose
+        return is_weekday_row and _introduces_timetable(period)
+    is_only_frequency = period.timing.repeat and not period.timing.has_calendar_date
+    if is_only_frequency or not (timing.has_day or timing.has_time):
         return False
     if _names_term(period) or period.specific_nouns & series.specific_nouns:
         return True
@@ -110,11 +97,19 @@ def _covers(period: Candidate, series: Candidate) -> bool:
     return is_only_name or period.topic <= series.topic | GENERIC_EVENT_NOUNS
 
 
+def _introduces_timetable(period: Candidate) -> bool:
+    """Under "Classes run March 9 - May 13", the row "Ballet, Tuesday 4:00" is a series."""
+    is_weekly = period.timing.repeat == Repeat(Frequency.WEEKLY) and not period.first.is_prose
+    return _names_term(period) or (
+        is_weekly and period.topic <= SCHEDULE_NOUNS | period.event_nouns
+    )
+
+
 def _shares_bounds(source: Candidate, target: Candidate) -> bool:
     """In "Wednesdays at 6 and Saturdays at 10 until May", the end applies to both series."""
     if source.first.sentence_index == target.first.sentence_index:
         return not (source.names_event and target.names_event)
-    is_in_same_paragraph = source.first.line.paragraph_index == target.first.line.paragraph_index
+    is_in_same_paragraph = source.first.shares_paragraph_with(target.first)
     has_bounds_apart = any(
         item.timing.has_calendar_date and not item.timing.repeat for item in source.mentions
     )

@@ -19,7 +19,7 @@ def is_in_same_line(mention: Mention, candidate: Candidate) -> bool:
 
 
 def is_in_same_paragraph(mention: Mention, candidate: Candidate) -> bool:
-    return mention.line.paragraph_index == candidate.last.line.paragraph_index
+    return mention.shares_paragraph_with(candidate.last)
 
 
 def is_near(mention: Mention, candidate: Candidate) -> bool:
@@ -55,3 +55,13 @@ def list_new_subject_words(mention: Mention, candidate: Candidate) -> frozenset[
     """Return the new words before the first date or time: a sentence names its subject there."""
     subject = mention.tokens[: mention.anchors[0].token_index]
     return list_new_words(mention, candidate) & {to_singular(token.word) for token in subject}
+
+
+def has_short_subject(mention: Mention, candidate: Candidate) -> bool:
+    """Whether the sentence is about "it", "the bus" or "our shift" rather than a new topic."""
+    return len(list_new_subject_words(mention, candidate)) <= 1
+
+
+def is_agenda_row(mention: Mention) -> bool:
+    """Whether `mention` starts with its time, as "9-10 Crafts" does but "2 x Adult" does not."""
+    return 0 in mention.anchor_indexes and not mention.tokens[0].word.isdigit()

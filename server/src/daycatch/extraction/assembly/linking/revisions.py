@@ -13,6 +13,7 @@ from daycatch.extraction.assembly.linking.proximity import (
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import ADDITION_WORDS, DENIALS
+from daycatch.extraction.tokens import has_word
 
 
 def apply_move(mention: Mention, candidate: Candidate) -> bool:
@@ -68,25 +69,29 @@ def _is_correction(mention: Mention) -> bool:
 
 def _is_counterproposal(mention: Mention, candidate: Candidate) -> bool:
     """In a conversation, the last day and time that anyone suggests for an event count."""
-    is_asked = candidate.first.is_question or candidate.last.is_question
-    is_reply = mention.line.is_message or (is_asked and not is_in_same_line(mention, candidate))
-    if not is_reply or is_in_same_sentence(mention, candidate) or mention.is_past_tense:
+    if not _is_reply(mention, candidate) or mention.is_past_tense or candidate.first.is_past_tense:
         return False
-    if any(token.word in ADDITION_WORDS for token in mention.tokens[:2]):
-        return False
-    is_proposal = mention.is_question or Cue.PROPOSAL in mention.cues
-    if candidate.is_cancelled or candidate.first.is_past_tense:
-        return is_proposal and candidate.is_cancelled and has_same_subject(mention, candidate)
-    if mention.description.event_nouns and candidate.event_nouns:
-        return not list_new_words(mention, candidate) or (
-            is_proposal and has_same_subject(mention, candidate)
+    description, new_words = mention.description, list_new_words(mention, candidate)
+    are_both_named = bool(description.event_nouns and candidate.event_nouns)
+    if mention.is_question or Cue.PROPOSAL in mention.cues:
+        return has_same_subject(mention, candidate) or not (
+            are_both_named or candidate.is_cancelled
         )
-    if mention.description.is_sentence and not (
-        is_proposal or mention.timing.has_day or candidate.last.is_question
-    ):
-        return not mention.description.topic
-    is_answer = candidate.last.is_question and len(list_new_words(mention, candidate)) <= 1
-    return is_proposal or is_answer or not list_new_words(mention, candidate)
+    if candidate.is_cancelled:
+        return False
+    if candidate.last.is_question and not are_both_named:
+        return len(new_words) <= 1
+    # "I'll drop the cakes off at 2:45" does not move the bake sale.
+    if description.is_sentence and not (mention.timing.has_day or are_both_named):
+        return not description.topic
+    return not new_words
+
+
+def _is_reply(mention: Mention, candidate: Candidate) -> bool:
+    if is_in_same_sentence(mention, candidate) or has_word(mention.tokens[:2], ADDITION_WORDS):
+        return False
+    is_asked = candidate.first.is_question or candidate.last.is_question
+    return mention.line.is_message or (is_asked and not is_in_same_line(mention, candidate))
 
 
 def _remove_repetitions(new: Timing, old: Timing) -> Timing:

@@ -1,6 +1,5 @@
 """Removes what a chat adds around its messages, and records when each was sent."""
 
-from collections import Counter
 from dataclasses import replace
 
 from daycatch.extraction.assembly.metadata import timestamps
@@ -9,7 +8,7 @@ from daycatch.extraction.lexicon.grammar import TIME_PREPOSITIONS
 from daycatch.extraction.nodes import TimeSpan
 from daycatch.extraction.resolution.dates import DateContext, resolve_past_date
 from daycatch.extraction.segmentation.line import Line
-from daycatch.extraction.tokens import Tokens, get_token, join_words
+from daycatch.extraction.tokens import Tokens, get_token, has_word, join_words
 from daycatch.extraction.words import find_event_nouns, is_sentence
 
 MIN_TRAILING_STAMP_COUNT = 3
@@ -54,17 +53,16 @@ def _introduces_message(lines: list[Line], index: int, *, is_in_chat: bool) -> b
     """Tell the "Sunday 6:20 PM" above a message from the same words on a flyer."""
     line, date = lines[index], find_first_date(lines[index].tokens)
     follows_title = any(find_event_nouns(item.tokens) for item in lines[max(index - 2, 0) : index])
+    is_detached = is_in_chat or not follows_title
+    are_messages = [_is_conversational(item.tokens) for item in lines[index + 1 : index + 3]]
     if not timestamps.is_lone_stamp(line.tokens):
-        is_message = _is_conversational(lines[index + 1].tokens)
-        return (is_in_chat and _ends_with_uneven_time(line)) or (
-            is_message and (is_in_chat or not follows_title)
-        )
-    precedes_message = any(_is_conversational(item.tokens) for item in lines[index + 1 : index + 3])
+        is_certain = is_in_chat and _ends_with_uneven_time(line)
+        return is_certain or (is_detached and are_messages[0])
     if date is None:
         return index == 0 or is_in_chat
     if date.day_offset is not None or _ends_with_uneven_time(line):
-        return is_in_chat or precedes_message or not follows_title
-    return precedes_message and (is_in_chat or not follows_title)
+        return is_detached or any(are_messages)
+    return is_detached and any(are_messages)
 
 
 def _has_bylines(lines: list[Line]) -> bool:
@@ -79,7 +77,7 @@ def _ends_with_uneven_time(line: Line) -> bool:
 
 
 def _is_conversational(tokens: Tokens) -> bool:
-    return is_sentence(tokens) or any(token.word == "?" for token in tokens)
+    return is_sentence(tokens) or has_word(tokens, {"?"})
 
 
 def _has_trailing_stamp(line: Line) -> bool:
@@ -104,19 +102,18 @@ def _remove_trailing_stamps(lines: list[Line]) -> list[Line]:
 
 
 def _remove_speakers(lines: list[Line]) -> list[Line]:
-    """Treat "Name:" as a speaker if a name recurs or most such lines read as conversation."""
     splits = [None if line.is_row else split_speaker(line.tokens) for line in lines]
     messages = [split for split in splits if split and split[1]]
-    name_counts = Counter(join_words(name) for name, _ in messages)
-    conversational_count = sum(_is_conversational(body) for _, body in messages)
-    is_chat = conversational_count * 2 >= len(messages) or len(name_counts) < len(messages)
-    if (
-        len(messages) < 2
-        or len(messages) * 2 < len(lines)
-        or not (is_chat and conversational_count)
-    ):
+    if len(messages) < max(2, len(lines) / 2) or not _is_chat(messages):
         return lines
     return [
         replace(line, tokens=split[1], is_message=True) if split and split[1] else line
         for line, split in zip(lines, splits, strict=True)
     ]
+
+
+def _is_chat(messages: list[tuple[Tokens, Tokens]]) -> bool:
+    """Tell speakers from the children of "Mia: dentist Tuesday" and "Leo: soccer Friday"."""
+    has_repeated_name = len({join_words(name) for name, _ in messages}) < len(messages)
+    conversational_count = sum(_is_conversational(body) for _, body in messages)
+    return conversational_count >= (1 if has_repeated_name else len(messages) / 2)

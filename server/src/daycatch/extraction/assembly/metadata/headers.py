@@ -11,6 +11,7 @@ from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS, Label
 from daycatch.extraction.nodes import DateList, Repeat, TimeSpan
 from daycatch.extraction.resolution.dates import DateContext, resolve_past_date
 from daycatch.extraction.segmentation.line import Line
+from daycatch.extraction.tokens import has_node, has_word, list_words
 from daycatch.extraction.words import find_event_nouns, is_sentence
 
 MASTHEAD_LINE_COUNT = 6
@@ -40,11 +41,11 @@ def read_headers(lines: list[Line], context: DateContext) -> list[Line]:
 
 
 def _has_day(line: Line) -> bool:
-    return any(token.key in (DateList, Repeat) for token in line.tokens)
+    return has_node(line.tokens, DateList, Repeat)
 
 
 def _is_masthead(line: Line) -> bool:
-    return any(token.word in MASTHEAD_WORDS for token in line.tokens)
+    return has_word(line.tokens, MASTHEAD_WORDS)
 
 
 def _read_past_date(line: Line, context: DateContext) -> date | None:
@@ -53,7 +54,7 @@ def _read_past_date(line: Line, context: DateContext) -> date | None:
 
 
 def _starts_quotation(line: Line) -> bool:
-    words = [token.word for token in line.tokens[-3:]]
+    words = list_words(line.tokens[-3:])
     return words[-2:] == ["wrote", ":"] or words == ["original", "message", "-"]
 
 
@@ -70,7 +71,7 @@ def _read_issue_date(line: Line, context: DateContext) -> date | None:
     stated_date = find_first_date(line.tokens[::-1])
     if stated_date is None or stated_date.month is None or _is_week_heading(line):
         return None
-    if any(token.key is TimeSpan for token in line.tokens):
+    if has_node(line.tokens, TimeSpan):
         return None
     names_event = set(find_event_nouns(line.tokens).values()) - GENERIC_EVENT_NOUNS
     if (names_event or is_sentence(line.tokens)) and not _is_masthead(line):

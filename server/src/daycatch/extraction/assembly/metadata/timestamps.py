@@ -5,7 +5,7 @@ from typing import NamedTuple
 from daycatch.extraction.lexicon.events import PERSON_NOUNS
 from daycatch.extraction.lexicon.labels import RECEIPT_WORDS
 from daycatch.extraction.nodes import DateList, PartialDate, Repeat, TimeSpan
-from daycatch.extraction.tokens import Token, Tokens, get_token
+from daycatch.extraction.tokens import Token, Tokens, get_word, has_node
 from daycatch.extraction.words import find_event_nouns, is_sentence
 
 MAX_NAME_TOKEN_COUNT = 6
@@ -76,20 +76,28 @@ def is_clock_reading(token: Token) -> bool:
 
 
 def _read_stamp_at(tokens: Tokens, start: int, end: int) -> Stamp | None:
-    opening, closing = get_token(tokens, start - 1).word, get_token(tokens, end).word
-    date, rest = find_first_date(tokens[start:end]), tokens[end + 1 :]
-    is_bracketed = (opening, closing) in (("[", "]"), ("(", ")"))
-    if is_bracketed and start > 1:
-        has_colon = get_token(rest, 0).word == ":"
-        is_stamp = _is_name(tokens[: start - 1]) and (has_colon or opening == "[")
-        return Stamp(date, rest[has_colon:]) if is_stamp else None
-    if is_bracketed:
-        speaker = split_speaker(rest)
-        return Stamp(date, speaker[1] if speaker else rest) if speaker or opening == "[" else None
-    speaker = split_speaker(rest if closing == "-" else tokens[end:]) if start == 0 else None
-    if speaker and ((date and date.year) or is_sentence(speaker[1]) or find_first_date(speaker[1])):
-        return Stamp(date, speaker[1])
-    return None
+    brackets = get_word(tokens, start - 1) + get_word(tokens, end)
+    date = find_first_date(tokens[start:end])
+    if brackets in ("[]", "()"):
+        body = _read_body_after_bracket(tokens[: start - 1], tokens[end + 1 :], brackets)
+        return None if body is None else Stamp(date, body)
+    speaker = split_speaker(tokens[end + 1 :] if brackets == "-" else tokens[end:])
+    if start > 0 or speaker is None:
+        return None
+    # Without a year, "9:00 - Welcome: Main Hall" is more likely the row of an agenda.
+    is_message = is_sentence(speaker[1]) or has_node(speaker[1], DateList)
+    return Stamp(date, speaker[1]) if is_message or (date and date.year) else None
+
+
+def _read_body_after_bracket(name: Tokens, rest: Tokens, brackets: str) -> Tokens | None:
+    """Square brackets mark a timestamp alone, but parentheses need a speaker and a colon."""
+    if name and not _is_name(name):
+        return None
+    if name and get_word(rest, 0) == ":":
+        return rest[1:]
+    if not name and (speaker := split_speaker(rest)):
+        return speaker[1]
+    return rest if brackets == "[]" else None
 
 
 def _get_stamp_length(tokens: Tokens) -> int:
@@ -104,7 +112,7 @@ def _get_stamp_length(tokens: Tokens) -> int:
 
 
 def _is_name(tokens: Tokens) -> bool:
-    if not tokens or any(token.key in (DateList, TimeSpan) for token in tokens):
+    if not tokens or has_node(tokens, DateList, TimeSpan):
         return False
     return (
         len(tokens) <= MAX_NAME_TOKEN_COUNT

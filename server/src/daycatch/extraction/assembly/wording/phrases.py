@@ -1,21 +1,21 @@
 """Splits the words around a clause's dates and times into phrases."""
 
 from collections.abc import Container, Iterator
-from enum import Enum, auto
+from enum import StrEnum, auto
 from typing import NamedTuple
 
 from daycatch.extraction.assembly.wording.venues import find_venue_span
 from daycatch.extraction.lexicon.events import NOTE_WORDS
 from daycatch.extraction.lexicon.labels import FIELD_LABELS, Label
 from daycatch.extraction.nodes import Link, Literal
-from daycatch.extraction.tokens import Tokens, get_token, is_inside_word
+from daycatch.extraction.tokens import Tokens, find_word, get_word, is_inside_word
 from daycatch.extraction.words import find_event_nouns
 
 NAME_MARKS = frozenset("&+/@#'")
 MIN_PHONE_NUMBER_LENGTH = 7
 
 
-class PhraseKind(Enum):
+class PhraseKind(StrEnum):
     TEXT = auto()
     VENUE = auto()
     NOTE = auto()
@@ -32,6 +32,17 @@ class Phrase(NamedTuple):
     def end(self) -> int:
         return self.start + len(self.tokens)
 
+    def get_slice(self, start: int, end: int) -> "Phrase":
+        return Phrase(self.kind, self.start + start, self.tokens[start:end])
+
+
+def select_phrases(phrases: list[Phrase], kind: PhraseKind) -> list[Phrase]:
+    return [phrase for phrase in phrases if phrase.kind is kind]
+
+
+def is_proper_name(tokens: Tokens) -> bool:
+    return sum(token.text.istitle() for token in tokens) > 1
+
 
 def split_phrases(tokens: Tokens, anchor_indexes: Container[int]) -> list[Phrase]:
     phrases: list[Phrase] = []
@@ -47,42 +58,43 @@ def split_phrases(tokens: Tokens, anchor_indexes: Container[int]) -> list[Phrase
 
 def _is_break(tokens: Tokens, index: int) -> bool:
     token = tokens[index]
-    if token.is_punctuation:
-        return token.word not in NAME_MARKS and not (
-            token.word == "-" and _joins_words(tokens, index)
-        )
+    if token.word == "-":
+        return index == 0 or not is_inside_word(tokens, index)
     if token.key is Literal:
-        is_phone_number = len(token.word) >= MIN_PHONE_NUMBER_LENGTH and " " not in token.word[6:]
-        return token.word[0] in "$£€" or (is_phone_number and token.word[-4:].isdigit())
-    return token.key is Link
+        is_phone_number = sum(map(str.isdigit, token.word)) >= MIN_PHONE_NUMBER_LENGTH
+        return is_phone_number or token.word[0] in "$£€"
+    return token.key is Link or (token.is_punctuation and token.word not in NAME_MARKS)
 
 
-def _joins_words(tokens: Tokens, index: int) -> bool:
-    return index > 0 and is_inside_word(tokens, index)
-
-
-def _classify_run(tokens: Tokens, start: int, end: int) -> Iterator[Phrase]:
+def _classify_run(tokens: Tokens, start: int, end: int) -> list[Phrase]:
     run = tokens[start:end]
-    if get_token(tokens, end).word == ":" and run[-1].word in FIELD_LABELS and len(run) == 1:
-        return
-    has_label = get_token(tokens, start - 1).word == ":"
-    if has_label and FIELD_LABELS.get(get_token(tokens, start - 2).word) is Label.LOCATION:
-        yield Phrase(PhraseKind.VENUE, start - 1, tokens[start - 1 : end])
-        return
-    note_start = next((i for i, token in enumerate(run) if token.word in NOTE_WORDS), len(run))
+    if len(run) == 1 and run[0].word in FIELD_LABELS and get_word(tokens, end) == ":":
+        return []
+    if (
+        get_word(tokens, start - 1) == ":"
+        and FIELD_LABELS.get(get_word(tokens, start - 2)) is Label.LOCATION
+    ):
+        return [Phrase(PhraseKind.VENUE, start - 1, tokens[start - 1 : end])]
+    return [
+        Phrase(kind, start + span.start, run[span.start : span.stop])
+        for kind, span in _split_run(run)
+        if span
+    ]
+
+
+def _split_run(run: Tokens) -> Iterator[tuple[PhraseKind, range]]:
+    note_index = find_word(run, NOTE_WORDS)
+    text_end = len(run) if note_index is None else note_index
     position = 0
-    while span := find_venue_span(run, position, note_start):
-        if position < span.start:
-            yield Phrase(PhraseKind.TEXT, start + position, run[position : span.start])
-        yield Phrase(PhraseKind.VENUE, start + span.start, run[span.start : span.stop])
+    while span := find_venue_span(run, position, text_end):
+        yield PhraseKind.TEXT, range(position, span.start)
+        yield PhraseKind.VENUE, span
         position = span.stop
-    if position < note_start:
-        yield Phrase(PhraseKind.TEXT, start + position, run[position:note_start])
-    if note_start < len(run):
-        note_end = _find_occasion(run, note_start)
-        yield Phrase(PhraseKind.NOTE, start + note_start, run[note_start:note_end])
-        if note_end < len(run):
-            yield Phrase(PhraseKind.TEXT, start + note_end, run[note_end:])
+    yield PhraseKind.TEXT, range(position, text_end)
+    if note_index is not None:
+        note_end = _find_occasion(run, note_index)
+        yield PhraseKind.NOTE, range(note_index, note_end)
+        yield PhraseKind.TEXT, range(note_end, len(run))
 
 
 def _find_occasion(run: Tokens, note_start: int) -> int:

@@ -8,20 +8,27 @@ from daycatch.extraction.lexicon.events import (
     EVENT_NOUNS,
     EVENT_WORD_PAIRS,
     NON_VENUES,
+    OWN_VENUES,
     STREET_NOUNS,
     VENUE_NOUNS,
     VERSUS_WORDS,
 )
 from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS, NON_TOPIC_WORDS
 from daycatch.extraction.nodes import Literal, Number
-from daycatch.extraction.tokens import Token, Tokens, get_token, join_text
+from daycatch.extraction.tokens import (
+    Token,
+    Tokens,
+    get_token,
+    get_word,
+    has_word,
+    join_text,
+    join_words,
+)
 from daycatch.extraction.words import find_event_nouns, is_topic_word, to_singular
 
 MAX_VENUE_TOKEN_COUNT = 10
 VENUE_SUFFIXES = ("room", "house", "hall", "plex", "yard", "orium", "space")
-OPEN_PREPOSITIONS = frozenset({"at", "@"})
-# These introduce a venue only if its name has a venue noun.
-RESTRICTED_PREPOSITIONS = frozenset({"in", "on", "outside", "inside"})
+PREPOSITIONS = frozenset({"at", "@", "in", "on", "outside", "inside"})
 
 
 DESTINATION_WORDS = frozenset({"to", "in", "visit", "visiting"})
@@ -42,51 +49,37 @@ def is_venue_noun(token: Token) -> bool:
 
 def is_address(tokens: Tokens) -> bool:
     has_house_number = tokens[0].key in (Number, Literal) and tokens[0].word.isdigit()
-    return has_house_number and any(token.word in STREET_NOUNS for token in tokens[2:6])
+    return has_house_number and has_word(tokens[2:6], STREET_NOUNS)
 
 
 def is_venue_name(tokens: Tokens) -> bool:
     """Whether a phrase without a preposition reads as a venue: "Heron Park #3", "Room 12"."""
-    if len(tokens) > MAX_VENUE_TOKEN_COUNT or any(token.word in NON_NAME_WORDS for token in tokens):
+    if len(tokens) > MAX_VENUE_TOKEN_COUNT or has_word(tokens, NON_NAME_WORDS):
         return False
-    words = [token for token in tokens if len(token.word) > 1 and token.word[0].isalpha()]
-    if is_address(tokens) or (
-        len(words) > 1 and words[-1].word in ("street", "road", "avenue", "lane")
-    ):
+    if is_address(tokens):
         return True
+    words = [token for token in tokens if len(token.word) > 1 and token.word[0].isalpha()]
+    modifier, noun = get_word(words, len(words) - 2), get_token(words, len(words) - 1)
     # "Last day of school" and "Open House" end with a venue noun, but name events.
-    is_event = len(words) > 1 and (
-        words[-2].word == "of" or (words[-2].word, words[-1].word) in EVENT_WORD_PAIRS
+    if modifier == "of" or (modifier, noun.word) in EVENT_WORD_PAIRS:
+        return False
+    return is_venue_noun(noun) or (
+        bool(modifier) and noun.word in ("street", "road", "avenue", "lane")
     )
-    return bool(words) and is_venue_noun(words[-1]) and not is_event
 
 
 def find_destination(tokens: Tokens) -> str | None:
     """Return the proper name in "a trip to the City Zoo" or "a tournament in Rockford"."""
-    for index, token in enumerate(tokens):
-        if token.word in DESTINATION_WORDS:
-            name = _strip_article(_read_name(tokens[index + 1 : index + MAX_VENUE_TOKEN_COUNT]))
-            name = list(takewhile(lambda word: word.node is None and word.text.istitle(), name))
-            is_town = token.word == "in" and index > 0 and not find_event_nouns(name)
-            if name and name[0].word != "school" and (is_town or is_venue_noun(name[-1])):
-                return join_text(name)
-    return None
+    indexes = (index for index, token in enumerate(tokens) if token.word in DESTINATION_WORDS)
+    return next(filter(None, (_read_destination(tokens, index) for index in indexes)), None)
 
 
 def find_venue_span(tokens: Tokens, start: int, end: int) -> range | None:
     """Return the first "at the X" of `tokens[start:end]`, regardless of letter case."""
     for index in range(start, end):
-        word = tokens[index].word
-        is_in_compound = (
-            get_token(tokens, index - 1).word in ("-", "drop", "walk", "check", "sign")
-            and word == "in"
-        )
-        if word in OPEN_PREPOSITIONS | RESTRICTED_PREPOSITIONS and not is_in_compound:
+        if _is_preposition(tokens, index):
             name = _read_name(tokens[index + 1 : min(index + 1 + MAX_VENUE_TOKEN_COUNT, end)])
-            if name and (
-                is_venue_name(_strip_article(name))
-                or (word in OPEN_PREPOSITIONS and not _is_event_name(name))
-            ):
+            if name and _is_venue_after(tokens[index].word, name):
                 return range(index, index + 1 + len(name))
     return None
 
@@ -94,21 +87,49 @@ def find_venue_span(tokens: Tokens, start: int, end: int) -> range | None:
 def format_venue(tokens: Tokens, *, is_in_sentence: bool) -> str | None:
     """Return the location in a phrase from `find_venue_span`, or None if it names no venue."""
     name = tokens[1:] if tokens[1].text == "The" else _strip_article(tokens[1:])
-    words = [token.word for token in name]
-    if words in (["school"], ["daycare"], ["nursery"], ["preschool"]) or (
-        words[0] in NON_VENUES and not any(map(is_venue_noun, name))
-    ):
+    if join_words(name) in OWN_VENUES:
         return None
-    is_proper_name = name[0].text[0].isupper() or words[-1].endswith("'s")
-    is_certain = is_proper_name or is_address(name) or any(map(is_venue_noun, name))
-    is_likely = not is_in_sentence or (tokens[1].word == "the" and not find_event_nouns(name))
-    return join_text(name) if is_certain or is_likely else None
+    if is_address(name) or any(map(is_venue_noun, name)):
+        return join_text(name)
+    is_capitalized = name[0].text[0].isupper() or name[-1].word.endswith("'s")
+    is_definite = tokens[1].word == "the" and not find_event_nouns(name)
+    is_likely = is_capitalized or is_definite or not is_in_sentence
+    return join_text(name) if is_likely and name[0].word not in NON_VENUES else None
+
+
+def _read_destination(tokens: Tokens, index: int) -> str | None:
+    words = _strip_article(_read_name(tokens[index + 1 : index + MAX_VENUE_TOKEN_COUNT]))
+    name = list(takewhile(lambda token: token.node is None and token.text.istitle(), words))
+    if not name or name[0].word in OWN_VENUES:
+        return None
+    is_town = tokens[index].word == "in" and index > 0 and not find_event_nouns(name)
+    return join_text(name) if is_town or is_venue_noun(name[-1]) else None
+
+
+def _is_preposition(tokens: Tokens, index: int) -> bool:
+    """The "in" of "walk-in clinic" is none."""
+    word = tokens[index].word
+    is_particle = word == "in" and get_word(tokens, index - 1) in (
+        "-",
+        "drop",
+        "walk",
+        "check",
+        "sign",
+    )
+    return word in PREPOSITIONS and not is_particle
+
+
+def _is_venue_after(preposition: str, name: Tokens) -> bool:
+    """Any name can follow "at", but the other prepositions need a venue noun."""
+    if is_venue_name(_strip_article(name)):
+        return True
+    return preposition in ("at", "@") and not _is_event_name(name)
 
 
 def _is_event_name(tokens: Tokens) -> bool:
-    """ "At the Spring Classic" says what happens, while "at Elite Gymnastics" says where."""
+    """Tell "at the Spring Classic", which is an event, from "at Elite Gymnastics"."""
     noun = to_singular(tokens[-1].word)
-    is_medical_practice = noun == "practice" and get_token(tokens, len(tokens) - 2).word in (
+    is_medical_practice = noun == "practice" and get_word(tokens, len(tokens) - 2) in (
         "family",
         "medical",
         "dental",

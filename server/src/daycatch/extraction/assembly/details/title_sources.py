@@ -1,0 +1,137 @@
+"""Finds the nearby line or sentence that names an event whose own clause does not."""
+
+from daycatch.extraction.assembly.candidate import Candidate
+from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
+from daycatch.extraction.assembly.details.title_format import format_heading
+from daycatch.extraction.assembly.wording.name_scores import EVENT_NOUN_SCORE
+from daycatch.extraction.assembly.wording.titles import Title
+from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import (
+    GENERIC_EVENT_NOUNS,
+    SCHEDULE_NOUNS,
+    START_NOUNS,
+    VERSUS_WORDS,
+)
+from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.tokens import has_word, list_words
+
+LABEL_SCORES = {Label.TITLE: 6.0, Label.SUBJECT: 1.5, None: 0.0}
+MARKED_HEADING_SCORE = 3.5
+ENTRY_HEADING_SCORE = 3.0
+SAME_PARAGRAPH_SCORE = 1.0
+DISTANCE_SCORE = -0.3
+SENTENCE_SCORE = -1.5
+BELOW_SCORE = -2.0
+MAX_VAGUE_TITLE_SCORE = 2.7
+MAX_EXPANSION_TOKEN_COUNT = 7
+
+
+def find_source(block: Surroundings, *, candidate_count: int, min_score: float) -> Mention | None:
+    below = [item for item in block.below if not item.anchors] if candidate_count == 1 else []
+    mentions = block.above + [
+        item
+        for item in below
+        if not block.above or item.description.specific_nouns or item.line.label
+    ]
+    scores = {
+        mention: title.score
+        + _score_position(mention, block.candidate.first, is_in_list=candidate_count > 2)
+        for mention in reversed(mentions)
+        if _can_be_source(mention)
+        and (title := mention.description.title)
+        and format_heading(title.tokens)
+    }
+    best = max(scores, key=lambda mention: scores[mention], default=None)
+    return best if best and scores[best] > min_score else None
+
+
+def find_expansion(block: Surroundings, own: Title) -> Mention | None:
+    """Return a mention that names the event better than `own`, the words of its clause."""
+    candidate = block.candidate
+    # "Tigers v Lions" between the lines "Round 1, March 6" and "9am"
+    for mention in block.below[:1]:
+        if mention.index < candidate.last.index and mention.description.event_nouns & VERSUS_WORDS:
+            return mention
+    for mention in reversed(block.above):
+        if mention.line.label is Label.TITLE or _is_better_heading(mention, own, candidate):
+            return mention
+    # "A hearing test has been arranged" before "The appointment is on Friday"
+    if candidate.topic <= GENERIC_EVENT_NOUNS and any(item.is_prose for item in candidate.mentions):
+        named = (mention for mention in reversed(block.above) if mention.description.specific_nouns)
+        return next(filter(_can_be_source, named), None)
+    return None
+
+
+def get_heading_below(block: Surroundings) -> Mention | None:
+    adjacent = [
+        item for item in block.below[:1] if item.line_index <= block.candidate.last.line_index + 1
+    ]
+    return next(filter(is_heading, adjacent), None)
+
+
+def are_titles_below(unnamed_blocks: list[Surroundings]) -> bool:
+    """Whether the entries of a listing put the date first and the title on the next line."""
+    above_score = below_score = 0.0
+    for block in unnamed_blocks:
+        above_score += sum(
+            _score_as_entry_title(item, block.candidate) for item in block.above[-1:]
+        )
+        below_score += sum(_score_as_entry_title(item, block.candidate) for item in block.below[:1])
+    return len(unnamed_blocks) > 1 and below_score > above_score
+
+
+def _can_be_source(mention: Mention) -> bool:
+    return mention.line.label in LABEL_SCORES and Cue.METADATA not in mention.cues
+
+
+def _score_position(mention: Mention, date_mention: Mention, *, is_in_list: bool) -> float:
+    distance = date_mention.index - mention.index
+    features = (
+        (MARKED_HEADING_SCORE, mention.line.is_heading),
+        (ENTRY_HEADING_SCORE, is_in_list and distance == 1 and is_heading(mention)),
+        (SAME_PARAGRAPH_SCORE, mention.shares_paragraph_with(date_mention)),
+        (SENTENCE_SCORE, not is_heading(mention)),
+        (BELOW_SCORE, distance < 0),
+    )
+    base_score = LABEL_SCORES[mention.line.label] + DISTANCE_SCORE * abs(distance)
+    return base_score + sum(score for score, applies in features if applies)
+
+
+def _is_better_heading(mention: Mention, own: Title, candidate: Candidate) -> bool:
+    title = mention.description.title if is_heading(mention) else None
+    if title is None or len(title.tokens) > MAX_EXPANSION_TOKEN_COUNT:
+        return False
+    own_words = set(list_words(own.tokens))
+    # "Outdoor Movie Night" above "Movie starts at 7"
+    if len(own_words) == 1 and own_words < set(list_words(title.tokens)):
+        return True
+    return (
+        title.score >= EVENT_NOUN_SCORE and not candidate.is_deadline and _is_vague(own, candidate)
+    )
+
+
+def _is_vague(own: Title, candidate: Candidate) -> bool:
+    """Accept the "Lifetouch" of "Lifetouch will be here Friday", and "Show starts at 2"."""
+    if START_NOUNS.issuperset(list_words(own.tokens)):
+        return bool(candidate.cues & {Cue.START, Cue.SECONDARY})
+    return (
+        candidate.first.is_prose
+        and not candidate.event_nouns
+        and own.score <= MAX_VAGUE_TITLE_SCORE
+    )
+
+
+def _score_as_entry_title(mention: Mention, candidate: Candidate) -> float:
+    title = mention.description.title if is_heading(mention) else None
+    if title is None or title.score < 0 or has_word(title.tokens, SCHEDULE_NOUNS):
+        return 0
+    is_in_paragraph = mention.shares_paragraph_with(candidate.first)
+    features = (
+        (2.0, is_in_paragraph),
+        (2.0, is_in_paragraph and mention.line.starts_paragraph),
+        (1.0, bool(mention.description.event_nouns)),
+        (1.0, candidate.first.index < mention.index < candidate.last.index),
+        (-0.5, mention.index == 0),
+    )
+    return 1 + sum(score for score, applies in features if applies)
