@@ -179,7 +179,8 @@ LOGISTICS_WORDS = STAGE_WORDS | split_words("drop dropoff pick pickup collect co
 
 # Nouns that end the name of a practice or business, which is where its appointments are.
 PRACTICE_NOUNS = split_words(
-    "clinic dental dentistry orthodontics pediatrics surgery hospital salon"
+    """clinic dental dentistry orthodontics pediatrics surgery hospital salon veterinary
+    optometry"""
 )
 BUSINESS_NOUNS = PRACTICE_NOUNS | split_words(
     "club dentist orthodontist vet therapy physio market coffee bbq camp church reception"
@@ -196,3 +197,7 @@ BOOKING_NOUNS = split_words("booking order")
 
 # Alone, these name the venue that a family goes to every day, which needs no location.
 OWN_VENUES = split_words("school daycare nursery preschool")
+
+
+# A heading that ends with one of these names the sender or the paper, not the event.
+LETTERHEAD_NOUNS = PRACTICE_NOUNS | split_words("form slip letter notice")

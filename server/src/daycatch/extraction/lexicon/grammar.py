@@ -49,7 +49,7 @@ FILLER_WORDS = split_words(
     correction make anyway otherwise noted unless originally previously said says like either
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
     completed am duration length everything ur k np hey yo gotta much itself invitation
-    following hours"""
+    following hours busy"""
 )
 
 # Words that end a name inside a sentence, although a fragment may use them: "get haircut".

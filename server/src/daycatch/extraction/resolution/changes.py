@@ -44,6 +44,8 @@ def _build_move(resolution: Resolution, event_index: int) -> ExtractedChange:
     candidate, times = resolution.candidate, resolution.hours.times
     context = resolution.context._replace(is_today_over=False)
     former = resolve_spans(resolution.timing.former_dates, context) or _resolve_week(resolution)
+    # "Moved from 5 to 6:30 on Thursday" stays on Thursday.
+    former = former or (resolution.ranges if candidate.timing.former_time else [])
     has_new_date = candidate.timing.has_day and bool(resolution.drafts)
     new_times = times if candidate.timing.has_time else None
     duration = resolution.hours.duration

@@ -10,7 +10,7 @@ from daycatch.extraction.lexicon.grammar import (
 )
 from daycatch.extraction.lexicon.times import DAY_PARTS, ZONES
 from daycatch.extraction.tokens import Token, Tokens, get_token, get_word
-from daycatch.extraction.words import is_date_word, is_sentence
+from daycatch.extraction.words import is_date_word, is_sentence, is_topic_word
 
 TERMINATORS = frozenset(".!?…")
 FIRST_EMOJI = "\u2600"
@@ -60,6 +60,8 @@ def _is_abbreviation_period(tokens: Tokens, index: int) -> bool:
     is_initial = len(previous.word) == 1 and previous.word.isalpha() and previous.space_count > 0
     if previous.word in NAME_ABBREVIATIONS or is_initial or following.word in (",", "-", "&", "/"):
         return True
+    if previous.word == "no":
+        return following.word.isdigit() and is_topic_word(get_token(tokens, index - 2))
     if get_word(tokens, index + 2) in ("case", "addition"):
         return False
     continues_phrase = following.word in SENTENCE_CONTINUATIONS or is_date_word(following)

@@ -12,7 +12,7 @@ from daycatch.extraction.lexicon.cues import (
     Cue,
 )
 from daycatch.extraction.lexicon.grammar import MODAL_VERBS
-from daycatch.extraction.nodes import DateList, Repeat, TimeSpan, Week
+from daycatch.extraction.nodes import DateList, Duration, Repeat, TimeSpan, Week
 from daycatch.extraction.tokenizer import tokenize_text
 from daycatch.extraction.tokens import (
     Tokens,
@@ -56,7 +56,8 @@ def find_cues(tokens: Tokens) -> list[CueMatch]:
         for phrase, cue in _PHRASES_BY_FIRST_WORD.get(word, ()):
             if words[start : start + len(phrase)] == phrase and not _is_false_cue(tokens, start):
                 matches.append(CueMatch(cue, start, start + len(phrase)))
-        if word in ("no", "cancel") and (end := _find_cancelled_name_end(tokens, start + 1)):
+        is_negation = word in ("no", "cancel") or (word in ("skip", "skipping") and start <= 1)
+        if is_negation and (end := _find_cancelled_name_end(tokens, start + 1)):
             matches.append(CueMatch(Cue.NO_EVENT, start, end))
         if word == "by" and _precedes_date(tokens, start):
             matches.append(CueMatch(Cue.DEADLINE, start, start + 1))
@@ -110,6 +111,10 @@ def _is_false_cue(tokens: Tokens, start: int) -> bool:
     if (previous.word, word) in FALSE_CUE_PAIRS or (word, following.word) in FALSE_CUE_PAIRS:
         # "The fee is due to Sam" is a deadline, unlike "due to rain".
         return word != "due" or previous.word not in ("is", "are")
+    if word in ("later", "earlier"):
+        return previous.key is not Duration
+    if word in ("skip", "skipping") and start <= 1:
+        return is_topic_word(following) and following.node is None
     if word in ("meet", "meeting", "call") and following.word != "time":
         # "Meet at 8:30" gives an arrival time, but "classes meet at 9" is the event itself.
         return not previous.is_punctuation and previous.word not in ("please", "and")

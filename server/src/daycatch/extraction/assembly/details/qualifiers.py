@@ -45,7 +45,11 @@ def qualify_titles(blocks: list[Surroundings], headings: list[Mention]) -> None:
 def _format_cancelled(title: str) -> str:
     """The event that "No piano" cancels is "Piano"."""
     first_word, _, rest = title.partition(" ")
-    return capitalize_first(rest) if rest and first_word.lower() in ("no", "cancel") else title
+    return (
+        capitalize_first(rest)
+        if rest and first_word.lower() in ("no", "cancel", "skip", "skipping")
+        else title
+    )
 
 
 def _format_deadline(title: str, previous: Candidate | None) -> str:
@@ -67,12 +71,14 @@ def _format_closure(candidate: Candidate) -> str:
         venues = [token.word for token in tokens[: words.index("closed")] if is_venue_noun(token)]
         closure = " ".join([*venues[-1:], "closed"])
     else:
-        closure = "closing early"
+        closure = "closing early" if "early" in words else "no school"
     if title.lower().startswith("closed"):
         return capitalize_first(closure + title[len("closed") :])
     if closure in title.lower() or "clos" in title.lower():
         return title
-    has_reason = candidate.event_nouns - {"closed", "noschool", "class"} or title.istitle()
+    has_reason = candidate.event_nouns - {"closed", "noschool", "class"} or (
+        title.istitle() and " " in title
+    )
     is_short = len(title.split()) <= MAX_QUALIFIER_WORD_COUNT
     return capitalize_first(f"{closure} ({title})" if has_reason and is_short else closure)
 

@@ -9,6 +9,7 @@ from daycatch.extraction.assembly.wording.titles import Title
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import (
     GENERIC_EVENT_NOUNS,
+    LETTERHEAD_NOUNS,
     SCHEDULE_NOUNS,
     START_NOUNS,
     VERSUS_WORDS,
@@ -23,6 +24,7 @@ SAME_PARAGRAPH_SCORE = 1.0
 DISTANCE_SCORE = -0.3
 SENTENCE_SCORE = -1.5
 BELOW_SCORE = -2.0
+LETTERHEAD_SCORE = -5.5
 MAX_VAGUE_TITLE_SCORE = 2.7
 MAX_EXPANSION_TOKEN_COUNT = 7
 
@@ -93,6 +95,7 @@ def _score_position(mention: Mention, date_mention: Mention, *, is_in_list: bool
         (SAME_PARAGRAPH_SCORE, mention.shares_paragraph_with(date_mention)),
         (SENTENCE_SCORE, not is_heading(mention)),
         (BELOW_SCORE, distance < 0),
+        (LETTERHEAD_SCORE, mention.line.is_heading and mention.tokens[-1].word in LETTERHEAD_NOUNS),
     )
     base_score = LABEL_SCORES[mention.line.label] + DISTANCE_SCORE * abs(distance)
     return base_score + sum(score for score, applies in features if applies)

@@ -53,6 +53,8 @@ def _is_plausible_with_vague_date(candidate: Candidate, *, is_note: bool) -> boo
     timing, mention = candidate.timing, candidate.first
     if candidate.event_nouns or candidate.cues & EVENT_CUES:
         return True
+    if mention.line.is_heading and timing.has_only_weekdays and not timing.time:
+        return False
     if timing.has_calendar_date and _is_among_numbers(mention.line):
         return False
     has_venue = is_note and has_word(mention.tokens, {"at"})

@@ -40,7 +40,11 @@ def apply_correction(mention: Mention, candidate: Candidate) -> bool:
     if not overlaps or Cue.DEADLINE in mention.cues - candidate.cues:
         return False
     is_correction = _is_correction(mention) and _refers_back(mention, candidate)
-    if not (is_correction or _is_counterproposal(mention, candidate)):
+    if not (
+        is_correction
+        or _is_counterproposal(mention, candidate)
+        or _follows_false_start(mention, candidate)
+    ):
         return False
     kept = old._replace(first_date=None) if new.dates else old
     if candidate.is_cancelled:
@@ -65,6 +69,14 @@ def _is_correction(mention: Mention) -> bool:
     if first_word in DENIALS:
         return Cue.CLOSURE not in mention.cues
     return (first_word == "*") != (last_word == "*") and not mention.description.topic
+
+
+def _follows_false_start(mention: Mention, candidate: Candidate) -> bool:
+    """Whether the first weekday of "Monday Club thurs 4pm" is a name or a slip of the tongue."""
+    old = candidate.timing
+    if old.has_time or not old.has_only_weekdays or not is_in_same_sentence(mention, candidate):
+        return False
+    return 0 in mention.anchor_indexes and not mention.description.topic
 
 
 def _is_counterproposal(mention: Mention, candidate: Candidate) -> bool:

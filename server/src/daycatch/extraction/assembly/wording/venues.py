@@ -14,12 +14,13 @@ from daycatch.extraction.lexicon.events import (
     VERSUS_WORDS,
 )
 from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS, NON_TOPIC_WORDS
-from daycatch.extraction.nodes import Literal, Number
+from daycatch.extraction.nodes import DateList, Literal, Number
 from daycatch.extraction.tokens import (
     Token,
     Tokens,
     get_token,
     get_word,
+    has_node,
     has_word,
     join_text,
     join_words,
@@ -32,7 +33,7 @@ PREPOSITIONS = frozenset({"at", "@", "in", "on", "outside", "inside"})
 
 
 DESTINATION_WORDS = frozenset({"to", "in", "visit", "visiting"})
-NON_NAME_WORDS = (FUNCTION_WORDS | VERSUS_WORDS | {"no", "same", "usual"}) - {
+NON_NAME_WORDS = (FUNCTION_WORDS | VERSUS_WORDS | {"same", "usual"}) - {
     "the",
     "and",
     "a",
@@ -54,11 +55,19 @@ def is_address(tokens: Tokens) -> bool:
 
 def is_venue_name(tokens: Tokens) -> bool:
     """Whether a phrase without a preposition reads as a venue: "Heron Park #3", "Room 12"."""
-    if len(tokens) > MAX_VENUE_TOKEN_COUNT or has_word(tokens, NON_NAME_WORDS):
+    if (
+        len(tokens) > MAX_VENUE_TOKEN_COUNT
+        or has_word(tokens, NON_NAME_WORDS)
+        or tokens[0].word == "no"
+    ):
         return False
     if is_address(tokens):
         return True
-    words = [token for token in tokens if len(token.word) > 1 and token.word[0].isalpha()]
+    words = [
+        token
+        for token in tokens
+        if len(token.word) > 1 and token.word[0].isalpha() and token.word != "no"
+    ]
     modifier, noun = get_word(words, len(words) - 2), get_token(words, len(words) - 1)
     # "Last day of school" and "Open House" end with a venue noun, but name events.
     if modifier == "of" or (modifier, noun.word) in EVENT_WORD_PAIRS:
@@ -102,7 +111,11 @@ def _read_destination(tokens: Tokens, index: int) -> str | None:
     name = list(takewhile(lambda token: token.node is None and token.text.istitle(), words))
     if not name or name[0].word in OWN_VENUES:
         return None
-    is_town = tokens[index].word == "in" and index > 0 and not find_event_nouns(name)
+    # In a clause without a date, "Alice in Wonderland" is more likely a title.
+    nearby = tokens[max(index - MAX_VENUE_TOKEN_COUNT, 0) : index + MAX_VENUE_TOKEN_COUNT]
+    is_town = (
+        tokens[index].word == "in" and has_node(nearby, DateList) and not find_event_nouns(name)
+    )
     return join_text(name) if is_town or is_venue_noun(name[-1]) else None
 
 
