@@ -15,11 +15,12 @@ _DATE_START_PATTERN = re.compile(
 _SUBSTITUTIONS = (
     (re.compile(r"^[Il](?=[ap]m\b)"), "1"),
     (re.compile(r"^[CDQ](?=\d:\d\d)"), "0"),
+    (re.compile(r"(?<=[a-z])(?<!Mc)(?<!Mac)I(?=[a-z]?\b)"), "l"),
 )
 
 
 def correct_word(text: str) -> str:
-    """Replace full-width forms, and letters that stand where a time needs a digit."""
+    """Replace full-width forms, and characters that only look like the expected ones."""
     text = unicodedata.normalize("NFKC", text).replace(" ", "")
     for pattern, replacement in _SUBSTITUTIONS:
         text = pattern.sub(replacement, text)

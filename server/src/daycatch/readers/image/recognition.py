@@ -15,9 +15,9 @@ from daycatch.readers.image.engine import (
     RecognizedWord,
     crop_quad,
     detect_quads,
-    recognize_words,
 )
 from daycatch.readers.image.rectification import rectify_image
+from daycatch.readers.image.transcription import compute_mean_score, transcribe_line
 from daycatch.readers.layout.lines import Line, Word
 from daycatch.readers.layout.typography import estimate_em_width
 
@@ -43,8 +43,8 @@ def _recognize_line(image: Image.Image, quad: FloatArray) -> Line | None:
     if right - left < MIN_SLOPED_ASPECT_RATIO * (bottom - top):
         quad = np.array([[left, top], [right, top], [right, bottom], [left, bottom]])
     line_image = crop_quad(image, quad)
-    words = recognize_words(line_image)
-    if not words or fmean(score for word in words for score in word.scores) < MIN_LINE_SCORE:
+    words = transcribe_line(line_image)
+    if compute_mean_score(words) < MIN_LINE_SCORE:
         return None
     em_size = _estimate_em_size(words) or line_image.height / LINE_HEIGHT_IN_EM
     height_share = min(1, max(MIN_HEIGHT_SHARE, LINE_HEIGHT_IN_EM * em_size / line_image.height))

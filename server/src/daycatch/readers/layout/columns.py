@@ -15,6 +15,7 @@ from daycatch.readers.layout.lines import (
 from daycatch.readers.layout.wrapping import group_paragraphs, is_prose
 
 MIN_MAJORITY_SHARE = 0.6
+MIN_HEADER_LABEL_COUNT = 2
 MAX_HEADER_WORD_COUNT = 4
 MIN_PROSE_LINE_COUNT = 3
 # In line heights.
@@ -46,8 +47,7 @@ def find_column_break(lines: list[Line]) -> Gutter | None:
 def is_header(lines: Sequence[Line]) -> bool:
     label_count = sum(line.cues.is_column_label for line in lines)
     return (
-        len(lines) > 1
-        and label_count >= min(2, len(lines) / 2)
+        label_count >= MIN_HEADER_LABEL_COUNT
         and all(len(line.words) <= MAX_HEADER_WORD_COUNT for line in lines)
         and not any(line.cues.fields for line in lines)
     )
@@ -56,9 +56,9 @@ def is_header(lines: Sequence[Line]) -> bool:
 def is_label_column(column: Sequence[Line]) -> bool:
     """Whether `column` holds the labels of a form, and is not a header over its values."""
     label_count = sum(line.cues.is_field_label for line in column)
-    has_lower_label = any(line.cues.is_field_label for line in column[1:])
+    is_header_over_values = len(column) > 1 and label_count == 1 and column[0].cues.is_field_label
     has_values = any(line.cues.fields for line in column)
-    return 2 * label_count >= len(column) and has_lower_label and not has_values
+    return 2 * label_count >= len(column) and not is_header_over_values and not has_values
 
 
 def is_temporal_column(column: Sequence[Line]) -> bool:

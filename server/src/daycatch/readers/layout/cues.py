@@ -31,6 +31,8 @@ CONNECTORS = frozenset(
     | {"from", "is", "next", "of", "on", "or", "our", "the", "through", "till", "to", "until"}
     | {"vs", "with", "your"}
 )
+# A line that starts with one of these continues the previous line.
+LEADING_CONNECTORS = frozenset({"-", "&", "(", "and", "through", "thru", "till", "to", "until"})
 
 
 class Field(Flag):
@@ -54,6 +56,7 @@ class Cues:
     is_temporal: bool
     starts_temporal: bool
     ends_temporal: bool
+    starts_with_connector: bool
     ends_with_connector: bool
     is_field_label: bool
     is_column_label: bool
@@ -72,6 +75,7 @@ def find_cues(text: str) -> Cues:
         is_temporal=temporal_length > MIN_TEMPORAL_SHARE * sum(lengths),
         starts_temporal=any(fields[:1]),
         ends_temporal=any(fields[-1:]),
+        starts_with_connector=bool(raw_tokens) and raw_tokens[0].word in LEADING_CONNECTORS,
         ends_with_connector=bool(raw_tokens) and _is_connector(raw_tokens[-1]),
         is_field_label=label in FIELD_LABELS,
         is_column_label=label in COLUMN_LABELS,

@@ -13,6 +13,7 @@ from daycatch.readers.layout.headings import mark_headings
 from daycatch.readers.layout.lines import Line
 from daycatch.readers.layout.month_grid import find_month_grid
 from daycatch.readers.layout.regions import build_elements
+from daycatch.readers.layout.time_ranges import merge_stacked_times
 from daycatch.readers.layout.week_grid import find_week_grid
 
 
@@ -39,4 +40,4 @@ def _build_page_blocks(lines: list[Line]) -> list[Block]:
 
 
 def _build_flow(lines: list[Line]) -> list[Element]:
-    return build_elements(merge_date_badges(resolve_options(lines)))
+    return build_elements(merge_stacked_times(merge_date_badges(resolve_options(lines))))

@@ -83,4 +83,4 @@ def split_entries(cell: Cell, *, has_leading_times: bool = False) -> list[Cell]:
 def _continues_time(previous_lines: list[Line], line: Line) -> bool:
     if not previous_lines or Field.TIME not in previous_lines[-1].cues.fields:
         return False
-    return previous_lines[-1].cues.ends_with_connector or line.text.startswith(("-", "–", "to "))
+    return previous_lines[-1].cues.ends_with_connector or line.cues.starts_with_connector

@@ -20,7 +20,10 @@ def mark_headings(elements: list[Element]) -> list[Element]:
     lines = flatten_bands(element.lines for element in elements)
     paragraphs = [element.lines for element in elements if isinstance(element, Paragraph)]
     title = find_title(flatten_bands(paragraphs), lines)
-    sections = _find_section_headings(paragraphs, [line for line in lines if line not in title])
+    sections = _find_section_headings(
+        [[line for line in paragraph if line not in title] for paragraph in paragraphs],
+        [line for line in lines if line not in title],
+    )
     # Without sections, the title also names a date that is printed above it.
     is_title_moved = title and not sections and _has_day(lines[: lines.index(title[0])])
     marked: list[Element] = [Heading(title)] if is_title_moved else []
@@ -54,7 +57,7 @@ def _find_section_headings(paragraphs: list[list[Line]], lines: list[Line]) -> s
 
     A flyer for one event also has large short lines, such as its venue, but only one date.
     """
-    candidates = {paragraph[0] for paragraph in paragraphs} | {
+    candidates = {paragraph[0] for paragraph in paragraphs if paragraph} | {
         lower
         for paragraph in paragraphs
         for upper, lower in pairwise(paragraph)

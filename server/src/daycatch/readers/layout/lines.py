@@ -12,7 +12,7 @@ from daycatch.readers.layout.typography import estimate_em_width
 # Lines share a band when they overlap vertically by this share of the smaller height.
 MIN_BAND_OVERLAP = 0.55
 # Below the score that the extractor requires for auto-add.
-UNCERTAIN_LAYOUT_SCORE = 0.85
+UNCERTAIN_SCORE = 0.85
 
 
 @dataclass(frozen=True)
@@ -154,7 +154,7 @@ def replace_score(line: Line, score: float) -> Line:
 def mark_uncertain(lines: Iterable[Line]) -> list[Line]:
     """Lower the score of lines whose layout has a second reading, so that the user reviews them."""
     return [
-        replace_score(line, min(UNCERTAIN_LAYOUT_SCORE, compute_recognition_score([line])))
+        replace_score(line, min(UNCERTAIN_SCORE, compute_recognition_score([line])))
         for line in lines
     ]
 

@@ -26,7 +26,9 @@ CORE_HEIGHT_RATIO = 0.65
 # Vertical gaps in line heights.
 MAX_COLUMN_GAP = 1.5
 MAX_ROW_GAP = 6
+# Past these limits, which bound the run time, text is read from left to right.
 MAX_NESTING_DEPTH = 12
+MAX_COLUMN_COUNT = 40
 
 Strip = list[Line]
 """Lines that no horizontal cut can separate."""
@@ -79,7 +81,8 @@ def _group_strips(lines: list[Line]) -> list[Strip]:
 def _find_side_by_side_range(strips: list[Strip]) -> range | None:
     """Return the first run of strips that has text on both sides of one gutter."""
     for start, strip in enumerate(strips):
-        if gutters := find_gutters(strip):
+        gutters = find_gutters(strip)
+        if 0 < len(gutters) < MAX_COLUMN_COUNT:
             return range(start, max(_follow_gutter(strips, start, gutter) for gutter in gutters))
     return None
 
@@ -107,8 +110,11 @@ def _compute_gap_above(strips: list[Strip], index: int) -> float:
 def _extend_columns(strips: list[Strip], core: range, gutter: Gutter) -> tuple[range, Gutter]:
     """Add the strips where one column starts earlier or ends later than the other."""
     start, stop = core.start, core.stop
-    while _compute_gap_above(strips, stop) < MAX_COLUMN_GAP and (
-        narrowed := narrow_gutter(gutter, strips[stop])
+    while (
+        _compute_gap_above(strips, stop) < MAX_COLUMN_GAP
+        # The salutation starts a letter's body below the columns of its letterhead.
+        and not strips[stop][0].text.startswith("Dear ")
+        and (narrowed := narrow_gutter(gutter, strips[stop]))
     ):
         gutter, stop = narrowed, stop + 1
     while _compute_gap_above(strips, start) < MAX_COLUMN_GAP and (

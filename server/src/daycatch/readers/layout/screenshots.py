@@ -30,6 +30,7 @@ _COMPOSER_PATTERN = re.compile(
 )
 _RECEIPT_PATTERN = re.compile(
     r"(?:Delivered|Read|Seen)(?: \w+day)?(?: (?:at )?\d{1,2}:\d\d(?: ?[APap][Mm])?)?"
+    r"|\d{1,2}:\d\d(?: ?[APap][Mm])?\W+(?:SMS|MMS|RCS|Sent|Delivered|Read)"
 )
 
 

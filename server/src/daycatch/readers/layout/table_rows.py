@@ -55,10 +55,13 @@ def _find_starts_by_fields(
                 for upper, lower in pairwise(lines)
                 if lower not in continued
             ]
+    key_indexes = {band_indexes[line] for column in columns for line in column}
+    is_bottom_aligned = _is_bottom_aligned(bands, key_indexes)
     starts: set[int] = set()
     for candidates in sorted(candidate_ranges, key=len):
         if candidates and starts.isdisjoint(candidates):
-            starts.add(_choose_widest_gap(candidates, gaps))
+            widest = _select_widest_gaps(candidates, gaps)
+            starts.add(widest[0] if is_bottom_aligned else widest[-1])
     return sorted(starts)
 
 
@@ -68,7 +71,10 @@ def _find_starts_by_first_column(
     continued = {lower for upper, lower in pairwise(column) if _is_continued(upper, lower)}
     first_lines = set(column) - continued
     indexes = [index for index, band in enumerate(bands) if band[0] in first_lines]
-    return [_choose_widest_gap(range(a + 1, b + 1), gaps) for a, b in pairwise(indexes)]
+    return [
+        _select_widest_gaps(range(upper + 1, lower + 1), gaps)[-1]
+        for upper, lower in pairwise(indexes)
+    ]
 
 
 def _get_occupied_fields(line: Line, first_band: Band) -> Field:
@@ -81,11 +87,23 @@ def _get_occupied_fields(line: Line, first_band: Band) -> Field:
 def _is_continued(upper: Line, lower: Line) -> bool:
     starts_mid_phrase = lower.text[0].islower() and not lower.cues.starts_temporal
     return compute_vertical_gap([upper], [lower]) < MAX_LINE_GAP and (
-        upper.cues.ends_with_connector or starts_mid_phrase or lower.text[0] in "(-–&"
+        upper.cues.ends_with_connector or starts_mid_phrase or lower.cues.starts_with_connector
     )
 
 
-def _choose_widest_gap(candidates: range, gaps: dict[int, float]) -> int:
-    """Among equal gaps choose the last, because cells are usually aligned at their top."""
+def _is_bottom_aligned(bands: list[Band], key_indexes: set[int]) -> bool:
+    """Whether wrapped cells end, rather than start, beside their date, as in a spreadsheet."""
+    lowercase_indexes = {
+        index
+        for index, band in enumerate(bands)
+        if any(line.text.islower() and not line.cues.fields for line in band)
+    }
+    if len(bands) - 1 not in key_indexes or lowercase_indexes - key_indexes:
+        return False
+    has_text_above_first_date = len(bands) > 1 and 1 not in key_indexes and is_header(bands[0])
+    return has_text_above_first_date or bool(lowercase_indexes)
+
+
+def _select_widest_gaps(candidates: range, gaps: dict[int, float]) -> list[int]:
     widest = max(gaps[index] for index in candidates)
-    return max(index for index in candidates if gaps[index] >= widest - GAP_TOLERANCE)
+    return [index for index in candidates if gaps[index] >= widest - GAP_TOLERANCE]

@@ -13,6 +13,7 @@ from daycatch.readers.layout.wrapping import BULLET_PATTERN, is_prose
 MIN_TITLE_TO_BODY_RATIO = 1.2
 MIN_EQUAL_SIZE_RATIO = 0.82
 MIN_TITLE_LINE_RATIO = 0.6
+MIN_SINGLE_WORD_TO_BODY_RATIO = 1.6
 # In line heights.
 MAX_TITLE_LINE_GAP = 1.0
 # Large text below this many lines of prose is a signature or a slogan.
@@ -45,12 +46,15 @@ def find_title(paragraph_lines: list[Line], page_lines: list[Line]) -> list[Line
     )
 
     def is_title_line(line: Line) -> bool:
-        if line.cues.fields & (Field.DAY | Field.TIME) and len(line.words) > 1:
+        is_schedule = line.cues.is_temporal or line.cues.fields & (Field.DAY | Field.TIME)
+        if is_schedule and line.cues.fields != Field.DAY:
             return line is largest
         # Posters shrink the minor words of a title: "Donuts / with / Dad", "Ava / is turning / 6".
         is_minor = line.text[0].islower() or (
             len(line.words) == 1 and line.cues.ends_with_connector
         )
+        if line.text.isalpha() and line.font_size >= MIN_SINGLE_WORD_TO_BODY_RATIO * body_size:
+            return True
         return line.font_size >= (min_title_size if is_minor else min_line_size)
 
     def is_title_pair(upper: Line, lower: Line) -> bool:

@@ -64,16 +64,21 @@ def is_continued_in_next_column(upper: list[Line], lower: list[Line]) -> bool:
 
 
 def _is_same_cell_phrase(upper: Line, lower: Line) -> bool:
-    if _is_mid_sentence(upper, lower) or (upper.cues.ends_temporal and lower.cues.starts_temporal):
+    is_one_schedule = upper.cues.ends_temporal and lower.cues.starts_temporal
+    if _is_mid_sentence(upper, lower) or lower.cues.starts_with_connector or is_one_schedule:
         return True
     ends_with_time = upper.cues.ends_temporal and Field.TIME in upper.cues.fields
-    return not ends_with_time and upper.font_size < MIN_CELL_TITLE_RATIO * lower.font_size
+    starts_description = is_prose(lower) and lower.width > 2 * upper.width
+    if ends_with_time or starts_description:
+        return False
+    return upper.font_size < MIN_CELL_TITLE_RATIO * lower.font_size
 
 
 def is_same_paragraph(upper: Line, lower: Line) -> bool:
     if lower.left > upper.right or lower.right < upper.left or lower.top < upper.top:
         return False
-    is_mid_sentence = is_prose(upper) and _is_mid_sentence(upper, lower)
+    is_salutation = upper.text.endswith(",") and lower.text[0].isupper()
+    is_mid_sentence = is_prose(upper) and _is_mid_sentence(upper, lower) and not is_salutation
     is_aligned = (
         min(abs(upper.left - lower.left), abs(upper.center_x - lower.center_x)) < upper.height
     )
