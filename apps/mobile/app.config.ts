@@ -44,6 +44,7 @@ const config: ExpoConfig = {
   plugins: [
     "expo-router",
     "expo-background-task",
+    "./plugins/with-share-replay-guard",
     ["expo-secure-store", { faceIDPermission: false, configureAndroidBackup: false }],
     [
       "expo-splash-screen",
