@@ -1,5 +1,5 @@
-import { useMutationState, type MutationFilters } from "@tanstack/react-query";
-import { useCallback, useState } from "react";
+import { useMutationState, useQueryClient, type MutationFilters } from "@tanstack/react-query";
+import { useCallback, useEffect, useState } from "react";
 
 import { hasErrorCode, isTransientError } from "~/api/api-error";
 import { updateDraft, type CaptureResponse } from "~/api/generated";
@@ -25,10 +25,23 @@ export function getPendingEditFilters(captureId: string) {
   return { mutationKey: ["updateDraft", captureId], status: "pending" } satisfies MutationFilters;
 }
 
+/** Mutations end with the app, so pending edits are mirrored in the persisted query cache. */
+function getStoredEditsKey(captureId: string) {
+  return ["pendingDraftEdits", captureId];
+}
+
 /** Shows each edit at once and sends them in order. Offline, they wait for a connection. */
 export function useDraftEdits(capture: CaptureResponse) {
+  const queryClient = useQueryClient();
   const filters = getPendingEditFilters(capture.id);
   const [failures, setFailures] = useState<EditFailure[]>([]);
+
+  function updateStoredEdits(getNewEdits: (edits: DraftEdit[]) => DraftEdit[]) {
+    queryClient.setQueryData<DraftEdit[]>(getStoredEditsKey(capture.id), (edits = []) =>
+      getNewEdits(edits),
+    );
+  }
+  const removeOldestStoredEdit = () => updateStoredEdits((edits) => edits.slice(1));
 
   const { mutate } = useCaptureAction(capture.id, {
     mutationKey: filters.mutationKey,
@@ -39,10 +52,28 @@ export function useDraftEdits(capture: CaptureResponse) {
       hasErrorCode(error, "network_error") ||
       (isTransientError(error) && failureCount < RETRY_LIMIT),
     retryDelay: RETRY_DELAY_MS,
-    onMutate: (newEdit) =>
-      setFailures((current) => current.filter(({ edit }) => !isReplacedBy(edit, newEdit))),
-    onError: (error, edit) => setFailures((current) => [...current, { edit, error }]),
+    onMutate: (newEdit) => {
+      updateStoredEdits((edits) => [...edits, newEdit]);
+      setFailures((current) => current.filter(({ edit }) => !isReplacedBy(edit, newEdit)));
+    },
+    onSuccess: removeOldestStoredEdit,
+    onError: (error, edit) => {
+      removeOldestStoredEdit();
+      setFailures((current) => [...current, { edit, error }]);
+    },
   });
+
+  useEffect(
+    function resendEditsAfterRestart() {
+      if (queryClient.isMutating(getPendingEditFilters(capture.id)) > 0) return;
+      const queryKey = getStoredEditsKey(capture.id);
+      const storedEdits = queryClient.getQueryData<DraftEdit[]>(queryKey) ?? [];
+      queryClient.removeQueries({ queryKey });
+      storedEdits.forEach((edit) => mutate(edit));
+    },
+    [capture.id, mutate, queryClient],
+  );
+
   const pendingStates = useMutationState({ filters });
   const pendingEdits = pendingStates.map(({ variables }) => variables as DraftEdit);
   const editDraft = useCallback(

@@ -1,5 +1,3 @@
-import { screen, userEvent } from "@testing-library/react-native";
-
 import {
   getCapture,
   listAccounts,
@@ -33,8 +31,4 @@ export function renderReview(
     user: createUser({ partnerFirstName: "Sam" }),
     ...options,
   });
-}
-
-export async function pressButton(name: string | RegExp): Promise<void> {
-  await userEvent.press(await screen.findByRole("button", { name }));
 }

@@ -63,7 +63,7 @@ function ConflictLine({ group, isSeries, isOnlyGroup }: ConflictLineProps) {
   if (group.length > dates.length) dates.push(`${group.length - dates.length} more`);
 
   return (
-    <View>
+    <View className={isOnlyGroup ? undefined : "pt-1"}>
       <AppText variant="label">
         {isOnlyGroup ? `with ${title}` : title}
         <TextSpan tone="secondary" weight="regular">

@@ -1,5 +1,6 @@
 import { screen, userEvent } from "@testing-library/react-native";
 
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { EventFieldsSheet } from "./EventFieldsSheet";
 
@@ -18,7 +19,7 @@ test("a cleared place is saved as null", async () => {
   const { onSave } = renderSheet();
 
   await userEvent.clear(screen.getByLabelText("Place"));
-  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+  await pressButton("Done");
 
   expect(onSave).toHaveBeenCalledWith({ title: "Dentist", location: null, notes: null });
 });
@@ -27,7 +28,7 @@ test("an empty title is refused", async () => {
   const { onSave } = renderSheet();
 
   await userEvent.clear(screen.getByLabelText("Title"));
-  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+  await pressButton("Done");
 
   expect(await screen.findByText("Give it a title.")).toBeVisible();
   expect(onSave).not.toHaveBeenCalled();
@@ -37,7 +38,7 @@ test("closing asks before it discards typed text", async () => {
   const { onClose } = renderSheet();
   await userEvent.type(screen.getByLabelText("Notes"), "Bring the form");
 
-  await userEvent.press(screen.getByRole("button", { name: "Close" }));
+  await pressButton("Close");
 
   expect(screen.getByText("Discard your changes?")).toBeVisible();
   expect(onClose).not.toHaveBeenCalled();

@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { checkSchedule, type RecurrenceRule } from "~/api/generated";
 import { fakeApi } from "~/testing/fake-api";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { createRule, createScheduleCheck, createSpan } from "~/testing/review-factories";
 import { RecurrenceSheet } from "./RecurrenceSheet";
@@ -48,9 +49,9 @@ test("a number of times replaces the last date", async () => {
 test("a skipped date joins the existing ones in order", async () => {
   const onSave = renderSheet(createRule(), ["2027-02-19"]);
 
-  await userEvent.press(screen.getByRole("button", { name: "Skip a date" }));
+  await pressButton("Skip a date");
   fireEvent(screen.getByLabelText("Date to skip"), "change", new Date("2027-01-29T23:30"));
-  await userEvent.press(screen.getByRole("button", { name: "Skip this date" }));
+  await pressButton("Skip this date");
   await userEvent.press(getDoneButton());
 
   expect(onSave).toHaveBeenCalledWith({

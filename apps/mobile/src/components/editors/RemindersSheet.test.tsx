@@ -1,5 +1,6 @@
 import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { createSpan } from "~/testing/review-factories";
 import { RemindersSheet } from "./RemindersSheet";
@@ -19,10 +20,10 @@ function renderSheet(reminderMinutes: number[]) {
 }
 
 async function addCustomReminder(amount: string, unitName: string) {
-  await userEvent.press(screen.getByRole("button", { name: /Custom reminder/ }));
+  await pressButton(/Custom reminder/);
   fireEvent.changeText(screen.getByLabelText("How long before"), amount);
   await userEvent.press(screen.getByRole("radio", { name: unitName }));
-  await userEvent.press(screen.getByRole("button", { name: "Add reminder" }));
+  await pressButton("Add reminder");
 }
 
 test("a sixth reminder cannot be checked", () => {
@@ -35,7 +36,7 @@ test("a custom reminder is saved in minutes", async () => {
   const onSave = renderSheet([1440]);
 
   await addCustomReminder("3", "Hours");
-  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+  await pressButton("Done");
 
   expect(onSave).toHaveBeenCalledWith([180, 1440]);
 });

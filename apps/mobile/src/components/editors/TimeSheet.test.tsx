@@ -2,6 +2,7 @@ import { fireEvent, screen, userEvent } from "@testing-library/react-native";
 
 import { checkSchedule } from "~/api/generated";
 import { fakeApi } from "~/testing/fake-api";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import {
   createCheck,
@@ -39,7 +40,7 @@ test("a free time is checked again and saved", async () => {
 
   await userEvent.press(await screen.findByRole("radio", { name: "4:00 PM" }));
   await screen.findByText("No conflicts in 2 calendars");
-  await userEvent.press(screen.getByRole("button", { name: "Move to 4:00 PM" }));
+  await pressButton("Move to 4:00 PM");
 
   expect(onSave).toHaveBeenCalledWith(FREE_TIME);
 });
@@ -70,7 +71,7 @@ test("All day saves dates with an exclusive end", async () => {
   const onSave = renderSheet();
 
   await userEvent.press(screen.getByRole("switch", { name: "All day" }));
-  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+  await pressButton("Done");
 
   expect(onSave).toHaveBeenCalledWith({ start: "2027-01-15", end: "2027-01-16", allDay: true });
 });
@@ -80,7 +81,7 @@ test("switching All day on and off changes nothing", async () => {
 
   await userEvent.press(screen.getByRole("switch", { name: "All day" }));
   await userEvent.press(screen.getByRole("switch", { name: "All day" }));
-  await userEvent.press(screen.getByRole("button", { name: "Done" }));
+  await pressButton("Done");
 
   expect(onSave).not.toHaveBeenCalled();
 });

@@ -4,12 +4,13 @@ import { addDrafts, getCapture, retryEvent, undoAdd } from "~/api/generated";
 import { createAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
+import { pressButton } from "~/testing/press-button";
 import {
   CONFIRMED_WRITE,
   createAddedDraft,
   createCaptureResponse,
 } from "~/testing/review-factories";
-import { pressButton, renderReview } from "~/testing/review-screen";
+import { renderReview } from "~/testing/review-screen";
 
 const ADDED_CAPTURE = createCaptureResponse({ status: "added", drafts: [createAddedDraft()] });
 

@@ -32,7 +32,7 @@ export function ConflictPanel({
     return (
       <View className="mt-1.5 flex-row items-center rounded-field bg-canvas pl-3">
         <InlineMessage icon={TriangleAlert} className="flex-1 py-2.5">
-          Adding anyway, over {formatList(titles)}
+          Adding anyway. It overlaps {formatList(titles)}.
         </InlineMessage>
         <ActionButton
           label="Change"

@@ -8,6 +8,7 @@ import {
 } from "~/api/generated";
 import { createAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
+import { pressButton } from "~/testing/press-button";
 import {
   createCheck,
   createConflict,
@@ -17,7 +18,7 @@ import {
   FAMILY_CALENDAR,
   WORK_CALENDAR,
 } from "~/testing/review-factories";
-import { pressButton, renderReview } from "~/testing/review-screen";
+import { renderReview } from "~/testing/review-screen";
 
 const FREE_TIME = createSpan("16:00", "17:00");
 

@@ -8,7 +8,9 @@ import { View } from "react-native";
 
 import type { DraftResponse } from "~/api/generated";
 import { SingleReminderNotice } from "~/components/editors/SingleReminderNotice";
+import { AppText } from "~/components/ui/AppText";
 import { Chip } from "~/components/ui/Chip";
+import { Icon } from "~/components/ui/Icon";
 import { InlineMessage } from "~/components/ui/InlineMessage";
 import { useCalendars } from "~/hooks/useCalendars";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
@@ -73,7 +75,14 @@ export function DraftDetails({ draft, onOpenEditor }: DraftDetailsProps) {
       {excludedDates.length > 0 && (
         <InlineMessage icon={CalendarOff}>Except {formatList(excludedDates)}</InlineMessage>
       )}
-      {draft.notes !== null && <InlineMessage icon={StickyNote}>{draft.notes}</InlineMessage>}
+      {draft.notes !== null && (
+        <View className="flex-row gap-2">
+          <Icon icon={StickyNote} size={16} tone="secondary" />
+          <AppText variant="detail" tone="secondary" numberOfLines={2} className="shrink">
+            {draft.notes}
+          </AppText>
+        </View>
+      )}
       {calendar?.account.provider === "microsoft" && (
         <SingleReminderNotice reminderMinutes={draft.reminderMinutes} />
       )}

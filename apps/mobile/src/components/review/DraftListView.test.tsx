@@ -8,8 +8,10 @@ import {
   updateDraft,
   type CaptureResponse,
 } from "~/api/generated";
+import { queryClient } from "~/api/query-client";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
+import { pressButton } from "~/testing/press-button";
 import {
   createCaptureResponse,
   createCheck,
@@ -18,7 +20,7 @@ import {
   createProposal,
   WORK_CALENDAR,
 } from "~/testing/review-factories";
-import { pressButton, renderReview } from "~/testing/review-screen";
+import { renderReview } from "~/testing/review-screen";
 
 const TWO_DRAFTS = [createDraftResponse(), createDraftResponse({ id: "draft-2", title: "Piano" })];
 const CONFLICTING_DRAFT = createDraftResponse({
@@ -128,6 +130,21 @@ test("an edit made offline is shown, then sent on reconnection", async () => {
 
   act(() => onlineManager.setOnline(true));
   await waitFor(() => expect(fakeApi.getRequests(updateDraft)).toHaveLength(1));
+});
+
+test("an edit made offline is sent after a restart", async () => {
+  renderReview({ drafts: TWO_DRAFTS }, { isOnline: false });
+  await userEvent.press(getPianoCheckbox());
+  screen.unmount();
+  // A restart restores queries but no mutations.
+  queryClient.getMutationCache().clear();
+  fakeApi.setResponse(updateDraft, createCaptureResponse());
+
+  renderReview({ drafts: TWO_DRAFTS });
+
+  await waitFor(() =>
+    expect(fakeApi.getRequests(updateDraft)).toMatchObject([{ body: { selected: false } }]),
+  );
 });
 
 test("Add is disabled when nothing is checked", async () => {

@@ -13,13 +13,14 @@ import { createQueuedCapture, setQueuedCaptures } from "~/sync/testing/queue-fac
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
 import { createUnreadablePhoto } from "~/testing/inbox-factories";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import {
   createAddedDraft,
   createCaptureResponse,
   createDraftResponse,
 } from "~/testing/review-factories";
-import { pressButton, renderReview } from "~/testing/review-screen";
+import { renderReview } from "~/testing/review-screen";
 import { ReviewScreen } from "./ReviewScreen";
 
 const EMPTY_CAPTURE = createCaptureResponse({
