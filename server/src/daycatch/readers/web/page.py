@@ -6,7 +6,7 @@ from lxml.html import HtmlElement, HTMLParser, document_fromstring
 from daycatch.extraction.document import Block, BlockKind, ExtractionContext, SourceDocument
 from daycatch.readers.errors import ReaderError, ReaderErrorCode
 from daycatch.readers.structured_events import build_structured_document
-from daycatch.readers.text import collapse_whitespace
+from daycatch.readers.text import collapse_whitespace, validate_text_length
 from daycatch.readers.web.blocks import build_blocks
 from daycatch.readers.web.cards import move_headings_before_dates
 from daycatch.readers.web.login import is_login_page
