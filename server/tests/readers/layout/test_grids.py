@@ -90,3 +90,18 @@ def test_timetable_header_can_have_dates_below_its_weekdays():
     """)
 
     assert read_layout(lines)[1] == "Tuesday March 2 | Twin Day"
+
+
+def test_list_beside_an_empty_grid_gets_its_month_as_a_heading():
+    legend = [create_line("12 Early release", left=8 * CELL_WIDTH, top=CELL_HEIGHT)]
+
+    assert read_layout(create_month_grid({}) + legend) == ["# March 2027", "12 Early release"]
+
+
+def test_time_starts_an_entry_in_a_grid_that_puts_times_first():
+    entries = {(3, 2): ["4pm Karate"], (3, 10): ["Library day", "6pm Meeting"]}
+
+    assert read_layout(create_month_grid(entries))[2:] == [
+        "Wednesday March 10 | Library day",
+        "Wednesday March 10 | 6pm Meeting",
+    ]

@@ -76,3 +76,14 @@ def test_reply_that_is_only_a_date_is_not_a_day_separator():
     ]
 
     assert list_remaining_texts(lines)[1] == "Saturday"
+
+
+def test_date_of_a_post_becomes_a_sent_date():
+    lines = [
+        create_line("Monica Hall", 30, 200),
+        create_line("Tuesday at 3:05 PM", 30, 230, size=14),
+        create_line("The garage sale is on Saturday", 30, 270),
+        create_line("Like", 30, 320),
+    ]
+
+    assert list_remaining_texts(lines)[1] == "Sent: Tuesday at 3:05 PM"

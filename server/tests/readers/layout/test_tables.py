@@ -137,3 +137,44 @@ def test_labels_above_values_become_fields():
     """)
 
     assert read_layout(lines) == ["When: Sunday, July 25", "Time: 1:30-4pm", "Where: Swim Club"]
+
+
+def test_bottom_aligned_cells_stay_in_their_row():
+    lines = parse_page("""
+        Event                Date
+        Solo and ensemble
+        festival             2/20/2027
+        Pep band night       3/5/2027
+    """)
+
+    assert read_layout(lines)[1] == "Solo and ensemble festival | 2/20/2027"
+
+
+def test_dot_leaders_are_removed():
+    lines = parse_page("""
+        Costume pickup ....    ... May 6
+        Recital ...........    ... June 5
+    """)
+
+    assert read_layout(lines) == ["Costume pickup | May 6", "Recital | June 5"]
+
+
+def test_single_row_is_read_as_paragraphs():
+    lines = parse_page("""
+        SATURDAY    4:30 PM       Zap Arena
+        JUNE 26     TO 6:30 PM    19 Mill Road
+    """)
+
+    assert read_layout(lines)[:3] == ["SATURDAY", "JUNE 26", "4:30 PM TO 6:30 PM"]
+
+
+def test_start_time_over_end_time_is_one_range():
+    lines = parse_page("""
+        Stroke clinic    4:30 PM
+                         5:45 PM
+
+        Team dinner      6:30 PM
+                         8:00 PM
+    """)
+
+    assert read_layout(lines)[0] == "Stroke clinic | 4:30 PM - 5:45 PM"

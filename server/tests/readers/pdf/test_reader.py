@@ -35,10 +35,18 @@ def test_table_is_read_by_row_in_any_orientation(pdf, angle):
     assert read_pdf(encode_pdf(pdf)).text == "May 4 | Spring concert\nMay 11 | Book fair"
 
 
-def test_slanted_watermark_is_ignored(pdf):
-    add_text(add_page(pdf, NOTICE), "DRAFT", 180, 200, angle=45)
+def test_slanted_text_is_read_after_the_rest_of_the_page(pdf):
+    add_text(add_page(pdf, NOTICE), "Starts at 6pm", 100, 340, angle=30)
 
-    assert read_pdf(encode_pdf(pdf)).text == "Concert on May 4"
+    assert read_pdf(encode_pdf(pdf)).text == "Concert on May 4\n\nStarts at 6pm"
+
+
+def test_widely_spaced_letters_form_words(pdf):
+    letters = [(letter, 40 + 13 * index, 340) for index, letter in enumerate("SAVE")]
+    letters += [(letter, 95 + 13 * index, 340) for index, letter in enumerate("SPACE")]
+    add_page(pdf, letters)
+
+    assert read_pdf(encode_pdf(pdf)).text == "SAVE SPACE"
 
 
 def test_scanned_page_is_read_by_ocr(pdf):

@@ -3,7 +3,7 @@
 from daycatch.extraction.document import CELL_SEPARATOR, Block, BlockKind
 from daycatch.readers.layout.elements import Cell, Element, Heading, Paragraph, Row
 from daycatch.readers.layout.lines import Line, compute_recognition_score
-from daycatch.readers.layout.paragraphs import append_suffix
+from daycatch.readers.layout.paragraphs import PHRASE_SEPARATOR, append_suffix
 from daycatch.readers.layout.wrapping import (
     BULLET_PATTERN,
     group_cell_phrases,
@@ -33,8 +33,12 @@ def _build_block(element: Element, page_score: float) -> Block:
 
 
 def _format_cell(cell: Cell) -> str:
-    phrases = (join_wrapped_lines(lines) for lines in group_cell_phrases(cell))
-    return " · ".join(_replace_bullet(phrase, "") for phrase in phrases).replace("|", "·")
+    phrases = (
+        _replace_bullet(join_wrapped_lines(lines), "").removesuffix(PHRASE_SEPARATOR)
+        for lines in group_cell_phrases(cell)
+    )
+    # A printed bar would add a column.
+    return f"{PHRASE_SEPARATOR} ".join(phrases).replace("|", "·")
 
 
 def _format_paragraph(lines: list[Line]) -> str:

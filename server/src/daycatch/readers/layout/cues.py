@@ -20,6 +20,7 @@ from daycatch.extraction.nodes import (
     TimeSpan,
 )
 from daycatch.extraction.rules.parser import parse_tokens
+from daycatch.extraction.segmentation.sentences import attach_abbreviation_periods
 from daycatch.extraction.tokenizer import tokenize_text
 from daycatch.extraction.tokens import Token, join_words
 
@@ -63,7 +64,7 @@ class Cues:
 
 
 def find_cues(text: str) -> Cues:
-    raw_tokens = tokenize_text(text)
+    raw_tokens = attach_abbreviation_periods(tokenize_text(text))
     tokens = [token for token in parse_tokens(raw_tokens) if not token.is_punctuation]
     is_day_number = _is_day_number(raw_tokens)
     fields = [Field.DAY if is_day_number else _get_fields(token.node) for token in tokens]

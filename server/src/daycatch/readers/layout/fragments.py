@@ -17,7 +17,7 @@ _LEADER_PATTERN = re.compile(r"^[._]+|(?<![._])(?:\.{4,}|_+)$")
 
 
 def repair_fragments(lines: list[Line]) -> list[Line]:
-    lines = [line for line in map(_remove_leaders, lines) if line.words]
+    lines = [line for line in map(_remove_leaders, lines) if line.words and line.height > 0]
     bands = [_merge_fragments(band) for band in group_bands(lines)]
     repaired = []
     for index, band in enumerate(bands):

@@ -77,7 +77,7 @@ def group_bands(lines: Iterable[Line]) -> list[Band]:
     """Return the bands of `lines` from top to bottom."""
     bands: list[Band] = []
     for line in sorted(lines, key=lambda line: line.center_y):
-        if bands and all(is_same_band(line, other) for other in bands[-1]):
+        if bands and is_same_band(line, bands[-1][0]) and is_same_band(line, bands[-1][-1]):
             bands[-1].append(line)
         else:
             bands.append([line])

@@ -9,6 +9,7 @@ from daycatch.readers.layout.wrapping import group_paragraphs
 
 # In line heights. Parts of a band that are further apart are separate phrases.
 MAX_PHRASE_GAP = 2.5
+PHRASE_SEPARATOR = " ·"
 
 
 def build_paragraphs(lines: list[Line]) -> list[Paragraph]:
@@ -28,7 +29,7 @@ def _merge_band(band: Band) -> Line:
         if line.cues.is_field_label:
             parts.append(append_suffix(line, ":"))
         elif _is_phrase_end(line, following):
-            parts.append(append_suffix(line, " ·"))
+            parts.append(append_suffix(line, PHRASE_SEPARATOR))
         else:
             parts.append(line)
     return merge_lines([*parts, band[-1]])

@@ -4,7 +4,7 @@ import re
 from itertools import pairwise
 from statistics import median
 
-from daycatch.readers.layout.columns import is_header, is_temporal_column
+from daycatch.readers.layout.columns import is_date_column, is_header, is_temporal_column
 from daycatch.readers.layout.cues import NO_FIELDS, Field
 from daycatch.readers.layout.lines import (
     Band,
@@ -57,7 +57,12 @@ def _find_starts_by_fields(
             ]
     key_indexes = {band_indexes[line] for column in columns for line in column}
     is_bottom_aligned = _is_bottom_aligned(bands, key_indexes)
-    starts: set[int] = set()
+    date_heading_indexes = [
+        index
+        for index, band in enumerate(bands)
+        if index not in key_indexes and _is_date_heading(band, columns[0])
+    ]
+    starts = {index + offset for index in date_heading_indexes for offset in (0, 1)} & gaps.keys()
     for candidates in sorted(candidate_ranges, key=len):
         if candidates and starts.isdisjoint(candidates):
             widest = _select_widest_gaps(candidates, gaps)
@@ -75,6 +80,12 @@ def _find_starts_by_first_column(
         _select_widest_gaps(range(upper + 1, lower + 1), gaps)[-1]
         for upper, lower in pairwise(indexes)
     ]
+
+
+def _is_date_heading(band: Band, key_column: list[Line]) -> bool:
+    """Whether `band` is a lone date above rows that state only their times."""
+    is_date = band[0].cues.is_temporal and bool(band[0].cues.fields & Field.DATE)
+    return len(band) == 1 and is_date and not is_date_column(key_column)
 
 
 def _get_occupied_fields(line: Line, first_band: Band) -> Field:

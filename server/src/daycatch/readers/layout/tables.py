@@ -1,5 +1,7 @@
 """Reads aligned cells as table rows."""
 
+from itertools import pairwise
+
 from daycatch.readers.layout.columns import is_date_column, is_header, is_label_column
 from daycatch.readers.layout.cues import Field
 from daycatch.readers.layout.elements import Cell, Element, Heading, Paragraph, Row
@@ -12,9 +14,10 @@ from daycatch.readers.layout.lines import (
     join_text,
     merge_lines,
 )
-from daycatch.readers.layout.paragraphs import append_suffix, build_paragraphs
+from daycatch.readers.layout.paragraphs import PHRASE_SEPARATOR, append_suffix, build_paragraphs
 from daycatch.readers.layout.sequences import group_adjacent
 from daycatch.readers.layout.table_rows import group_rows
+from daycatch.readers.layout.wrapping import is_typed_break
 
 MAX_SECTION_WORD_COUNT = 6
 
@@ -23,11 +26,15 @@ def build_table(lines: list[Line]) -> list[Element]:
     gutters = find_cell_gutters(lines)
     columns = split_columns(lines, gutters)
     rows = [Row(split_columns(row_lines, gutters)) for row_lines in group_rows(columns)]
-    is_one_line = sum(len(band) > 1 for band in group_bands(lines)) == 1
-    if is_one_line and sum(_count_cells(row) > 1 for row in rows) == 1:
-        return list(build_paragraphs(lines))
     if len(columns) == 2 and is_label_column(columns[0]):
         return [Paragraph([_merge_labelled_value(row) for row in rows])]
+    if sum(_count_cells(row) > 1 for row in rows) == 1:
+        # One row is a layout device, as on an invitation, and not a list of events.
+        is_one_line = sum(len(band) > 1 for band in group_bands(lines)) == 1
+        parts = [lines] if is_one_line else columns
+        return [paragraph for part in parts for paragraph in build_paragraphs(part)]
+    widths = [max((line.width for line in column), default=0) for column in columns]
+    rows = [Row(list(map(_mark_line_breaks, row.cells, widths))) for row in rows]
     date_indexes = [index for index, column in enumerate(columns) if is_date_column(column)]
     elements: list[Element] = []
     for section in group_adjacent(rows, lambda upper, lower: _is_body(upper) and _is_body(lower)):
@@ -35,6 +42,17 @@ def build_table(lines: list[Line]) -> list[Element]:
             section = _fill_merged_cells(section, index)
         elements += map(_classify_row, section)
     return elements
+
+
+def _mark_line_breaks(cell: Cell, column_width: float) -> Cell:
+    """Separate two phrases where the line between them was not broken for lack of room."""
+    marked = [
+        append_suffix(upper, PHRASE_SEPARATOR)
+        if is_typed_break(upper, lower, column_width)
+        else upper
+        for upper, lower in pairwise(cell)
+    ]
+    return [*marked, *cell[-1:]]
 
 
 def _count_cells(row: Row) -> int:

@@ -63,6 +63,11 @@ def is_continued_in_next_column(upper: list[Line], lower: list[Line]) -> bool:
     return is_unfinished and len(upper) > 1 and has_sentence_end
 
 
+def is_typed_break(upper: Line, lower: Line, max_width: float) -> bool:
+    is_continued = _is_mid_sentence(upper, lower) or lower.cues.starts_with_connector
+    return not (is_continued or upper.cues.is_temporal or _is_full(upper, lower, max_width))
+
+
 def _is_same_cell_phrase(upper: Line, lower: Line) -> bool:
     is_one_schedule = upper.cues.ends_temporal and lower.cues.starts_temporal
     if _is_mid_sentence(upper, lower) or lower.cues.starts_with_connector or is_one_schedule:
@@ -95,15 +100,21 @@ def _is_mid_sentence(upper: Line, lower: Line) -> bool:
 def _is_wrapped(upper: Line, lower: Line, paragraph_width: float) -> bool:
     if BULLET_PATTERN.match(lower.text) or _ITEM_START_PATTERN.match(lower.text):
         return False
-    if _is_split_date(upper, lower):
+    is_range_end = lower.cues.starts_with_connector and upper.cues.ends_temporal
+    if is_range_end or _is_split_date(upper, lower):
         return True
     if max(upper.height, lower.height) > MAX_HEIGHT_RATIO * min(upper.height, lower.height):
         return False
     if _is_mid_sentence(upper, lower):
         return True
-    next_word_width = lower.words[0].right - lower.left
-    is_full = upper.width + upper.height + next_word_width > paragraph_width
+    is_full = _is_full(upper, lower, paragraph_width)
     return is_full and is_prose(upper) and not _is_list_pair(upper, lower)
+
+
+def _is_full(upper: Line, lower: Line, max_width: float) -> bool:
+    """Whether `upper` has no room for the first word of `lower`."""
+    next_word_width = lower.words[0].right - lower.left
+    return upper.width + upper.height / 2 + next_word_width > max_width
 
 
 def _is_split_date(upper: Line, lower: Line) -> bool:

@@ -12,7 +12,7 @@ from daycatch.readers.image.recognition import recognize_lines
 from daycatch.readers.layout.document import build_document
 from daycatch.readers.layout.lines import Line
 from daycatch.readers.pdf.pictures import render_page, render_pictures
-from daycatch.readers.pdf.text_layer import extract_lines
+from daycatch.readers.pdf.text_layer import extract_line_groups
 
 MAX_PAGE_COUNT = 20
 ENCRYPTION_ERROR_CODES = {pdfium_c.FPDF_ERR_PASSWORD, pdfium_c.FPDF_ERR_SECURITY}
@@ -45,6 +45,6 @@ def _validate_length(pdf: pdfium.PdfDocument) -> None:
 def _read_page(page: pdfium.PdfPage) -> list[list[Line]]:
     """Return the lines of the text layer and of each picture; each has its own layout."""
     text_page = page.get_textpage()
-    lines = extract_lines(text_page)
-    images = render_pictures(page, text_page) if lines else [render_page(page)]
-    return [lines, *map(recognize_lines, images)]
+    line_groups = extract_line_groups(text_page)
+    images = render_pictures(page, text_page) if line_groups else [render_page(page)]
+    return [*line_groups, *map(recognize_lines, images)]
