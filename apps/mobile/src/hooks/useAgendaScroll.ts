@@ -3,7 +3,6 @@ import { useCallback, useRef, useState } from "react";
 import type { FlatList, FlatListProps, ViewToken } from "react-native";
 
 import type { AgendaGroup } from "~/utils/agenda";
-import { includesDate } from "~/utils/date-ranges";
 import type { Agenda } from "./useAgenda";
 import { useReduceMotion } from "./useReduceMotion";
 
@@ -15,9 +14,15 @@ const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
 export function useAgendaScroll({ range, groups }: Pick<Agenda, "range" | "groups">) {
   const listRef = useRef<FlatList<AgendaGroup>>(null);
   const scrollStartTimeRef = useRef(0);
-  const [selection, setSelection] = useState(range.start);
+  const [selectedDate, setSelectedDate] = useState(range.start);
+  const [previousStart, setPreviousStart] = useState(range.start);
   const animated = !useReduceMotion();
   useScrollToTop(listRef);
+
+  if (range.start !== previousStart) {
+    setPreviousStart(range.start);
+    setSelectedDate(range.start);
+  }
 
   function scrollToGroup(index: number) {
     const list = listRef.current;
@@ -28,8 +33,8 @@ export function useAgendaScroll({ range, groups }: Pick<Agenda, "range" | "group
   }
 
   function selectDate(date: string) {
-    setSelection(date);
-    scrollToGroup(groups.findLastIndex((group) => group.start <= date));
+    setSelectedDate(date);
+    scrollToGroup(groups.filter((group) => group.start <= date).length - 1);
   }
 
   // FlatList does not allow this callback to change.
@@ -37,7 +42,7 @@ export function useAgendaScroll({ range, groups }: Pick<Agenda, "range" | "group
     const topGroup = info.viewableItems[0]?.item;
     // The last days cannot reach the top, so a scroll from `selectDate` keeps its selection.
     const isUserScroll = Date.now() - scrollStartTimeRef.current > SCROLL_DURATION_MS;
-    if (topGroup && isUserScroll) setSelection(topGroup.start);
+    if (topGroup && isUserScroll) setSelectedDate(topGroup.start);
   }, []);
 
   const scrollProps: Partial<FlatListProps<AgendaGroup>> = {
@@ -50,6 +55,5 @@ export function useAgendaScroll({ range, groups }: Pick<Agenda, "range" | "group
     },
   };
 
-  const selectedDate = includesDate(range, selection) ? selection : range.start;
   return { listRef, scrollProps, selectedDate, selectDate };
 }

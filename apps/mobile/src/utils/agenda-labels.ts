@@ -1,8 +1,14 @@
 import { differenceInMinutes } from "date-fns/differenceInMinutes";
 
 import { getEventDateRange } from "./agenda";
-import { splitDayPeriod, type DateFormatter, type TimeParts } from "./date-formatter";
+import {
+  getRelativeDayName,
+  splitDayPeriod,
+  type DateFormatter,
+  type TimeParts,
+} from "./date-formatter";
 import { countDays } from "./date-ranges";
+import { formatDuration } from "./durations";
 import { formatApiDate, getLastDay, parseApiDate, type EventTimes } from "./event-times";
 
 const COUNTDOWN_LIMIT_MINUTES = 60;
@@ -41,4 +47,16 @@ export function formatCountdown(event: EventTimes, date: string, now: Date): str
   const minutes = differenceInMinutes(parseApiDate(event.start), now, { roundingMethod: "ceil" });
   if (minutes <= 0) return "now";
   return minutes < COUNTDOWN_LIMIT_MINUTES ? `in ${minutes} min` : undefined;
+}
+
+/** `Today, Mon 11 Jan · 45 min` or `Fri 15 Jan – Sun 17 Jan` */
+export function describeEventDays(event: EventTimes, formatter: DateFormatter): string {
+  const dates = formatter.formatEventDates(event);
+  if (countDays(getEventDateRange(event)) > 1) return dates;
+
+  const start = parseApiDate(event.start);
+  const relativeName = getRelativeDayName(start);
+  const day = relativeName ? `${relativeName}, ${dates}` : dates;
+  if (event.allDay) return day;
+  return `${day} · ${formatDuration(differenceInMinutes(parseApiDate(event.end), start))}`;
 }

@@ -19,3 +19,14 @@ export function describeWriteStatus(event: EventResponse): string | undefined {
 export function describeWorkBlock({ title, privacy }: WorkBlockResponse): string {
   return privacy === "private" ? "Colleagues see a private event" : `Colleagues see “${title}”`;
 }
+
+/** Returns up to two names, `the work block` and `Sam’s copy`. */
+export function listCopyNames(
+  event: Pick<EventResponse, "hasWorkBlock" | "hasPartnerCopy">,
+  partnerName: string,
+): string[] {
+  return [
+    ...(event.hasWorkBlock ? ["the work block"] : []),
+    ...(event.hasPartnerCopy ? [`${partnerName}’s copy`] : []),
+  ];
+}

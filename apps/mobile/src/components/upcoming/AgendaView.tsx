@@ -14,6 +14,7 @@ import { useAgendaScroll } from "~/hooks/useAgendaScroll";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useRefreshControl } from "~/hooks/useRefreshControl";
 import { sizes } from "~/theme/tokens";
+import { listConflictingEvents } from "~/utils/agenda";
 import { includesDate } from "~/utils/date-ranges";
 import { formatApiDate, parseApiDate } from "~/utils/event-times";
 import { AgendaBanners } from "./AgendaBanners";
@@ -21,6 +22,8 @@ import { AgendaFooter } from "./AgendaFooter";
 import { AgendaPlaceholder } from "./AgendaPlaceholder";
 import { DayGroup, EmptyDays } from "./DayGroup";
 import { DayStrip } from "./DayStrip";
+import { EventSheets } from "./EventSheets";
+import { MonthPickerSheet } from "./MonthPickerSheet";
 import { RemovalOfferCard } from "./RemovalOfferCard";
 
 const CONTENT_STYLE = {
@@ -41,6 +44,12 @@ export function AgendaView({ now }: { now: Date }) {
   // AgendaBanners shows the error.
   const refreshControl = useRefreshControl(() => agenda.refresh.mutateAsync().catch(() => null));
   const openMonthPicker = () => setIsMonthPickerOpen(true);
+
+  function goToDate(date: string) {
+    setIsMonthPickerOpen(false);
+    if (includesDate(range, date)) selectDate(date);
+    else agenda.setStartDate(date);
+  }
 
   return (
     <ScreenFrame
@@ -104,6 +113,21 @@ export function AgendaView({ now }: { now: Date }) {
         contentContainerStyle={CONTENT_STYLE}
         {...scrollProps}
       />
+      {isMonthPickerOpen && (
+        <MonthPickerSheet
+          today={today}
+          selectedDate={selectedDate}
+          onSelect={goToDate}
+          onClose={() => setIsMonthPickerOpen(false)}
+        />
+      )}
+      {openEvent && (
+        <EventSheets
+          event={openEvent}
+          conflictingEvents={listConflictingEvents(openEvent, list?.events ?? [])}
+          onClose={() => setOpenEvent(null)}
+        />
+      )}
     </ScreenFrame>
   );
 }

@@ -3,7 +3,7 @@ import Briefcase from "lucide-react-native/icons/briefcase";
 import CircleAlert from "lucide-react-native/icons/circle-alert";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import UsersRound from "lucide-react-native/icons/users-round";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import type { EventResponse } from "~/api/generated";
 import { AppPressable } from "~/components/ui/AppPressable";
@@ -13,15 +13,13 @@ import { InlineMessage } from "~/components/ui/InlineMessage";
 import { Spinner } from "~/components/ui/Spinner";
 import { useCalendars } from "~/hooks/useCalendars";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
+import { useIsNarrow } from "~/hooks/useIsNarrow";
 import { colors } from "~/theme/tokens";
 import { formatCountdown, hasEventEnded } from "~/utils/agenda-labels";
 import { getReadableColor } from "~/utils/colors";
 import { describeWriteStatus } from "~/utils/event-writes";
 import { ConflictBadge } from "./ConflictBadge";
 import { EventTimeColumn } from "./EventTimeColumn";
-
-/** Below this width, in points at font scale 1, the badge would leave the title too little room. */
-const MIN_INLINE_BADGE_WIDTH = 350;
 
 interface EventRowProps {
   event: EventResponse;
@@ -33,9 +31,8 @@ interface EventRowProps {
 
 export function EventRow({ event, date, now, onPress }: EventRowProps) {
   const { formatEventDateTime } = useDateFormatter();
-  const { width, fontScale } = useWindowDimensions();
   const calendar = useCalendars().getCalendar(event.calendarId);
-  const isBadgeInline = width / fontScale >= MIN_INLINE_BADGE_WIDTH;
+  const isBadgeInline = !useIsNarrow();
   const hasEnded = hasEventEnded(event, now);
   const countdown = formatCountdown(event, date, now);
   const writeStatusText = describeWriteStatus(event);

@@ -10,18 +10,15 @@ import { useAnswerRemovalOffer } from "~/hooks/useAnswerRemovalOffer";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useIsOnline } from "~/hooks/useIsOnline";
 import { usePartnerName } from "~/hooks/usePartnerName";
+import { listCopyNames } from "~/utils/event-writes";
 import { formatList } from "~/utils/text";
 
 /** Offers to remove the work block and partner copy of an event deleted in the calendar app. */
 export function RemovalOfferCard({ offer }: { offer: RemovalOfferResponse }) {
   const { formatEventDates } = useDateFormatter();
-  const partnerName = usePartnerName();
+  const copyNames = listCopyNames(offer, usePartnerName());
   const isOnline = useIsOnline();
   const { mutate, isPending, variables: isAccepted, error } = useAnswerRemovalOffer(offer.id);
-  const copyNames = [
-    ...(offer.hasWorkBlock ? ["the work block"] : []),
-    ...(offer.hasPartnerCopy ? [`${partnerName}’s copy`] : []),
-  ];
   const pronoun = copyNames.length > 1 ? "both" : "it";
   const subject = offer.isSeries
     ? `The “${offer.title}” series`
