@@ -1,19 +1,17 @@
-import { screen, userEvent, waitFor } from "@testing-library/react-native";
+import { screen, waitFor } from "@testing-library/react-native";
 
 import { createCapture, deleteCapture, getCapture } from "~/api/generated";
 import { setQueuedCaptures } from "~/sync/testing/queue-factories";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
 import { createCaptureSummary, createUnreadablePhoto } from "~/testing/inbox-factories";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { createCaptureResponse } from "~/testing/review-factories";
 import { PhotoCaptureScreen } from "./PhotoCaptureScreen";
 
 const PHOTO = { uri: "file:///photo.jpg", name: "photo.jpg", mimeType: "image/jpeg" };
 const PDF = { uri: "file:///letter.pdf", name: "letter.pdf", mimeType: "application/pdf" };
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 function renderWithCamera() {
   const { services } = renderWithProviders(<PhotoCaptureScreen />);

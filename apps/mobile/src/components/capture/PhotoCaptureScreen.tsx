@@ -80,7 +80,11 @@ export function PhotoCaptureScreen() {
       header={<CaptureHeader title="Photo" />}
       footer={
         <>
-          <ActionButton {...getButtonProps("camera")} disabled={isCameraDenied} />
+          {isCameraDenied ? (
+            <OpenSettingsButton variant="secondary" />
+          ) : (
+            <ActionButton {...getButtonProps("camera")} />
+          )}
           <ActionButton
             {...getButtonProps("library")}
             variant={isCameraDenied ? "primary" : "secondary"}
@@ -109,10 +113,8 @@ export function PhotoCaptureScreen() {
               icon={CameraOff}
               tone="warning"
               title="The camera is off"
-              message="Allow it in Settings to snap flyers and letters, or pick a photo you have."
-            >
-              <OpenSettingsButton variant="brandText" />
-            </StateMessage>
+              message="Allow it in Settings to snap a flyer, or pick a photo you have."
+            />
           ) : (
             <StateMessage
               icon={ScanText}

@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 
 import { createCapture, getCapture, previewText, type TextPreviewResponse } from "~/api/generated";
 import { setUnsentText } from "~/stores/unsent-text-store";
@@ -7,6 +7,7 @@ import { createUser } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
 import { createCaptureSummary } from "~/testing/inbox-factories";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { createCaptureResponse } from "~/testing/review-factories";
 import { colors } from "~/theme/tokens";
@@ -38,8 +39,6 @@ const NOTE_PREVIEW: TextPreviewResponse = {
 
 const getInput = () => screen.getByLabelText("Event text");
 const enterText = (text: string) => fireEvent.changeText(getInput(), text);
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 beforeEach(() => {
   setUnsentText("");

@@ -1,4 +1,4 @@
-import { act, screen, userEvent, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 
 import { createCapture, getCapture } from "~/api/generated";
 import type { Recorder, Recording } from "~/device/device-services";
@@ -6,14 +6,12 @@ import { setQueuedCaptures } from "~/sync/testing/queue-factories";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
 import { createCaptureSummary } from "~/testing/inbox-factories";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { createCaptureResponse } from "~/testing/review-factories";
 import { VoiceCaptureScreen } from "./VoiceCaptureScreen";
 
 const AUDIO_FILE = { uri: "file:///note.m4a", name: "note.m4a", mimeType: "audio/mp4" };
-
-const pressButton = async (name: string) =>
-  userEvent.press(await screen.findByRole("button", { name }));
 
 function renderWithRecorder(recorderState: Partial<Recorder> = {}) {
   const recorder = {

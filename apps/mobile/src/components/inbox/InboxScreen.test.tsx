@@ -11,6 +11,7 @@ import { createQueuedCapture, setQueuedCaptures } from "~/sync/testing/queue-fac
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
 import { createCaptureSummary, createUnreadablePhoto } from "~/testing/inbox-factories";
+import { pressButton } from "~/testing/press-button";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { InboxScreen } from "./InboxScreen";
 
@@ -18,7 +19,6 @@ import { InboxScreen } from "./InboxScreen";
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => "View");
 
 const findButton = (name: string | RegExp) => screen.findByRole("button", { name });
-const pressButton = async (name: string | RegExp) => userEvent.press(await findButton(name));
 
 function setCaptures(items: CaptureSummaryResponse[]) {
   fakeApi.setResponse(listCaptures, { items, nextOffset: null });
