@@ -9,13 +9,22 @@ from tests.readers.layout.pages import create_line
 
 
 @pytest.mark.parametrize(
-    ("text", "expected"), [("Ipm", "1pm"), ("OwI", "Owl"), ("C8:45", "08:45"), ("９：３０", "9:30")]
+    ("text", "expected"),
+    [
+        ("Ipm", "1pm"),
+        ("llam", "11am"),
+        ("Spm", "5pm"),
+        ("Januaryand", "January and"),
+        ("OwI", "Owl"),
+        ("C8:45", "08:45"),
+        ("９：３０", "9:30"),
+    ],
 )
 def test_misread_word_is_corrected(text, expected):
     assert correct_word(text) == expected
 
 
-@pytest.mark.parametrize("text", ["lamb", "Liam", "C8", "D12", "McIntyre"])
+@pytest.mark.parametrize("text", ["lamb", "Sam", "llama", "Liam", "C8", "D12", "McIntyre"])
 def test_other_words_are_unchanged(text):
     assert correct_word(text) == text
 

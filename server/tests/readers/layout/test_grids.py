@@ -105,3 +105,14 @@ def test_time_starts_an_entry_in_a_grid_that_puts_times_first():
         "Wednesday March 10 | Library day",
         "Wednesday March 10 | 6pm Meeting",
     ]
+
+
+def test_day_numbers_that_touch_the_right_border_stay_in_their_cells():
+    lines = [
+        create_line(line.text, line.left + CELL_WIDTH - 4 - line.width, line.top)
+        if line.text.isdecimal()
+        else line
+        for line in create_month_grid({(3, 17): ["Parade"]})
+    ]
+
+    assert read_layout(lines)[1:] == ["Wednesday March 17 | Parade"]

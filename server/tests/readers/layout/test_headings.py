@@ -60,3 +60,9 @@ def test_venue_of_a_single_event_is_not_a_heading():
 
 def test_stacked_date_is_read_as_one_phrase():
     assert read_layout(stack_lines(("OCT", 20), ("16", 50), ("SAT", 20))) == ["SAT OCT 16"]
+
+
+def test_date_beside_a_title_is_not_part_of_it():
+    lines = stack_lines(("CAR", 90), ("WASH", 90), ("Support the eighth grade trip", 20))
+
+    assert list_headings([*lines, create_centered_line("May 15", 900, 30, 40)]) == ["# CAR WASH"]

@@ -87,3 +87,15 @@ def test_date_of_a_post_becomes_a_sent_date():
     ]
 
     assert list_remaining_texts(lines)[1] == "Sent: Tuesday at 3:05 PM"
+
+
+def test_time_that_completes_the_previous_line_is_kept():
+    lines = [create_line("Pictures are at", 30, 200), create_line("1:15 PM", 30, 228, 17), COMPOSER]
+
+    assert list_remaining_texts(lines) == ["Pictures are at", "1:15 PM"]
+
+
+def test_comment_header_of_a_table_is_kept():
+    lines = [create_line("Date", 30, 200), create_line("Comment", 200, 200)]
+
+    assert list_remaining_texts(lines) == ["Date", "Comment"]

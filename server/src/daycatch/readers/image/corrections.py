@@ -1,5 +1,6 @@
 """Corrects the mistakes that the OCR models make repeatedly."""
 
+import calendar
 import re
 import unicodedata
 from dataclasses import replace
@@ -14,6 +15,10 @@ _DATE_START_PATTERN = re.compile(
 )
 _SUBSTITUTIONS = (
     (re.compile(r"^[Il](?=[ap]m\b)"), "1"),
+    (re.compile(r"^[Il1]{2}(?=[ap]m\b)"), "11"),
+    (re.compile(r"^[Il1][O0](?=[ap]m\b)"), "10"),
+    (re.compile(r"^S(?=pm\b|:\d\d)"), "5"),
+    (re.compile(rf"({'|'.join(calendar.month_name[1:])})(?=(?:and|at|from|to|until)$)"), r"\1 "),
     (re.compile(r"^[CDQ](?=\d:\d\d)"), "0"),
     (re.compile(r"(?<=[a-z])(?<!Mc)(?<!Mac)I(?=[a-z]?\b)"), "l"),
 )

@@ -31,6 +31,9 @@ def choose_reading(
     first: list[RecognizedWord], second: list[RecognizedWord]
 ) -> list[RecognizedWord]:
     """Return the reading with the higher score. It stays doubtful if the two differ in a digit."""
+    if _join_characters(first) == _join_characters(second):
+        # The model drops spaces in blurred text far more often than it adds them.
+        return max(first, second, key=lambda words: (len(words), compute_mean_score(words)))
     best = max(first, second, key=compute_mean_score)
     if _list_digits(first) == _list_digits(second):
         return best
@@ -48,5 +51,9 @@ def _list_alphanumeric_scores(word: RecognizedWord) -> list[float]:
     return [score for text, score in zip(word.text, word.scores, strict=True) if text.isalnum()]
 
 
+def _join_characters(words: list[RecognizedWord]) -> str:
+    return "".join(word.text for word in words)
+
+
 def _list_digits(words: list[RecognizedWord]) -> list[str]:
-    return [character for word in words for character in word.text if character.isdigit()]
+    return [character for character in _join_characters(words) if character.isdigit()]

@@ -1,6 +1,7 @@
 """Tells columns that are read one after the other from the columns of a table."""
 
 from collections.abc import Sequence
+from itertools import pairwise
 
 from daycatch.readers.layout.cues import Field
 from daycatch.readers.layout.gutters import Gutter, find_gutters, split_columns
@@ -18,6 +19,7 @@ MIN_MAJORITY_SHARE = 0.6
 MIN_HEADER_LABEL_COUNT = 2
 MAX_HEADER_WORD_COUNT = 4
 MIN_PROSE_LINE_COUNT = 3
+MIN_SIZE_BREAK_RATIO = 1.5
 # In line heights.
 ALIGNMENT_TOLERANCE = 0.6
 
@@ -28,7 +30,7 @@ def find_column_break(lines: list[Line]) -> Gutter | None:
     bands = group_bands(lines)
     columns = split_columns(lines, gutters)
     if all(len(column) == 1 for column in columns[1:]):
-        return None
+        return _find_size_break(columns, gutters)
     if is_label_column(columns[0]):
         return gutters[1] if len(gutters) > 1 else None
     key_indexes = [index for index, column in enumerate(columns) if is_temporal_column(column)]
@@ -70,6 +72,15 @@ def is_temporal_column(column: Sequence[Line]) -> bool:
 
 def is_date_column(column: Sequence[Line]) -> bool:
     return is_temporal_column(column) and any(map(_has_date, column))
+
+
+def _find_size_break(columns: list[list[Line]], gutters: list[Gutter]) -> Gutter | None:
+    """Separate distant lines of unlike size, such as a poster's title and the date beside it."""
+    for (left, right), gutter in zip(pairwise(columns), gutters, strict=True):
+        smaller, larger = sorted(map(compute_median_height, (left, right)))
+        if min(larger / smaller, gutter.width / larger) > MIN_SIZE_BREAK_RATIO:
+            return gutter
+    return None
 
 
 def _has_date(line: Line) -> bool:

@@ -26,9 +26,15 @@ def find_borders(headers: Sequence[Line], lines: Sequence[Line]) -> list[float]:
         [left + (0.5 + shift) * (right - left) for left, right in pairwise(centers)]
         for shift in BORDER_SHIFTS
     ]
-    return min(
-        candidates,
-        key=lambda borders: sum(is_crossing(line, borders) for line in (*headers, *lines)),
+    return min(candidates, key=lambda borders: _count_misplaced_lines([*headers, *lines], borders))
+
+
+def _count_misplaced_lines(lines: Sequence[Line], borders: Sequence[float]) -> int:
+    """Count the lines that cross a border, and the day numbers that fall outside the grid."""
+    return sum(
+        is_crossing(line, borders, tolerance=line.height / 4)
+        or (line.text.isdecimal() and not borders[0] < line.center_x < borders[-1])
+        for line in lines
     )
 
 

@@ -12,19 +12,20 @@ from daycatch.readers.layout.lines import (
     estimate_em_size,
     flatten_bands,
     group_bands,
+    merge_lines,
 )
 
 # In line heights, from the top of the image.
 MAX_STATUS_BAR_OFFSET = 1.5
 # Relative to the font size of the messages.
 MAX_TIMESTAMP_SIZE_RATIO = 0.92
-MAX_TIMESTAMP_WORD_COUNT = 3
+MAX_TIMESTAMP_WORD_COUNT = 4
 EVENT_MINUTE_STEP = 5
 
 _CLOCK_PATTERN = re.compile(r"\b\d{1,2}[:.]\d\d")
 _WORD_PATTERN = re.compile(r"[A-Za-z][a-z]{2}|\d/\d")
 # The suffix is the delivery ticks, in the forms that OCR gives them.
-_TIMESTAMP_PATTERN = re.compile(r"\d{1,2}:(?P<minute>\d\d)(?: ?[ap]m)? ?[✓✔√/vw]{0,2}", re.I)
+_TIMESTAMP_PATTERN = re.compile(r"\d{1,2}:(?P<minute>\d\d)(?: ?[ap]m)?(?: ?[✓✔√/vw]){0,2}", re.I)
 _COMPOSER_PATTERN = re.compile(
     r"\W*(?:(?:type|write|send) a |text |rcs |i)?message(?:\W+(?:sms|rcs))?\W*", re.IGNORECASE
 )
@@ -87,17 +88,24 @@ def _compute_max_timestamp_size(lines: list[Line]) -> float:
 
 
 def _find_timestamps(lines: list[Line]) -> dict[Line, tuple[Word, ...]]:
-    """Return the last words of each line that ends in a time in smaller type than the messages."""
+    """Return the last words of each band that ends in a time in smaller type than the messages."""
     max_size = _compute_max_timestamp_size(lines)
     timestamps = {}
-    for line in lines:
-        for word_count in range(1, MAX_TIMESTAMP_WORD_COUNT + 1):
-            message, suffix = line.words[:-word_count], line.words[-word_count:]
-            if _match_timestamp(suffix) and estimate_em_size(suffix[:1]) < max_size:
-                if not (message and find_cues(message[-1].text).ends_with_connector):
-                    timestamps[line] = suffix
-                break
+    words: list[Word] = []
+    for band in group_bands(lines):
+        words += merge_lines(band).words
+        suffix = _find_time_suffix(band[-1])
+        if not suffix or estimate_em_size(suffix[:1]) >= max_size:
+            continue
+        previous_words = words[: -len(suffix)]
+        if not previous_words or not find_cues(previous_words[-1].text).ends_with_connector:
+            timestamps[band[-1]] = suffix
     return timestamps
+
+
+def _find_time_suffix(line: Line) -> tuple[Word, ...]:
+    suffixes = (line.words[-count:] for count in range(1, MAX_TIMESTAMP_WORD_COUNT + 1))
+    return next(filter(_match_timestamp, suffixes), ())
 
 
 def _match_timestamp(words: tuple[Word, ...]) -> re.Match[str] | None:

@@ -90,7 +90,8 @@ def _is_date_heading(band: Band, key_column: list[Line]) -> bool:
 
 def _get_occupied_fields(line: Line, first_band: Band) -> Field:
     """A header or a placeholder fills its cell, so no date or time can share its row."""
-    if _PLACEHOLDER_PATTERN.fullmatch(line.text) or (line in first_band and is_header(first_band)):
+    is_header_cell = line in first_band and (line.cues.is_column_label or is_header(first_band))
+    if is_header_cell or _PLACEHOLDER_PATTERN.fullmatch(line.text):
         return ~NO_FIELDS
     return line.cues.fields
 

@@ -9,10 +9,9 @@ from daycatch.readers.layout.lines import (
     replace_text,
 )
 from daycatch.readers.layout.sequences import group_adjacent
-from daycatch.readers.layout.wrapping import MAX_LINE_GAP
+from daycatch.readers.layout.wrapping import MAX_LINE_GAP, MIN_CELL_TITLE_RATIO
 
 MAX_CLOCK_LENGTH = len("12:30 p.m.")
-MIN_TITLE_TO_DETAIL_RATIO = 1.1
 
 
 def merge_stacked_times(lines: list[Line]) -> list[Line]:
@@ -44,4 +43,4 @@ def _is_one_entry(stack: list[Line], lines: list[Line]) -> bool:
         )
         for clock in stack
     )
-    return title_size > MIN_TITLE_TO_DETAIL_RATIO * detail_size
+    return title_size > MIN_CELL_TITLE_RATIO * detail_size
