@@ -17,6 +17,7 @@ class Assumption(StrEnum):
     DATE_MISSING = auto()
     DATE_INHERITED = auto()
     TIME_FROM_OTHER_SENTENCE = auto()
+    TIME_POSSIBLY_MISSED = auto()
     REVISED = auto()
     PIECED_FROM_CONVERSATION = auto()
     TENTATIVE = auto()

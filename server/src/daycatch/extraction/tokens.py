@@ -27,6 +27,11 @@ class Token(NamedTuple):
         """Symbols, emoji and `BOUNDARY` count as punctuation."""
         return self.node is None and not self.word[:1].isalnum()
 
+    @property
+    def is_capitalized(self) -> bool:
+        """Whether only the first letter is upper case, which all-capitals text never has."""
+        return self.text[:1].isupper() and not self.text[1:].isupper()
+
 
 Tokens = Sequence[Token]
 

@@ -11,12 +11,13 @@ from daycatch.extraction.lexicon.events import (
 )
 from daycatch.extraction.lexicon.grammar import (
     FUNCTION_WORDS,
+    IRREGULAR_PAST_VERBS,
     NON_TOPIC_WORDS,
     SCHEDULING_VERBS,
     SENTENCE_WORDS,
     TENSELESS_WORDS,
 )
-from daycatch.extraction.nodes import Holiday
+from daycatch.extraction.nodes import Holiday, Literal
 from daycatch.extraction.tokens import Token, Tokens, get_token, get_word
 
 _NON_PAST_WORDS = SCHEDULING_VERBS | TENSELESS_WORDS
@@ -65,11 +66,12 @@ def is_sentence(tokens: Tokens) -> bool:
 
 
 def has_past_verb(tokens: Tokens) -> bool:
-    """Whether a regular past form stands between a subject and an object: "we passed the test"."""
+    """Whether a past form stands between a subject and an object: "we passed the test"."""
     return any(
-        previous.word not in ("be", "been", "being", "get") and following.word in FUNCTION_WORDS
+        previous.word not in ("be", "been", "being", "get")
+        and (following.word in FUNCTION_WORDS or following.key is Literal)
         for previous, token, following in zip(tokens, tokens[1:], tokens[2:], strict=False)
-        if token.word.endswith("ed") and token.node is None and token.word not in _NON_PAST_WORDS
+        if _is_past_form(token)
     )
 
 
@@ -82,7 +84,7 @@ def find_event_nouns(tokens: Tokens) -> dict[int, str]:
             pair = (token.word, get_word(tokens, second_index).removesuffix("s"))
             if pair in EVENT_WORD_PAIRS:
                 nouns[index] = nouns[second_index] = "".join(pair)
-        if (singular := to_singular(token.word)) in EVENT_NOUNS:
+        if (singular := to_singular(token.word.removesuffix("'s"))) in EVENT_NOUNS:
             nouns[index] = singular
     return nouns
 
@@ -94,3 +96,8 @@ def _is_part_of_name(tokens: Tokens, index: int) -> bool:
     previous, following = get_token(tokens, index - 1), get_token(tokens, index + 1)
     is_after_number = previous.word[-1:].isdigit() and not tokens[index].space_count
     return is_after_number or following.is_punctuation or following.word[0].isdigit()
+
+
+def _is_past_form(token: Token) -> bool:
+    is_regular = token.word.endswith("ed") and token.node is None
+    return token.word in IRREGULAR_PAST_VERBS or (is_regular and token.word not in _NON_PAST_WORDS)

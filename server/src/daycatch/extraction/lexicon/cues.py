@@ -120,7 +120,7 @@ CUE_PHRASES = {
     Cue.DEFAULT: """all, each, every, both, unless, always, everything""",
     Cue.PROPOSAL: """how about, what about, how's, hows, could do, can do, can we do, could we do,
         works, suits, let's do, lets do, let's say, it is, see you, deal""",
-    Cue.TENTATIVE: """maybe, might, possibly, probably, tentative, tentatively, perhaps, or,
+    Cue.TENTATIVE: """maybe, might, possibly, probably, tentative, tentatively, perhaps,
         sometime""",
     Cue.CONTINGENCY: """if it rains, in case of, in the event of, if cancelled, if canceled,
         backup date, back-up date, snow date, if wet, if the weather""",

@@ -5,7 +5,7 @@ from daycatch.extraction.lexicon.entries import split_pairs, split_words
 # These name an event but need a qualifier to make a title: "Dental appointment".
 GENERIC_EVENT_NOUNS = split_words(
     """appointment appt apt booking reservation visit session event class lesson meeting day night
-    evening morning afternoon week weekend round slot table rsvp deadline register registration
+    evening morning afternoon week weekend slot table rsvp deadline register registration
     program programme course activity stay eve"""
 )
 
@@ -34,26 +34,26 @@ EVENT_NOUNS = (
         bazaar market sale auction raffle fundraiser drive thon exhibition expo presentation
         competition contest bee olympiad quiz trivia bingo party birthday bday anniversary wedding
         shower reception reunion funeral memorial baptism christening communion mitzvah mass
-        service church celebration social mixer gathering meetup playdate sleepover disco prom
-        homecoming breakfast brunch lunch luncheon dinner supper tea coffee drinks picnic potluck
-        bbq barbecue cookout feast banquet sizzle trip excursion incursion outing residential
-        retreat hike walk vacation holiday break recess flight train ferry cruise movie film
-        screening fireworks campfire bonfire hunt dentist dental doctor gp pediatrician
-        paediatrician ortho orthodontist optometrist optician dermatologist vet physio therapy
-        therapist counseling checkup physical exam test assessment evaluation eval consult
-        consultation review cleaning filling scan ultrasound mri bloodwork vaccine vaccination
-        immunisation immunization shot jab haircut grooming groomer massage fitting photo picture
-        pics portrait retake pickup dropoff carpool dismissal release closure closed inset delivery
-        installation install inspection repair plumber electrician cleaner sitter babysitter
-        babysit babysitting nanny call facetime club council committee pta pto agm volunteering
-        duty shift cleanup kickoff launch opening rally roundup swap wash booth payment fee deposit
-        balance tuition dues subs rent bill form slip application order enrollment enrolment signup
-        homework project essay report assignment renewal pay consent challenge blitz testing
-        hearing forum summit conf mtg spectacular extravaganza bash blast fiesta jubilee mingle
-        soiree sendoff farewell dedication blessing vigil procession carol caroling trick tailgate
-        outreach readathon walkathon qualifier regional sectional doubleheader opener shootout
-        adjustment extraction injection referral intake photoshoot tasting sledding viewing talk
-        lecture demo awards sing singalong mot iep"""
+        service celebration social mixer gathering meetup playdate sleepover disco prom homecoming
+        breakfast brunch lunch luncheon dinner supper tea coffee drinks picnic potluck bbq barbecue
+        cookout feast banquet sizzle trip excursion incursion outing residential retreat hike walk
+        vacation holiday break recess flight train ferry cruise movie film screening fireworks
+        campfire bonfire hunt dentist dental doctor gp pediatrician paediatrician ortho
+        orthodontist optometrist optician dermatologist vet physio therapy therapist counseling
+        checkup physical exam test assessment evaluation eval consult consultation review cleaning
+        filling scan ultrasound mri bloodwork vaccine vaccination immunisation immunization shot
+        jab haircut grooming groomer massage fitting photo picture pics portrait retake pickup
+        dropoff carpool dismissal release closure closed inset delivery installation install
+        inspection repair plumber electrician cleaner sitter babysitter babysit babysitting nanny
+        call facetime club council committee pta pto agm volunteering duty shift cleanup kickoff
+        launch opening rally roundup swap wash booth payment fee deposit balance tuition dues subs
+        rent bill form slip application order enrollment enrolment signup homework project essay
+        report assignment renewal replacement maintenance groom trot lighting removal estimate pay
+        consent challenge blitz testing hearing forum summit conf mtg spectacular extravaganza bash
+        blast fiesta jubilee mingle soiree sendoff farewell dedication blessing vigil procession
+        carol caroling trick tailgate outreach readathon walkathon qualifier regional sectional
+        doubleheader opener shootout adjustment extraction injection referral intake photoshoot
+        tasting sledding viewing talk lecture demo awards sing singalong mot iep"""
     )
 )
 
@@ -65,7 +65,8 @@ EVENT_WORD_PAIRS = split_pairs(
     the meet, meet the, back to, night out, day off, play date, date night, story time, rhyme time,
     run through, time trial, trunk or, trick or, working bee, students return, pupils return,
     moving up, well check, well visit, well child, moving day, all star, set up, move in,
-    office hour, kwon do, relay meet, walk in, running club, run club"""
+    office hour, kwon do, relay meet, walk in, running club, run club, t ball, tee ball, x ray,
+    tune up"""
 )
 
 STREET_NOUNS = split_words(
@@ -87,7 +88,7 @@ VENUE_NOUNS = split_words(
     building annex lot alley entrance suite shelter turf natatorium sportsplex rec high middle dome
     bay hub dojang cottage cabin pier marina wharf square gardens estate manor castle vineyard
     winery brewery tavern kitchen bar arms stables range lanes institute conservatory outpatients
-    ward nursery daycare"""
+    ward nursery daycare quadrangle atrium clubrooms"""
 )
 
 # Where an event is when it has no physical location.

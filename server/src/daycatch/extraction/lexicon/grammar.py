@@ -63,7 +63,7 @@ SENTENCE_VERBS = split_words(
     submitted bring give giving making made use keep stay miss help try like meet leave arrive
     receive received paid may place down out up back off presents compete present provided reserved
     told wondering fancy visiting thought missed swing stop pop grab lead organizing organising
-    throwing head arranged enrolled registered change"""
+    throwing head arranged enrolled registered change remain remains along signed"""
 )
 
 # Who a message addresses, and where it asks to put the event.
@@ -136,3 +136,9 @@ HOSTING_VERBS = split_words(
 TENSELESS_WORDS = split_words("invited excited wanted signed closed dismissed need needed red bed")
 
 MODAL_VERBS = split_words("may might could can cannot not")
+
+
+TRANSACTION_VERBS = split_words("paid received charged billed invoiced refunded ordered purchased")
+
+
+IRREGULAR_PAST_VERBS = split_words("brought made sold sang swam met built wore led flew found")

@@ -68,7 +68,8 @@ RECEIPT_WORDS = split_words("read delivered seen sent edited received imessage s
 
 # Words that mark a line as a publication's masthead.
 MASTHEAD_WORDS = split_words(
-    "newsletter news enews bulletin issue vol volume edition weekly update digest dispatch notes"
+    """newsletter news enews bulletin issue vol volume edition weekly update digest dispatch notes
+    flyer memo folder gazette messenger"""
 )
 
 # A cell that starts with one of these words gives the row's status, whatever its column.

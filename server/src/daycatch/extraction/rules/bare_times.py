@@ -165,6 +165,15 @@ def ends_untimed_note(match: Match) -> bool:
     )
 
 
+def is_dotted_time_among_times(match: Match) -> bool:
+    """Accept "gates 6pm, display 7.15" and "1.30 start"."""
+    earlier = (match.get_previous(distance).node for distance in range(2, MAX_CORRECTION_LENGTH))
+    has_context = match.get_next().word in START_WORDS or any(
+        isinstance(node, TimeSpan) and not node.is_bare for node in earlier
+    )
+    return has_context and "." in match.first.word and match.first.word[-1] in "05"
+
+
 BARE_TIME_RULES = (
     Rule((Number,), build_time, is_corrected_time),
     Rule((Number,), build_time, follows_event_noun),
@@ -175,4 +184,5 @@ BARE_TIME_RULES = (
     Rule((Number,), build_possible_time, ends_untimed_note),
     Rule((TimeSpan,), build_definite_span, follows_time_preposition),
     Rule((TimeSpan,), build_definite_span, is_beside_day),
+    Rule((TimeSpan,), build_definite_span, is_dotted_time_among_times),
 )

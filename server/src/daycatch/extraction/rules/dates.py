@@ -15,6 +15,7 @@ from daycatch.extraction.nodes import (
 )
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 from daycatch.extraction.tokens import CELL_BREAK
+from daycatch.extraction.words import ends_phrase
 
 DAY = match_any(Number, Ordinal)
 RECENT_YEARS = range(1900, 2101)
@@ -71,7 +72,10 @@ def build_combined_date(first: PartialDate, second: PartialDate) -> PartialDate 
 def is_day_before_month(match: Match) -> bool:
     """Reject the "4 March" of "at 4 March 5th" and "Game 4 March 6", and "may" as a verb."""
     previous, following = match.get_previous(), match.get_next()
-    if following.key is Ordinal or following.word in ("be", "have", "not"):
+    is_street = following.word in ("close", "street", "road", "avenue", "lane") and ends_phrase(
+        match.get_next(2)
+    )
+    if is_street or following.key is Ordinal or following.word in ("be", "have", "not"):
         return False
     if not isinstance(following.node, Number) or following.node.value > 31:
         return True

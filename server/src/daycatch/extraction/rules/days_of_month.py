@@ -6,9 +6,11 @@ from daycatch.extraction.nodes import (
     DayName,
     DayPart,
     Duration,
+    Literal,
     Number,
     Ordinal,
     PartialDate,
+    SessionCount,
     Unit,
 )
 from daycatch.extraction.rules.dates import DAY
@@ -52,7 +54,7 @@ def _is_rank(match: Match) -> bool:
     following = match.get_next()
     if following.word in ("and", "&", "/"):
         return match.get_next(3).key is DayName
-    if following.key is Duration:
+    if following.key in (Duration, Literal, Number, SessionCount):
         return match.last.word == "first"
     return following.key in (DayName, Unit, DayPart) or following.word in ("one", "time", "place")
 

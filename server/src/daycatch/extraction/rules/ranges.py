@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS
-from daycatch.extraction.lexicon.grammar import RANGE_WORDS
+from daycatch.extraction.lexicon.grammar import LIST_WORDS, RANGE_WORDS
 from daycatch.extraction.nodes import (
     ClockTime,
     DateSpan,
@@ -16,7 +16,9 @@ from daycatch.extraction.rules.dates import DAY, build_date_with_year
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 from daycatch.extraction.rules.times import HOUR, to_clock_time
 
-AND = match_any("and", "&")
+SERIES_PREFIXES = LIST_WORDS | {"every", "each", "other", "alternate", "on"}
+BETWEEN = match_any("between", "btwn", "btw", "betw", "bet")
+AND = match_any("and", "&", "+")
 
 
 def build_date_range(first: PartialDate, last: PartialDate) -> DateSpan:
@@ -63,6 +65,17 @@ def build_time_range(first: Number | ClockTime, last: Number | ClockTime) -> Tim
     return None if span.is_bare and is_implausible else span
 
 
+def is_date_range(match: Match) -> bool:
+    """Reject "Wednesdays until March 31" and "every Tue and Thu until May 6", which are series."""
+    first, last = match.first.node, match.last.node
+    if not isinstance(first, PartialDate) or not isinstance(last, PartialDate):
+        return False
+    if not first.is_weekday_only or last.is_weekday_only:
+        return True
+    previous = match.get_previous()
+    return not (first.is_plural or previous.node or previous.word in SERIES_PREFIXES)
+
+
 def is_range_to_day(match: Match) -> bool:
     """Reject a row whose title starts with a number: "May 3 - 5th Annual Fun Run"."""
     dash, following = match.tokens[match.start + 1], match.get_next()
@@ -83,8 +96,8 @@ def is_day_first_range(match: Match) -> bool:
 
 RANGE_RULES = (
     Rule((PartialDate,), DateSpan),
-    Rule((PartialDate, RANGE_WORDS, Maybe("to"), PartialDate), build_date_range),
-    Rule(("between", PartialDate, AND, PartialDate), build_date_range),
+    Rule((PartialDate, RANGE_WORDS, Maybe("to"), PartialDate), build_date_range, is_date_range),
+    Rule((BETWEEN, PartialDate, AND, PartialDate), build_date_range),
     Rule((PartialDate, RANGE_WORDS, Maybe("the"), DAY), build_range_to_day, is_range_to_day),
     Rule((PartialDate, RANGE_WORDS, DAY, Maybe(","), Number), build_range_to_day_and_year),
     Rule((DAY, RANGE_WORDS, PartialDate), build_range_from_day, is_day_first_range),
@@ -94,5 +107,5 @@ RANGE_RULES = (
         (HOUR, RANGE_WORDS, Maybe(match_any("about", "around", "approx", "approximately")), HOUR),
         build_time_range,
     ),
-    Rule(("between", HOUR, AND, HOUR), build_time_range),
+    Rule((BETWEEN, HOUR, AND, HOUR), build_time_range),
 )

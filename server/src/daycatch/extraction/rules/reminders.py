@@ -10,12 +10,18 @@ REMINDER_NOUN = match_any(
 REMIND = REMINDER_NOUN | match_any("remind", "ping", "notify", "nudge", "warn", "buzz", "rem")
 BEFORE = match_any("before", "b4", "ahead", "prior", "earlier", "early", "beforehand", "out")
 REQUEST = (REMIND, Maybe(match_any("me", "us")), Maybe(match_any(":", "for", "about", "of", "at")))
+OFFSET = (Duration, Maybe(BEFORE))
 AND = match_any("and", "&", "+", ",")
 
 
 def build_reminder(*durations: Duration) -> Reminder:
     offsets = [duration.minutes for duration in durations]
     return Reminder(tuple(offset for offset in offsets if offset <= MAX_REMINDER_MINUTES))
+
+
+def is_request(match: Match) -> bool:
+    """Reject a sender's promise: "you will receive a reminder 2 days before"."""
+    return match.get_previous(2).word not in ("receive", "get", "you")
 
 
 def precedes_before(match: Match) -> bool:
@@ -33,12 +39,9 @@ REMINDER_OFFSET_RULES = (
 )
 
 REMINDER_RULES = (
-    Rule((*REQUEST, Duration, Maybe(BEFORE)), build_reminder),
-    Rule((*REQUEST, Duration, "in", "advance"), build_reminder),
-    Rule(
-        (*REQUEST, Duration, Maybe(BEFORE), AND, Maybe("again"), Duration, Maybe(BEFORE)),
-        build_reminder,
-    ),
+    Rule((*REQUEST, *OFFSET), build_reminder, is_request),
+    Rule((*REQUEST, Duration, "in", "advance"), build_reminder, is_request),
+    Rule((*REQUEST, *OFFSET, AND, Maybe("again"), *OFFSET), build_reminder, is_request),
     Rule((Duration, REMINDER_NOUN), build_reminder),
     Rule((Duration, "heads", Maybe("-"), "up"), build_reminder),
 )

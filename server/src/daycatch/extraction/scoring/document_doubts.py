@@ -27,6 +27,7 @@ def find_document_doubts(
     checks = {
         Assumption.NOT_ENGLISH: _is_foreign(assembly.mentions),
         Assumption.UNPARSED_DATE_TEXT: has_invalid_date or any(map(_may_matter, assembly.rejected)),
+        Assumption.TIME_POSSIBLY_MISSED: _has_number_after_all_day_event(unused, drafts),
         Assumption.UNAPPLIED_CHANGE: any(map(_announces_change, assembly.mentions)),
         Assumption.PIECED_FROM_CONVERSATION: _count_dated_messages(used, unused) > 1,
         Assumption.SEVERAL_EVENTS_IN_PROSE: len(prose_events) > MAX_PROSE_EVENT_COUNT,
@@ -72,3 +73,11 @@ def _count_dated_messages(used: set[Mention], unused: list[Mention]) -> int:
         if mention.anchors or has_node(mention.tokens, Number, Ordinal, TimeSpan)
     ]
     return len({mention.line_index for mention in [*used, *numeric]})
+
+
+def _has_number_after_all_day_event(unused: list[Mention], drafts: list[Draft]) -> bool:
+    """Whether the sentence after an event without a time has a number that may be its time."""
+    indexes = {
+        draft.candidate.last.sentence_index + 1 for draft in drafts if draft.schedule.span.all_day
+    }
+    return any(item.sentence_index in indexes and item.timing.has_bare_time for item in unused)

@@ -12,7 +12,7 @@ from daycatch.extraction.nodes import Month, Number, Ordinal, TimeSpan
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.result import FALLBACK_TITLE
 from daycatch.extraction.rules.bare_times import build_possible_time
-from daycatch.extraction.tokens import get_token, get_word
+from daycatch.extraction.tokens import get_token, get_word, has_word
 
 MIN_RECOGNITION_SCORES = {Medium.TEXT: 0.9, Medium.IMAGE: 0.9, Medium.SPEECH: 0.8}
 MAX_USUAL_DURATION = timedelta(hours=12)
@@ -38,7 +38,8 @@ def find_draft_doubts(draft: Draft, document: SourceDocument, today: date) -> se
 def _may_be_past(draft: Draft, today: date) -> bool:
     """A date without a time that is today or earlier more often reports than announces."""
     candidate, schedule = draft.candidate, draft.schedule
-    if Cue.PAST in candidate.first.cues and not candidate.timing.has_calendar_date:
+    is_certain = candidate.timing.has_calendar_date or has_word(candidate.first.tokens, {"will"})
+    if Cue.PAST in candidate.first.cues and not is_certain:
         return True
     is_one_day = schedule.span.all_day and schedule.recurrence is None
     return is_one_day and schedule.local_start.date() <= today
@@ -46,7 +47,8 @@ def _may_be_past(draft: Draft, today: date) -> bool:
 
 def _is_unnamed(candidate: Candidate) -> bool:
     """Whether nothing but a date suggests an event."""
-    if candidate.title == FALLBACK_TITLE:
+    is_negated = candidate.title.lower().startswith("no ") and Cue.CLOSURE not in candidate.cues
+    if candidate.title == FALLBACK_TITLE or is_negated:
         return True
     if candidate.timing.has_time or candidate.event_nouns or candidate.is_deadline_or_closure:
         return False

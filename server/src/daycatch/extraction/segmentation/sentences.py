@@ -57,7 +57,11 @@ def _ends_sentence(tokens: Tokens, index: int) -> bool:
 
 def _is_abbreviation_period(tokens: Tokens, index: int) -> bool:
     previous, following = tokens[index - 1], get_token(tokens, index + 1)
-    is_initial = len(previous.word) == 1 and previous.word.isalpha() and previous.space_count > 0
+    is_initial = (
+        len(previous.word) == 1
+        and previous.word.isalpha()
+        and (previous.space_count > 0 or get_word(tokens, index - 2) in ("", "."))
+    )
     if previous.word in NAME_ABBREVIATIONS or is_initial or following.word in (",", "-", "&", "/"):
         return True
     if previous.word == "no":

@@ -153,10 +153,10 @@ def _prefix_cell(cell: Tokens, *words: str) -> list[Token]:
 
 
 def _split_grid_row(line: Line, cells: list[list[Token]], header: Header) -> Iterator[Line]:
-    """Yield one line per cell, with its column's weekday and the row's own heading."""
+    """Yield one line per entry, with its column's weekday and the row's own heading."""
     row_heading: list[Token] = []
     for name, cell in zip(header.cells, cells, strict=False):
-        if all(token.is_punctuation for token in cell):
+        if all(token.is_punctuation for token in cell) or join_words(cell).isdigit():
             continue
         if name and name[0].word in DAY_NAMES:
             day = [token._replace(start=cell[0].start, end=cell[0].start) for token in name]

@@ -134,7 +134,16 @@ def _find_cancelled_name_end(tokens: Tokens, start: int) -> int | None:
     # An unknown name counts only right before a date: "No Capoeira on Sept 6".
     date_index = end + (get_word(tokens, end) == "on")
     is_dated = get_token(tokens, date_index).key in (DateList, Week) and tokens[start].node is None
-    return end if is_dated and start == 1 and tokens[0].word == "no" else None
+    is_announcement = tokens[start - 1].word == "no" and get_word(tokens, start - 2) in (
+        "",
+        "so",
+        "is",
+        "be",
+        "there's",
+        ":",
+        "-",
+    )
+    return end if is_dated and is_announcement else None
 
 
 def _is_name_part(tokens: Tokens, index: int) -> bool:
@@ -143,4 +152,7 @@ def _is_name_part(tokens: Tokens, index: int) -> bool:
         return tokens[index - 1].word == "no"
     if token.is_punctuation:
         return token.word == "-" and not token.space_count
-    return is_topic_word(token) or token.word in ("regular", "u") or not token.space_count
+    is_in_word = not token.space_count or (
+        len(token.word) == 1 and not get_token(tokens, index + 1).space_count
+    )
+    return is_in_word or is_topic_word(token) or token.word == "regular"

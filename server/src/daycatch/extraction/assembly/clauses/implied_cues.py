@@ -6,7 +6,14 @@ from daycatch.extraction.assembly.clauses.roles import Role
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import RANGE_WORDS
 from daycatch.extraction.nodes import DateList, Repeat, TimeSpan
-from daycatch.extraction.tokens import Tokens, get_preceding, get_token, has_node, has_word
+from daycatch.extraction.tokens import (
+    Tokens,
+    find_word,
+    get_preceding,
+    get_token,
+    has_node,
+    has_word,
+)
 
 MAX_NAME_LENGTH = 5
 
@@ -48,9 +55,11 @@ def _is_return(key: object, preceding: Tokens, counts: RoleCounts) -> bool:
 
 
 def _is_in_parenthesis(preceding: Tokens) -> bool:
-    """Accept the second time of "7pm (cast call 5:45)"."""
-    brackets = [token.word for token in preceding if token.word in ("(", ")")]
-    return brackets[-1:] == ["("] and not has_node(preceding, DateList, Repeat)
+    """Accept the second time of "7pm (cast call 5:45)", but not of "Thursdays (6pm)"."""
+    index = find_word(preceding, {"("})
+    if index is None or has_word(preceding[index:], {")"}):
+        return False
+    return not has_node(preceding[max(index - 1, 0) :], DateList, Repeat)
 
 
 def _ends_range(key: object, preceding: Tokens, counts: RoleCounts) -> bool:

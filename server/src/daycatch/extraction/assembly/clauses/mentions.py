@@ -80,7 +80,8 @@ class Mention:
             return False
         if self.timing.has_time and self.timing.has_only_weekdays and not self.is_prose:
             return False
-        return Cue.PAST in self.cues or (self.line.is_paragraph and has_past_verb(self.tokens))
+        is_narrative = self.line.is_paragraph or (self.is_prose and self.timing.has_calendar_date)
+        return Cue.PAST in self.cues or (is_narrative and has_past_verb(self.tokens))
 
     @cached_property
     def is_cancellation(self) -> bool:

@@ -67,6 +67,13 @@ class Timing(NamedTuple):
         return bool(self.dates) and all(span.first.is_weekday_only for span in self.dates)
 
     @property
+    def is_on_previous_date(self) -> bool:
+        """Whether the date is "that day"."""
+        return any(
+            date.is_relative_to_previous and date.day_offset == 0 for date in self.list_dates()
+        )
+
+    @property
     def has_time(self) -> bool:
         return bool(self.time or self.secondary_time or self.end_time or self.delay)
 

@@ -15,7 +15,8 @@ from daycatch.extraction.assembly.wording.phrases import split_phrases
 from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, PRACTICE_NOUNS, STAGE_WORDS
 from daycatch.extraction.lexicon.labels import Label
-from daycatch.extraction.tokens import join_text
+from daycatch.extraction.tokens import find_word, join_text, list_words
+from daycatch.extraction.words import to_singular
 
 MAX_VENUE_LINE_DISTANCE = 3
 MAX_PROSE_DISTANCE = 4
@@ -120,7 +121,9 @@ def _find_location_in_prose(block: Surroundings) -> str | None:
 
 def _is_about(mention: Mention, candidate: Candidate) -> bool:
     description, title_words = mention.description, set(candidate.title.lower().split())
-    other_words = description.topic - candidate.topic - title_words - GENERIC_EVENT_NOUNS
+    subject = mention.tokens[: find_word(mention.tokens, {"at", "@", "in"})]
+    subject_words = description.topic.intersection(map(to_singular, list_words(subject)))
+    other_words = subject_words - candidate.topic - title_words - GENERIC_EVENT_NOUNS
     shares_noun = not description.event_nouns.isdisjoint(candidate.event_nouns | title_words)
     return mention.line.label is None and (shares_noun or not other_words)
 

@@ -12,6 +12,7 @@ from daycatch.extraction.assembly.details.title_format import (
 )
 from daycatch.extraction.assembly.wording.name_scores import EVENT_NOUN_SCORE, GENERIC_NOUN_SCORE
 from daycatch.extraction.assembly.wording.titles import Title
+from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon.events import NOTE_WORDS, START_NOUNS
 from daycatch.extraction.lexicon.grammar import AUDIENCE_WORDS
 from daycatch.extraction.result import FALLBACK_TITLE
@@ -23,7 +24,7 @@ MIN_SOURCE_SCORE = -2.0
 
 def assign_titles(blocks: list[Surroundings], headings: list[Mention]) -> set[Mention]:
     """Set each candidate's `title`, and return the surrounding mentions that became titles."""
-    own_titles = {block.candidate: _get_own_title(block.candidate) for block in blocks}
+    own_titles = _collect_own_titles([block.candidate for block in blocks])
     is_title_below = title_sources.are_titles_below(
         [block for block in blocks if not own_titles[block.candidate]]
     )
@@ -42,6 +43,18 @@ def assign_titles(blocks: list[Surroundings], headings: list[Mention]) -> set[Me
         candidate.title = candidate.title or _choose_fallback(block, previous, headings)
         previous = None if is_title_below else candidate
     return sources
+
+
+def _collect_own_titles(candidates: list[Candidate]) -> dict[Candidate, Title | None]:
+    """Where most rows name their event, a row's "Slime lab" is its title too, not its venue."""
+    titles = {candidate: _get_own_title(candidate) for candidate in candidates}
+    rows = [candidate for candidate in candidates if candidate.first.line.is_row]
+    unnamed_rows = [row for row in rows if titles[row] is None]
+    if len(unnamed_rows) * 2 < len(rows) and not any(
+        row.first.description.location for row in rows
+    ):
+        titles.update({row: row.first.description.title for row in unnamed_rows})
+    return titles
 
 
 def _get_best_title(candidate: Candidate) -> Title | None:
@@ -99,7 +112,10 @@ def _choose_fallback(
     """Use the clause's best words, the title of the preceding event or a heading."""
     candidate = block.candidate
     weak = None if candidate.first.line.label else _get_best_title(candidate)
-    has_context = bool(previous or headings)
+    # Among notes without locations, the "church" of "sun 9 church" is the event.
+    is_venue = weak is not None and is_venue_name(weak.tokens)
+    is_sibling = previous and (previous.first.description.location or not is_venue)
+    has_context = bool(headings or is_sibling)
     if weak and (weak.score > 0 or not has_context):
         return format_title(weak.tokens)
     if previous is None:

@@ -11,6 +11,8 @@ from daycatch.extraction.lexicon.events import (
     DEADLINE_TITLE_WORDS,
     GENERIC_EVENT_NOUNS,
     MILESTONE_VERBS,
+    OWN_VENUES,
+    PERIOD_NOUNS,
     TASK_VERBS,
     VERSUS_WORDS,
 )
@@ -92,7 +94,7 @@ def _add_milestone_verb(candidate: Candidate) -> None:
     """Keep the verb of "School starts" and "Term ends", which is the event."""
     timing = candidate.timing
     is_one_day = len(timing.list_dates()) == 1 and not (timing.repeat or timing.has_calendar_range)
-    if not is_one_day or (timing.time and candidate.event_nouns):
+    if not is_one_day or (timing.time and not candidate.topic & (PERIOD_NOUNS | OWN_VENUES)):
         return
     verbs = [token.word for token in candidate.first.tokens if token.word in MILESTONE_VERBS]
     if verbs and verbs[0] not in candidate.title.lower():

@@ -1,6 +1,7 @@
 """Writes title tokens as a person would."""
 
 from daycatch.extraction.lexicon.events import (
+    EVENT_NOUNS,
     HEADING_WORDS,
     SCHEDULE_NOUNS,
     TITLE_ABBREVIATIONS,
@@ -19,6 +20,9 @@ def format_title(tokens: Tokens) -> str:
     text = join_text(tokens)
     is_shouted = text.isupper() and len(text) > MAX_ACRONYM_LENGTH
     words = [token._replace(text=_format_word(token, is_shouted=is_shouted)) for token in tokens]
+    # The "'s" of "sports day's been moved" is a verb.
+    if tokens[-1].word.endswith("'s") and tokens[-1].word[:-2] in EVENT_NOUNS:
+        words[-1] = words[-1]._replace(text=words[-1].text[:-2])
     return capitalize_first(join_text(words))
 
 

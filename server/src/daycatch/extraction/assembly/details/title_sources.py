@@ -59,7 +59,9 @@ def find_expansion(block: Surroundings, own: Title) -> Mention | None:
         if mention.line.label is Label.TITLE or _is_better_heading(mention, own, candidate):
             return mention
     # "A hearing test has been arranged" before "The appointment is on Friday"
-    if candidate.topic <= GENERIC_EVENT_NOUNS and any(item.is_prose for item in candidate.mentions):
+    is_generic = candidate.topic <= GENERIC_EVENT_NOUNS and candidate.last.is_prose
+    is_main_event = block.is_only_event and not candidate.is_deadline_or_closure
+    if is_generic or (is_main_event and _is_vague(own, candidate)):
         named = (mention for mention in reversed(block.above) if mention.description.specific_nouns)
         return next(filter(_can_be_source, named), None)
     return None

@@ -64,4 +64,4 @@ def _is_name_under_time(mention: Mention, time_line: Mention) -> bool:
 
 def _is_capitalized(tokens: Tokens) -> bool:
     words = [token for token in tokens if token.word not in ("&", "of", ",")]
-    return len(words) > 1 and all(token.text[:2].istitle() for token in words)
+    return len(words) > 1 and all(token.is_capitalized for token in words)

@@ -134,7 +134,9 @@ def _adds_time(mention: Mention, candidate: Candidate) -> bool:
     if timing.has_bare_time or (timing.repeat and not candidate.timing.has_calendar_range):
         is_under_date = is_agenda_row(mention) and not candidate.names_event
         return is_under_date or not list_new_words(mention, candidate)
-    return _adds_time_in_prose(mention, candidate) if mention.is_prose else is_related
+    follows_paragraph = candidate.last.is_prose and not is_in_same_paragraph(mention, candidate)
+    is_prose = mention.is_prose or (follows_paragraph and mention.line.tokens[-1].word == ".")
+    return _adds_time_in_prose(mention, candidate) if is_prose else is_related
 
 
 def _adds_time_in_prose(mention: Mention, candidate: Candidate) -> bool:

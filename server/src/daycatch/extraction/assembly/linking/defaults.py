@@ -3,8 +3,10 @@
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.clauses.timing import Timing
+from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import (
+    ACTIVITY_NOUNS,
     MATCH_NOUNS,
     SHOW_NOUNS,
     VERSUS_WORDS,
@@ -33,19 +35,17 @@ def find_defaults(mentions: list[Mention]) -> list[Mention]:
     return defaults[:MAX_DEFAULT_COUNT]
 
 
-def apply_defaults(candidates: list[Candidate], defaults: list[Mention]) -> set[Mention]:
-    """Fill each candidate from the defaults that cover it, and return those that were used."""
-    used = set()
+def apply_defaults(candidates: list[Candidate], defaults: list[Mention]) -> None:
     for candidate in candidates:
+        is_untimed = Cue.NO_TIME in candidate.cues or candidate.is_deadline_or_closure
         for default in list_covering_defaults(candidate, defaults):
             stated = default.timing
-            time = None if Cue.NO_TIME in candidate.cues else stated.time
-            shared = Timing(
-                time=time, duration=stated.duration, reminder_minutes=stated.reminder_minutes
-            )
-            candidate.timing = candidate.timing.fill_from(shared)
-            used.add(default)
-    return used
+            shared = Timing(duration=stated.duration, reminder_minutes=stated.reminder_minutes)
+            candidate.fill_timing(shared if is_untimed else shared._replace(time=stated.time))
+        if not (is_untimed or candidate.timing.has_time) and any(
+            item.timing.time for item in defaults
+        ):
+            candidate.assumptions.add(Assumption.TIME_POSSIBLY_MISSED)
 
 
 def list_covering_defaults(candidate: Candidate, defaults: list[Mention]) -> list[Mention]:
@@ -138,4 +138,8 @@ def _covers(default: Mention, candidate: Candidate) -> bool:
         return not candidate.event_nouns and (
             bool(nouns & MATCH_NOUNS) or not candidate.names_event
         )
-    return not default.description.specific_nouns or candidate.specific_nouns <= VERSUS_WORDS
+    # The activity in "Beavers programme (all 5.45)" covers whatever the rows are called.
+    return (
+        default.description.specific_nouns <= ACTIVITY_NOUNS | {"club"}
+        or candidate.specific_nouns <= VERSUS_WORDS
+    )

@@ -53,7 +53,7 @@ def _merge_mention(mention: Mention, candidate: Candidate) -> bool:
 def _affects_schedule(mention: Mention) -> bool:
     if mention.is_cancellation or Cue.DECLINE in mention.cues:
         return True
-    if mention.timing == EMPTY_TIMING:
+    if mention.timing == EMPTY_TIMING or Cue.CONTINGENCY in mention.cues:
         return False
     # "I thought it was Friday?"
     if mention.line.is_message and mention.is_past_tense and not mention.description.event_nouns:

@@ -3,7 +3,9 @@
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.labels import FREE_DAY_WORDS
+from daycatch.extraction.lexicon.grammar import TRANSACTION_VERBS
+from daycatch.extraction.lexicon.labels import FREE_DAY_WORDS, MASTHEAD_WORDS
+from daycatch.extraction.tokens import get_word
 
 
 def find_empty_days(mentions: list[Mention]) -> list[Mention]:
@@ -15,7 +17,10 @@ def find_empty_days(mentions: list[Mention]) -> list[Mention]:
 
 
 def is_non_event(candidate: Candidate) -> bool:
-    return any(check(candidate) for check in (_is_policy, _is_free_day, _is_habit, _is_remark))
+    return any(
+        check(candidate)
+        for check in (_is_policy, _is_free_day, _is_habit, _is_remark, _is_transaction)
+    )
 
 
 def is_small_print(candidate: Candidate) -> bool:
@@ -26,6 +31,9 @@ def is_small_print(candidate: Candidate) -> bool:
     if timing.repeat:
         is_scheduled = bool(candidate.event_nouns) or timing.has_time_range
         return Cue.CLOSURE in candidate.cues or (mention.is_prose and not is_scheduled)
+    # "Friday News"
+    if timing.has_only_weekdays and not candidate.topic.isdisjoint(MASTHEAD_WORDS):
+        return not timing.has_time and not mention.is_prose
     if not timing.list_dates():
         return mention.is_prose or not timing.delay
     is_today = timing.list_dates()[0].day_offset == 0 and not timing.has_time
@@ -40,10 +48,9 @@ def _is_lone_day_number(mention: Mention) -> bool:
 
 
 def _is_policy(candidate: Candidate) -> bool:
-    """Accept "free cancellation until April 2" and "in case of rain, May 29"."""
-    cues = candidate.first.cues
+    """Accept "free cancellation until April 2"."""
     is_appointment = candidate.timing.has_definite_time and bool(candidate.event_nouns)
-    return Cue.CONTINGENCY in cues or (Cue.CONDITION in cues and not is_appointment)
+    return Cue.CONDITION in candidate.first.cues and not is_appointment
 
 
 def _is_free_day(candidate: Candidate) -> bool:
@@ -61,6 +68,11 @@ def _is_habit(candidate: Candidate) -> bool:
 
 def _is_remark(candidate: Candidate) -> bool:
     """Accept "there is no hot lunch that day"."""
-    dates = candidate.timing.list_dates()
-    is_same_day = any(date.is_relative_to_previous and date.day_offset == 0 for date in dates)
-    return is_same_day and not candidate.timing.has_definite_time
+    return candidate.timing.is_on_previous_date and not candidate.timing.has_definite_time
+
+
+def _is_transaction(candidate: Candidate) -> bool:
+    """Accept "Paid in full on 7 June"."""
+    mention = candidate.first
+    is_dated = any(get_word(mention.tokens, index - 1) == "on" for index in mention.anchor_indexes)
+    return mention.tokens[0].word in TRANSACTION_VERBS and is_dated and not candidate.event_nouns

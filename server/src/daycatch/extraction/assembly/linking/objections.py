@@ -15,7 +15,8 @@ from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
 
 def apply_cancellation(mention: Mention, candidate: Candidate) -> bool:
     """Read an "it's cancelled" that has no date of its own."""
-    if not mention.is_cancellation or mention.timing.has_day or mention.timing.week:
+    timing = mention.timing
+    if timing.week or (timing.has_day and not timing.is_on_previous_date):
         return False
     if Cue.NO_EVENT in mention.cues or Cue.CLOSURE in candidate.cues or candidate.timing.repeat:
         # "I'm away Oct 15, so no lesson"

@@ -107,10 +107,11 @@ def _introduces_timetable(period: Candidate) -> bool:
 
 def _shares_bounds(source: Candidate, target: Candidate) -> bool:
     """In "Wednesdays at 6 and Saturdays at 10 until May", the end applies to both series."""
-    if source.first.sentence_index == target.first.sentence_index:
-        return not (source.names_event and target.names_event)
+    is_one_event = not (source.names_event and target.names_event)
+    if is_one_event and source.first.sentence_index == target.first.sentence_index:
+        return True
+    # Bounds in a sentence of their own apply to every series of the paragraph.
+    timings = [mention.timing for mention in source.mentions]
+    has_bounds_apart = any(timing.has_calendar_date and not timing.repeat for timing in timings)
     is_in_same_paragraph = source.first.shares_paragraph_with(target.first)
-    has_bounds_apart = any(
-        item.timing.has_calendar_date and not item.timing.repeat for item in source.mentions
-    )
-    return is_in_same_paragraph and has_bounds_apart and not target.timing.has_calendar_date
+    return has_bounds_apart and is_in_same_paragraph and not target.timing.has_calendar_date

@@ -3,9 +3,18 @@
 from daycatch.extraction.assembly.wording.phrases import Phrase, is_proper_name
 from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon import grammar
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, STAGE_WORDS
-from daycatch.extraction.nodes import Literal, Number, TimeSpan
-from daycatch.extraction.tokens import Tokens, find_word, get_token, get_word, has_word
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, STAGE_WORDS, VENUE_NOUNS
+from daycatch.extraction.lexicon.numbers import NUMBER_LABELS
+from daycatch.extraction.nodes import Literal, Number, Repeat, TimeSpan
+from daycatch.extraction.tokens import (
+    Tokens,
+    find_word,
+    get_preceding,
+    get_token,
+    get_word,
+    has_node,
+    has_word,
+)
 from daycatch.extraction.words import find_event_nouns, is_event_mark, is_topic_word
 
 EVENT_NOUN_SCORE = 3.0
@@ -14,10 +23,11 @@ SUBJECT_SCORE = 1.5
 PROPER_NAME_SCORE = 1.0
 BEFORE_DATE_SCORE = 1.0
 WORD_SCORE = 0.25
+LABEL_SCORE = 0.0
 POSITION_SCORE = -0.3
 VENUE_SCORE = -0.5
 HEAD_COUNT_SCORE = -0.5
-AFTER_TIME_SCORE = -1.0
+AFTERTHOUGHT_SCORE = -1.25
 STAGE_SCORE = -1.75
 ASIDE_SCORE = -2.25
 
@@ -25,6 +35,7 @@ MAX_SCORED_WORD_COUNT = 3
 MAX_SCORED_POSITION = 3
 LONG_CLAUSE_TOKEN_COUNT = 20
 
+_LABEL_WORDS = NUMBER_LABELS - VENUE_NOUNS
 _ASIDE_PREFIXES = grammar.GREETINGS | {"(", "during"}
 _PREDICATE_WORDS = grammar.AUXILIARIES | grammar.SCHEDULING_VERBS
 
@@ -35,12 +46,19 @@ def score_names(clause: Tokens, names: list[Phrase], anchor_index: int) -> list[
     scores = []
     for position, name in enumerate(names):
         score = _score_words(clause, name) + POSITION_SCORE * min(position, MAX_SCORED_POSITION)
-        if name is subject:
+        # "CanSkate Saturdays 9am, no skating Feb 19"
+        if name.tokens[0].word == "no" and has_node(
+            get_preceding(clause, name.start, LONG_CLAUSE_TOKEN_COUNT), Repeat
+        ):
+            score = STAGE_SCORE
+        if name is subject and not _is_label(name.tokens):
             score += SUBJECT_SCORE
         if len(clause) > LONG_CLAUSE_TOKEN_COUNT and _is_before_date(clause, name, anchor_index):
             score += BEFORE_DATE_SCORE
-        if position > 0 and get_token(clause, name.start - 2).key is TimeSpan:
-            score += AFTER_TIME_SCORE
+        if position > 0 and _is_afterthought(
+            clause, name, follows_date=scores[0] > 0 and names[0].start < anchor_index < name.start
+        ):
+            score += AFTERTHOUGHT_SCORE
         scores.append(score)
     return scores
 
@@ -51,15 +69,24 @@ def _score_words(clause: Tokens, name: Phrase) -> float:
     is_head_count = [token.key for token in tokens[1:]] in (["of", Number], ["for", Number])
     if is_head_count and tokens[0].word in ("party", "table"):
         return HEAD_COUNT_SCORE
+    if _is_label(tokens):
+        return LABEL_SCORE
     if words and STAGE_WORDS.issuperset(words):
         return STAGE_SCORE
-    has_predicate = get_word(clause, name.end) in _PREDICATE_WORDS
+    is_visited = has_word(get_preceding(clause, name.start, 2), {"visiting"})
+    has_predicate = is_visited or get_word(clause, name.end) in _PREDICATE_WORDS
     if is_venue_name(tokens) and not has_predicate and not find_event_nouns(tokens[-1:]):
         return VENUE_SCORE
     score = _score_nouns(tokens, len(words)) + WORD_SCORE * min(len(words), MAX_SCORED_WORD_COUNT)
-    if is_proper_name(tokens):
+    is_introduced = tokens[0].is_capitalized and get_word(clause, name.start - 1) in ("for", "our")
+    if is_introduced or is_proper_name(tokens):
         score += PROPER_NAME_SCORE
     return score + ASIDE_SCORE if _is_aside(clause, name) else score
+
+
+def _is_label(tokens: Tokens) -> bool:
+    """Accept "Week 2" and "Year 3"."""
+    return len(tokens) == 2 and tokens[0].word in _LABEL_WORDS and tokens[1].key is Literal
 
 
 def _score_nouns(tokens: Tokens, word_count: int) -> float:
@@ -70,6 +97,16 @@ def _score_nouns(tokens: Tokens, word_count: int) -> float:
         return 0
     is_generic = nouns <= GENERIC_EVENT_NOUNS and word_count <= 1
     return GENERIC_NOUN_SCORE if is_generic else EVENT_NOUN_SCORE
+
+
+def _is_afterthought(clause: Tokens, name: Phrase, *, follows_date: bool) -> bool:
+    """In a row, a later name is usually the venue."""
+    follows_time = has_node(get_preceding(clause, name.start, 2), TimeSpan)
+    return follows_time or (
+        follows_date
+        and is_proper_name(name.tokens)
+        and get_token(clause, name.start - 1).is_punctuation
+    )
 
 
 def _is_before_date(clause: Tokens, name: Phrase, anchor_index: int) -> bool:
@@ -110,15 +147,14 @@ def _is_hosted(name: Phrase, verb: Tokens) -> bool:
 
 
 def _is_aside(clause: Tokens, name: Phrase) -> bool:
-    """Whether `name` is an introduction, a parenthesis, a person or a label ("Week 2")."""
+    """Whether `name` is an introduction, a parenthesis or a person."""
     tokens = name.tokens
     if get_word(clause, name.start - 1) in _ASIDE_PREFIXES or tokens[-1].word in (
         "presents",
         "follow",
     ):
         return True
-    if [token.key for token in tokens[1:]] == [Literal]:
-        return True
+
     if tokens[0].word in grammar.HONORIFICS or tokens[-1].word in grammar.AUDIENCE_WORDS:
         return not find_event_nouns(tokens)
     return _is_introduction(clause, name)

@@ -62,7 +62,7 @@ def trim_name(phrase: Phrase) -> Phrase | None:
 
 
 def _is_fragment(tokens: Tokens) -> bool:
-    has_verb = has_word(tokens[1:-1], _VERBS) or tokens[0].word == "signed"
+    has_verb = has_word(tokens[1:-1], _VERBS) or tokens[0].word in ("signed", "come", "fancy")
     return len(tokens) <= MAX_FRAGMENT_TOKEN_COUNT and not has_verb and not is_sentence(tokens)
 
 
@@ -72,7 +72,7 @@ def _is_part_of_name(tokens: Tokens, index: int) -> bool:
     previous, following = get_token(tokens, index - 1), get_token(tokens, index + 1)
     if (index > 0 and not token.space_count) or not following.space_count:
         return token.word != "w/"
-    is_capitalized = token.text.istitle() and (following.text.istitle() or previous.text.istitle())
+    is_capitalized = token.is_capitalized and (following.is_capitalized or previous.is_capitalized)
     return is_capitalized and token.word in _NAME_WORDS
 
 
@@ -114,5 +114,5 @@ def _starts_noun_phrase(tokens: Tokens, index: int) -> bool:
     word, previous = tokens[index].word, get_token(tokens, index - 1)
     if word == "for":
         return len(tokens) > MAX_SHORT_NAME_TOKEN_COUNT
-    is_inside_name = previous.word in ("of", "-") or previous.text.istitle()
+    is_inside_name = previous.word in ("of", "-") or previous.is_capitalized
     return word in grammar.ARTICLES and not is_inside_name

@@ -41,7 +41,7 @@ def select_phrases(phrases: list[Phrase], kind: PhraseKind) -> list[Phrase]:
 
 
 def is_proper_name(tokens: Tokens) -> bool:
-    return sum(token.text.istitle() for token in tokens) > 1
+    return sum(token.is_capitalized for token in tokens) > 1
 
 
 def split_phrases(tokens: Tokens, anchor_indexes: Container[int]) -> list[Phrase]:

@@ -108,7 +108,7 @@ def format_venue(tokens: Tokens, *, is_in_sentence: bool) -> str | None:
 
 def _read_destination(tokens: Tokens, index: int) -> str | None:
     words = _strip_article(_read_name(tokens[index + 1 : index + MAX_VENUE_TOKEN_COUNT]))
-    name = list(takewhile(lambda token: token.node is None and token.text.istitle(), words))
+    name = list(takewhile(lambda token: token.node is None and token.is_capitalized, words))
     if not name or name[0].word in OWN_VENUES:
         return None
     # In a clause without a date, "Alice in Wonderland" is more likely a title.

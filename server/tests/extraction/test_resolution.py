@@ -1,0 +1,83 @@
+import pytest
+
+from tests.extraction.helpers import extract_event, format_schedule, list_events, list_schedules
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Dinner Friday at 7", ["Mar 5 19:00-20:00"]),
+        ("Call tonight at 9", ["Mar 1 21:00-22:00"]),
+        ("Breakfast Friday at 6:30", ["Mar 5 06:30-07:30"]),
+        ("Dentist Friday at 9", ["Mar 5 09:00-10:00"]),
+        ("Dentist Friday at 6", ["Mar 5 18:00-19:00"]),
+    ],
+)
+def test_context_decides_meridiem(text, expected):
+    assert list_schedules(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "locale", "expected"),
+    [
+        ("Fair 4/5", "en-US", ["Apr 5"]),
+        ("Fair 4/5", "en-GB", ["May 4"]),
+        ("Fair Tue 4/5", "en-US", ["May 4"]),
+        ("Fair 4/5\nDisco 21/5", "en-US", ["May 4", "May 21"]),
+    ],
+)
+def test_date_order_follows_evidence_then_locale(text, locale, expected):
+    assert list_schedules(text, locale=locale) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Fair Jan 15", ["Jan 15 2028"]),
+        ("Book fair Feb 26 - Mar 4", ["Feb 26 - Mar 4"]),
+        ("Game Feb 20\nGame Mar 6", ["Mar 6"]),
+        ("Game Dec 11\nGame Feb 5\nGame Mar 11", ["Dec 11", "Feb 5 2028", "Mar 11 2028"]),
+        ("2027-28 calendar\nField day May 19", ["May 19 2028"]),
+    ],
+)
+def test_year_follows_evidence(text, expected):
+    assert list_schedules(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Swim Monday 4pm", ["Mar 1 16:00-17:00"]),
+        ("Swim Monday 8am", ["Mar 8 08:00-09:00"]),
+    ],
+)
+def test_weekday_of_capture_is_today_only_while_ahead(text, expected):
+    assert list_schedules(text) == expected
+
+
+def test_this_week_on_sunday_is_coming_week():
+    text = """
+        Swim Tuesday this week
+    """
+
+    assert list_schedules(text, captured_at="2027-03-07T18:00") == ["Mar 9"]
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Dentist February 30",
+        "Dentist 12/31/9999",
+        "Dentist 10 April 1912",
+        "Dentist January 1, 2101",
+    ],
+)
+def test_unsupported_date_gives_no_event(text):
+    assert list_events(text) == []
+
+
+def test_series_repeats_in_named_zone():
+    event = extract_event("Call every Tuesday 2pm ET")
+
+    assert event.schedule.time_zone == "America/New_York"
+    assert format_schedule(event.schedule) == "Mar 2 14:00-15:00 weekly"
