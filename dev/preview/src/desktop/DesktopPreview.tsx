@@ -27,7 +27,6 @@ export function DesktopPreview() {
             <h1 className="text-xl tracking-tight">Daycatch preview</h1>
             <p className="text-secondary">This panel stands in for the rest of the phone.</p>
           </header>
-          <LoginList />
           <MailList />
           {phone && (
             <>
@@ -40,6 +39,7 @@ export function DesktopPreview() {
               </PanelSection>
             </>
           )}
+          <LoginList />
         </aside>
       </main>
     </QueryClientProvider>
