@@ -3,7 +3,8 @@ import pytest
 from daycatch.extraction.document import Medium
 from daycatch.readers.errors import ReaderError, ReaderErrorCode
 from daycatch.readers.layout.document import build_document
-from tests.readers.layout.pages import create_line
+from daycatch.readers.layout.lines import UNCERTAIN_SCORE
+from tests.readers.layout.pages import create_line, parse_page
 
 
 def list_block_scores(line_scores):
@@ -34,3 +35,15 @@ def test_one_doubtful_line_lowers_only_its_own_block():
 
 def test_many_doubtful_lines_lower_every_block():
     assert list_block_scores([1, 0.5, 0.5, 1]) == [0.5] * 4
+
+
+def test_row_whose_date_lacks_its_day_is_doubtful():
+    lines = parse_page("""
+        3 April     Lambing day
+        24 April    Tractor rides
+        May         Plant sale
+    """)
+
+    ranges = build_document([lines], Medium.IMAGE).scored_ranges
+
+    assert [scored_range.recognition_score for scored_range in ranges] == [1, 1, UNCERTAIN_SCORE]

@@ -178,3 +178,17 @@ def test_start_time_over_end_time_is_one_range():
     """)
 
     assert read_layout(lines)[0] == "Stroke clinic | 4:30 PM - 5:45 PM"
+
+
+def test_date_that_wraps_beside_two_rows_covers_both():
+    lines = parse_page("""
+        Tuesday      8:00 AM     Algebra
+        May 25       10:00 AM    Spanish
+        Wednesday    8:00 AM     History
+        May 26       12:15 PM    Biology
+    """)
+
+    assert read_layout(lines)[:2] == [
+        "Tuesday May 25 | 8:00 AM | Algebra",
+        "Tuesday May 25 | 10:00 AM | Spanish",
+    ]

@@ -6,17 +6,16 @@ from daycatch.readers.layout.cues import Field
 from daycatch.readers.layout.lines import Line, estimate_em_size, replace_text
 from daycatch.readers.layout.wrapping import is_prose
 
-# One "Comment" is as likely to be the header of a table.
-MIN_REACTION_COUNT = 2
-
 _REACTION_PATTERN = re.compile(r"(?:\W*(?:\d+ ?)?(?:like|comment|share)s?){1,3}", re.IGNORECASE)
 
 
 def label_post_dates(lines: list[Line]) -> list[Line]:
     """Return `lines`, which are in reading order, unchanged unless they have reaction controls."""
-    posts = [line for line in lines if not _REACTION_PATTERN.fullmatch(line.text)]
-    if len(lines) - len(posts) < MIN_REACTION_COUNT:
+    reactions = [line for line in lines if _REACTION_PATTERN.fullmatch(line.text)]
+    # "Comment" alone is as likely to be the header of a table.
+    if not any("like" in line.text.lower() for line in reactions):
         return lines
+    posts = [line for line in lines if line not in reactions]
     triples = zip(posts, posts[1:], posts[2:], strict=False)
     dates = {line for author, line, body in triples if _is_post_date(author, line, body)}
     return [label_sent_date(line) if line in dates else line for line in posts]

@@ -160,7 +160,11 @@ def mark_uncertain(lines: Iterable[Line]) -> list[Line]:
 
 
 def compute_recognition_score(lines: Iterable[Line]) -> float:
-    """Return the mean word score, or less if a number is doubtful: one digit changes a date."""
-    words = [word for line in lines for word in line.words]
-    number_scores = [word.recognition_score for word in words if any(map(str.isdigit, word.text))]
-    return min([fmean(word.recognition_score for word in words), *number_scores])
+    """Return the score of the most doubtful line or number: one digit changes a date."""
+    scores = []
+    for line in lines:
+        scores.append(fmean(word.recognition_score for word in line.words))
+        scores += [
+            word.recognition_score for word in line.words if any(map(str.isdigit, word.text))
+        ]
+    return min(scores)

@@ -41,19 +41,19 @@ def remove_screenshot_controls(lines: list[Line]) -> list[Line]:
     bands = group_bands(lines)
     has_status_bar = len(bands) > 1 and _is_status_bar(bands[0], max(line.right for line in lines))
     lines = flatten_bands(bands[1:] if has_status_bar else bands)
-    composers = [line for line in flatten_bands(bands[-2:]) if _is_composer(line)]
+    has_composer = any(map(_is_composer, flatten_bands(bands[-2:])))
     receipts = [line for line in lines if _is_receipt(line, has_status_bar)]
     timestamps = _find_timestamps(lines)
     # Events start on round minutes, whereas messages are sent at any minute.
     has_send_times = len(timestamps) + has_status_bar > 1 and any(
         map(_has_irregular_minute, timestamps.values())
     )
-    if not (composers or receipts or has_send_times):
+    if not (has_composer or receipts or has_send_times):
         return label_post_dates(lines)
     messages = [
         replace(line, words=line.words[: len(line.words) - len(timestamps.get(line, ()))])
         for line in lines
-        if line not in composers and line not in receipts
+        if not _is_composer(line) and line not in receipts
     ]
     return _label_day_separators(label_post_dates([line for line in messages if line.words]))
 

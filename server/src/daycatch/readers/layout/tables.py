@@ -4,12 +4,11 @@ from itertools import pairwise
 
 from daycatch.readers.layout.columns import is_date_column, is_header, is_label_column
 from daycatch.readers.layout.cues import Field
+from daycatch.readers.layout.date_cells import complete_date_cells
 from daycatch.readers.layout.elements import Cell, Element, Heading, Paragraph, Row
 from daycatch.readers.layout.gutters import find_cell_gutters, split_columns
 from daycatch.readers.layout.lines import (
     Line,
-    compute_center_y,
-    flatten_bands,
     group_bands,
     join_text,
     merge_lines,
@@ -39,7 +38,7 @@ def build_table(lines: list[Line]) -> list[Element]:
     elements: list[Element] = []
     for section in group_adjacent(rows, lambda upper, lower: _is_body(upper) and _is_body(lower)):
         for index in date_indexes:
-            section = _fill_merged_cells(section, index)
+            section = complete_date_cells(section, index)
         elements += map(_classify_row, section)
     return elements
 
@@ -79,37 +78,3 @@ def _merge_labelled_value(row: Row) -> Line:
     if not label or not value:
         return merge_lines(row.lines)
     return merge_lines([append_suffix(merge_lines(label), ":"), *value])
-
-
-def _fill_merged_cells(rows: list[Row], index: int) -> list[Row]:
-    """Repeat a date that column `index` prints once for several rows."""
-    cells = [row.cells[index] for row in rows]
-    if all(cells):
-        return rows
-    filled_cells = _spread_centered_cells(rows, cells) or _fill_down(cells)
-    return [
-        Row([*row.cells[:index], cell, *row.cells[index + 1 :]])
-        for row, cell in zip(rows, filled_cells, strict=True)
-    ]
-
-
-def _spread_centered_cells(rows: list[Row], cells: list[Cell]) -> list[Cell] | None:
-    """Return one cell per row if each of `cells` is centered on a run of `rows`."""
-    spread: list[Cell] = []
-    for cell in filter(None, cells):
-        start = len(spread)
-        for stop in range(start + 1, len(rows) + 1):
-            center_y = compute_center_y(flatten_bands(row.lines for row in rows[start:stop]))
-            if abs(center_y - compute_center_y(cell)) < cell[0].height / 3:
-                spread += [cell] * (stop - start)
-                break
-        else:
-            return None
-    return spread if len(spread) == len(rows) else None
-
-
-def _fill_down(cells: list[Cell]) -> list[Cell]:
-    filled = cells[:1]
-    for cell in cells[1:]:
-        filled.append(cell or filled[-1])
-    return filled
