@@ -45,6 +45,7 @@ _TOKEN_PATTERN = re.compile(
     r"""[^\S\r\n]*+(?:
       (?P<line_break> \r\n? | \n | \Z )
     | (?P<link> (?:https?://|www\.)[^\s|<>]*[^\s|<>.,;!?)]
+        | (?:[\w-]{1,64}+\.){1,3}(?:com|org|edu|gov)\b(?:/[^\s|]*)?
         | [\w.+-]{1,64}+@[a-z][\w-]{0,63}(?:\.[a-z]{2,24}){1,4} )
     | (?P<word> [ap]\.\ ?m\b | w/(?![a-z]\b) | b4\b | 2(?:day|mor+ow?|mrw|moz|nite|night)\b
         | (?:mon|tues|wednes|thurs|fri|satur|sun)day(?=[a-z]{2})

@@ -31,7 +31,7 @@ SENTENCE_WORDS = PRONOUNS | AUXILIARIES | split_words("please pls plz")
 SCHEDULING_VERBS = split_words(
     """starts start starting begins begin beginning commences commencing runs run running takes
     held happening happens scheduled rescheduled booked confirmed set planned meets rehearses
-    resumes continues carries returns falls kicks ends finishes lasts moved moves moving changed
+    resumes continues carries returns kicks ends finishes lasts moved moves moving changed
     pushed bumped switched shifted postponed cancelled canceled locked slated due goes move
     reschedule locking follows"""
 )
@@ -49,7 +49,7 @@ FILLER_WORDS = split_words(
     correction make anyway otherwise noted unless originally previously said says like either
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
     completed am duration length everything ur k np hey yo gotta much itself invitation
-    following hours busy"""
+    following hours busy future thing things"""
 )
 
 # Words that end a name inside a sentence, although a fragment may use them: "get haircut".
@@ -142,3 +142,6 @@ TRANSACTION_VERBS = split_words("paid received charged billed invoiced refunded 
 
 
 IRREGULAR_PAST_VERBS = split_words("brought made sold sang swam met built wore led flew found")
+
+
+INVITATION_VERBS = split_words("come join invited invite drop enjoy cheer")

@@ -25,7 +25,7 @@ FIELD_LABELS = index_phrases(
     {
         Label.TITLE: """what, event, event name, title, service, activity, class, course, program,
             programme, appointment type, visit type, type, reason, reason for visit, topic,
-            treatment, procedure, occasion""",
+            treatment, procedure, occasion, movie, film""",
         Label.SUBJECT: "subject, re",
         Label.WHEN: """when, date, dates, day, days, time, times, date and time, date & time,
             date / time, day / time, day & time, start time, appointment date, appointment time,
@@ -41,7 +41,8 @@ FIELD_LABELS = index_phrases(
             organiser, host, guests, attendees, passenger, passengers, patient, provider, name,
             instructor, teacher, stylist, with, who, meeting id, passcode, seat, seats, status,
             ages, age, confirmation number, order number, student, participant, our ref, your ref,
-            booking ref, order, receipt, account, guest, party size, cost, fee""",
+            booking ref, order, receipt, account, guest, party size, cost, fee, balance, subtotal,
+            tax""",
     }
 )
 
@@ -57,9 +58,9 @@ COLUMN_LABELS = FIELD_LABELS | index_phrases(
         Label.LOCATION: "field, court, rink, arena, gym, pitch, pool, ground, diamond, park",
         Label.OPPONENT: "opponent, opponents, opposition, opp, vs, v, versus, against",
         Label.TEAM: "home, away, home team, away team, visitor, visitors, team, group",
-        Label.NOTES: "note, snack, snacks, bring, uniform, jersey, kit, duty, volunteer",
-        Label.DETAIL: """#, no, rd, rnd, round, wk, week, h / a, home / away, result, score, cost,
-            fee, game #, coach, grade, grades, level""",
+        Label.NOTES: "note, comment, snack, snacks, bring, uniform, jersey, kit, duty, volunteer",
+        Label.DETAIL: """#, no, rd, rnd, round, wk, week, h / a, home / away, result, score, mark,
+            cost, fee, game #, coach, grade, grades, level""",
     }
 )
 

@@ -47,5 +47,5 @@ MEASURE_NOUNS = split_words(
 COUNTED_NOUNS = MEASURE_NOUNS | split_words(
     """people kids children students adults guests players families volunteers chaperones teams
     tickets spots spaces places seats points goals laps items books pages boxes bags slices pieces
-    servings likes comments olds each"""
+    servings likes comments olds each things thing"""
 )

@@ -56,7 +56,7 @@ def _choose_time(timing: Timing) -> Timing:
     `end_time` stays set only for a span that runs on from one day to another.
     """
     start = timing.time or timing.secondary_time
-    if start is None or start.end or timing.end_time is None:
+    if start is None or timing.end_time is None:
         return timing._replace(time=start or timing.end_time, end_time=None)
     time = TimeSpan(start.start, timing.end_time.start)
     return timing._replace(time=time, end_time=timing.end_time if timing.last_date else None)

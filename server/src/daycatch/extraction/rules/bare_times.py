@@ -169,7 +169,7 @@ def is_dotted_time_among_times(match: Match) -> bool:
     """Accept "gates 6pm, display 7.15" and "1.30 start"."""
     earlier = (match.get_previous(distance).node for distance in range(2, MAX_CORRECTION_LENGTH))
     has_context = match.get_next().word in START_WORDS or any(
-        isinstance(node, TimeSpan) and not node.is_bare for node in earlier
+        isinstance(node, TimeSpan | DateList) for node in earlier
     )
     return has_context and "." in match.first.word and match.first.word[-1] in "05"
 

@@ -64,7 +64,8 @@ def build_combined_date(first: PartialDate, second: PartialDate) -> PartialDate 
     for detail, date in ((first, second), (second, first)):
         if detail.is_weekday_only and not detail.is_plural and date.weekday is None:
             return replace(date, weekday=detail.weekday, meridiem=date.meridiem or detail.meridiem)
-        if detail.day_offset is not None and date.day is not None:
+        is_relative = detail.day_offset is not None or detail.month_offset is not None
+        if is_relative and date.day and not detail.day:
             return replace(date, meridiem=detail.meridiem)
     return None
 

@@ -57,7 +57,8 @@ def is_labelled(match: Match) -> bool:
         return False
     following = match.get_next()
     if following.key is Month:
-        return following.word == "may" or match.get_next(2).key in (Number, Ordinal)
+        is_verb = following.word == "may" and match.get_previous().word in FRACTION_LABELS
+        return is_verb or match.get_next(2).key in (Number, Ordinal)
     starts_time_range = (
         following.word in RANGE_WORDS
         and (following.word != "-" or not following.space_count)

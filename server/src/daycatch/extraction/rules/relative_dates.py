@@ -95,6 +95,11 @@ def is_week_suffix(match: Match) -> bool:
     return match.last.word == "week" and following.word != "of" and not following.word.isdigit()
 
 
+def is_contraction(match: Match) -> bool:
+    """A leading "Thursdays the book fair" is "Thursday's" without its apostrophe."""
+    return match.start == 0 and match.get_next().word == "the"
+
+
 def is_delay(match: Match) -> bool:
     """Reject "log in 10 minutes early"."""
     return match.get_next().word not in NON_LENGTH_SUFFIXES
@@ -109,6 +114,7 @@ def is_plural_day_part(match: Match) -> bool:
 
 
 WEEKDAY_RULES = (
+    Rule((DayName,), lambda name: PartialDate(weekday=name.weekday), is_contraction),
     Rule((DayName,), build_weekday),
     Rule(("this", Maybe(match_any("coming", "upcoming")), DayName), build_weekday),
     Rule((NEXT, DayName), build_next_weekday),

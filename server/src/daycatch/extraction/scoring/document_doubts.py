@@ -15,6 +15,7 @@ MIN_FOREIGN_WORD_COUNT = 2
 MIN_FOREIGN_WORD_SHARE = 0.1
 LAST_LATIN_LETTER = "\u024f"
 MAX_PROSE_EVENT_COUNT = 2
+USUAL_EVENT_MINUTES = range(30, 241)
 
 
 def find_document_doubts(
@@ -48,7 +49,9 @@ def _may_matter(rejected: Candidate) -> bool:
     timing = rejected.timing
     if rejected.first.is_past_tense:
         return False
-    if timing.duration and Cue.LENGTH in rejected.cues:
+    if timing.duration and (
+        Cue.LENGTH in rejected.cues or timing.duration.minutes in USUAL_EVENT_MINUTES
+    ):
         return True
     has_date = timing.has_day or timing.last_date or timing.former_dates or timing.excluded_dates
     return (

@@ -25,7 +25,8 @@ def find_draft_doubts(draft: Draft, document: SourceDocument, today: date) -> se
     checks = {
         Assumption.BARE_NUMBER_AS_TIME: bool(time and time.is_bare and not time.end),
         Assumption.BARE_RANGE_AS_TIME: bool(time and time.is_bare and time.end),
-        Assumption.UNUSUAL_TIME: not all_day and schedule.span.duration > MAX_USUAL_DURATION,
+        Assumption.UNUSUAL_TIME: not all_day
+        and (schedule.span.duration > MAX_USUAL_DURATION or "noschool" in candidate.event_nouns),
         Assumption.TENTATIVE: not TENTATIVE_CUES.isdisjoint(candidate.cues),
         Assumption.POSSIBLY_PAST: _may_be_past(draft, today),
         Assumption.TITLE_UNCERTAIN: _is_unnamed(candidate),

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from daycatch.extraction.lexicon.labels import FIELD_LABELS, Label
+from daycatch.extraction.nodes import Number, Ordinal
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import CELL_BREAK, Tokens, join_words
 from daycatch.extraction.words import is_date_word
@@ -34,7 +35,7 @@ def _split_label(tokens: Tokens) -> tuple[Label | None, Tokens]:
         if length == len(words) or words[length].word in (":", "*", "?", CELL_BREAK):
             label = FIELD_LABELS.get(join_words(words[:length]))
             value = _strip_leading_marks(words[length:])
-            if label and not _is_date_range_label(label, value):
+            if label and not _is_part_of_value(label, value):
                 return label, value
     return None, tokens
 
@@ -44,7 +45,9 @@ def _strip_leading_marks(tokens: Tokens) -> Tokens:
     return () if start is None else tokens[start:]
 
 
-def _is_date_range_label(label: Label, value: Tokens) -> bool:
-    """Tell "From: June 7" and "To: June 11" from the headers of an email."""
+def _is_part_of_value(label: Label, value: Tokens) -> bool:
+    """In "From: June 7" and "Class: Tuesday 4pm", the first word is not a label."""
     starts_with_date = bool(value) and (is_date_word(value[0]) or value[0].word[0].isdigit())
-    return label in (Label.SENDER, Label.RECIPIENT) and starts_with_date
+    if label is Label.TITLE:
+        return starts_with_date and value[0].key not in (Number, Ordinal)
+    return starts_with_date and label in (Label.SENDER, Label.RECIPIENT)

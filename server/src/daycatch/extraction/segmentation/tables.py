@@ -15,6 +15,7 @@ from daycatch.extraction.tokens import (
     Tokens,
     add_leading_space,
     has_node,
+    has_word,
     join_text,
     join_words,
 )
@@ -83,7 +84,8 @@ def _read_header(tokens: Tokens) -> Header | None:
         if day_count >= MIN_GRID_DAY_COUNT and split_cells is _split_at_cell_breaks:
             return Header(split_cells, cells, labels, is_weekday_grid=True)
         has_values = has_node(tokens, ClockTime, PartialDate)
-        if Label.WHEN in labels and len(labels) - labels.count(None) >= 2 and not has_values:
+        is_known = Label.WHEN in labels or has_word(tokens, {"score", "mark", "result"})
+        if is_known and len(labels) - labels.count(None) >= 2 and not has_values:
             return Header(split_cells, cells, labels, is_weekday_grid=False)
     return None
 

@@ -6,10 +6,17 @@ from itertools import pairwise
 from daycatch.extraction.assembly.clauses.cues import CueMatch
 from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, START_NOUNS
 from daycatch.extraction.lexicon.grammar import LINKING_WORDS
 from daycatch.extraction.nodes import DateList, Delay, Repeat, TimeSpan
-from daycatch.extraction.tokens import CELL_BREAK, Tokens, get_word, is_inside_word
+from daycatch.extraction.tokens import (
+    CELL_BREAK,
+    Tokens,
+    get_preceding,
+    get_word,
+    is_inside_word,
+    join_words,
+)
 from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
 
 # These always start a clause.
@@ -93,8 +100,16 @@ def _is_conflict(tokens: Tokens, earlier: Anchor, later: Anchor) -> bool:
         map(_is_calendar_date, (earlier, later))
     ):
         return True
+    if isinstance(earlier.node, DateList) and _get_slot(later) == (TimeSpan, Role.MAIN):
+        return _is_all_day_event(tokens, earlier.token_index) and _names_other_event(between)
     are_days = all(isinstance(anchor.node, DateList | Repeat) for anchor in (earlier, later))
     return are_days and earlier.role is not Role.FORMER and _names_other_event(between)
+
+
+def _is_all_day_event(tokens: Tokens, date_index: int) -> bool:
+    """In "no school Friday, dentist 3pm" and "picture day Friday, piano 4pm", the first is."""
+    name = get_preceding(tokens, date_index, 2) if date_index else tokens[1:3]
+    return join_words(name) == "no school" or get_word(name, 1) in ("day", "due", "closed")
 
 
 def _is_calendar_date(anchor: Anchor) -> bool:
@@ -120,7 +135,12 @@ def _names_other_event(between: Tokens) -> bool:
     start = next((i for i, token in enumerate(between) if token.word in SOFT_SEPARATORS), None)
     if start is None or any(token.word in ("first", "last", "final") for token in between):
         return False
-    return bool(set(find_event_nouns(between[start:]).values()) - GENERIC_EVENT_NOUNS)
+    return bool(
+        set(find_event_nouns(between[start:]).values())
+        - GENERIC_EVENT_NOUNS
+        - START_NOUNS
+        - {"dismissal"}
+    )
 
 
 def _choose_gap(tokens: Tokens, anchors: list[Anchor], *, is_title_first: bool) -> range:

@@ -32,6 +32,21 @@ UNDATED_LABELS = (Label.LOCATION, Label.SENDER, Label.DETAIL)
 
 
 @dataclass(frozen=True)
+class Sentence:
+    index: int
+    line_index: int
+    line: Line
+    tokens: Tokens
+
+    @cached_property
+    def is_complete(self) -> bool:
+        """Whether it has the articles and the period that a note or a row omits."""
+        if self.line.is_row or self.tokens[-1].word != ".":
+            return False
+        return sum(token.word in FUNCTION_WORDS for token in self.tokens) > 1
+
+
+@dataclass(frozen=True)
 class Clause:
     """Each anchor's `token_index` is an index into `tokens`."""
 
@@ -45,14 +60,27 @@ class Mention:
     """One clause with its position in the document. Each index counts from the document's start."""
 
     index: int
-    sentence_index: int
-    line_index: int
-    line: Line
+    sentence: Sentence
     tokens: Tokens
     anchors: list[Anchor]
     cues: set[Cue]
     timing: Timing
-    is_question: bool
+
+    @property
+    def line(self) -> Line:
+        return self.sentence.line
+
+    @property
+    def line_index(self) -> int:
+        return self.sentence.line_index
+
+    @property
+    def sentence_index(self) -> int:
+        return self.sentence.index
+
+    @property
+    def is_question(self) -> bool:
+        return has_word(self.sentence.tokens[-2:], {"?"})
 
     @cached_property
     def description(self) -> Description:
@@ -67,11 +95,7 @@ class Mention:
     @cached_property
     def is_prose(self) -> bool:
         """Whether the clause is a sentence, or a part of a long paragraph."""
-        if self.line.is_paragraph or is_sentence(self.tokens):
-            return True
-        if self.line.is_row or self.tokens[-1].word != ".":
-            return False
-        return sum(token.word in FUNCTION_WORDS for token in self.tokens) > 1
+        return self.line.is_paragraph or self.sentence.is_complete or is_sentence(self.tokens)
 
     @cached_property
     def is_past_tense(self) -> bool:
@@ -98,31 +122,24 @@ class Mention:
 
 def list_mentions(lines: list[Line]) -> list[Mention]:
     mentions: list[Mention] = []
-    sentences = (
-        (line_index, line, sentence)
-        for line_index, line in enumerate(lines)
-        for sentence in (
-            [line.tokens] if line.label in UNDATED_LABELS else split_sentences(line.tokens)
-        )
-    )
-    for sentence_index, (line_index, line, sentence) in enumerate(sentences):
-        is_question = has_word(sentence[-2:], {"?"})
-        for clause in _split_clauses(sentence, is_undated=line.label in UNDATED_LABELS):
-            timing = _read_timing(clause, line)
+    for sentence in _list_sentences(lines):
+        is_undated = sentence.line.label in UNDATED_LABELS
+        for clause in _split_clauses(sentence.tokens, is_undated=is_undated):
+            timing = _read_timing(clause, sentence.line)
+            anchors = _remove_unused_numbers(clause.anchors, timing)
             mentions.append(
-                Mention(
-                    len(mentions),
-                    sentence_index,
-                    line_index,
-                    line,
-                    clause.tokens,
-                    _remove_unused_numbers(clause.anchors, timing),
-                    clause.cues,
-                    timing,
-                    is_question,
-                )
+                Mention(len(mentions), sentence, clause.tokens, anchors, clause.cues, timing)
             )
     return mentions
+
+
+def _list_sentences(lines: list[Line]) -> list[Sentence]:
+    sentences: list[Sentence] = []
+    for line_index, line in enumerate(lines):
+        is_one_value = line.label in UNDATED_LABELS
+        for tokens in [line.tokens] if is_one_value else split_sentences(line.tokens):
+            sentences.append(Sentence(len(sentences), line_index, line, tokens))
+    return sentences
 
 
 def _split_clauses(tokens: Tokens, *, is_undated: bool) -> Iterator[Clause]:

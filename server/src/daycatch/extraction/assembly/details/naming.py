@@ -36,7 +36,9 @@ def assign_titles(blocks: list[Surroundings], headings: list[Mention]) -> set[Me
             source = title_sources.find_expansion(block, own)
             candidate.title = format_title(own.tokens)
         else:
-            source = _find_source(block, len(blocks), is_title_below=is_title_below)
+            source = _find_source(
+                block, 1 if block.is_only_event else len(blocks), is_title_below=is_title_below
+            )
         if source and source.description.title:
             sources.add(source)
             candidate.title = format_heading(source.description.title.tokens)

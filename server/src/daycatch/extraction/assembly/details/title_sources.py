@@ -5,6 +5,7 @@ from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
 from daycatch.extraction.assembly.details.title_format import format_heading
 from daycatch.extraction.assembly.wording.name_scores import EVENT_NOUN_SCORE
+from daycatch.extraction.assembly.wording.phrases import is_proper_name
 from daycatch.extraction.assembly.wording.titles import Title
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import (
@@ -12,9 +13,11 @@ from daycatch.extraction.lexicon.events import (
     LETTERHEAD_NOUNS,
     SCHEDULE_NOUNS,
     START_NOUNS,
+    VENUE_NOUNS,
     VERSUS_WORDS,
 )
-from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.lexicon.grammar import INVITATION_VERBS
+from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS, Label
 from daycatch.extraction.tokens import has_word, list_words
 
 LABEL_SCORES = {Label.TITLE: 6.0, Label.SUBJECT: 1.5, None: 0.0}
@@ -29,6 +32,9 @@ MAX_VAGUE_TITLE_SCORE = 2.7
 MAX_EXPANSION_TOKEN_COUNT = 7
 
 
+_PUBLICATION_WORDS = MASTHEAD_WORDS | SCHEDULE_NOUNS | LETTERHEAD_NOUNS | VENUE_NOUNS
+
+
 def find_source(block: Surroundings, *, candidate_count: int, min_score: float) -> Mention | None:
     below = [item for item in block.below if not item.anchors] if candidate_count == 1 else []
     mentions = block.above + [
@@ -37,8 +43,7 @@ def find_source(block: Surroundings, *, candidate_count: int, min_score: float) 
         if not block.above or item.description.specific_nouns or item.line.label
     ]
     scores = {
-        mention: title.score
-        + _score_position(mention, block.candidate.first, is_in_list=candidate_count > 2)
+        mention: title.score + _score_position(mention, block.candidate.first, candidate_count)
         for mention in reversed(mentions)
         if _can_be_source(mention)
         and (title := mention.description.title)
@@ -89,10 +94,12 @@ def _can_be_source(mention: Mention) -> bool:
     return mention.line.label in LABEL_SCORES and Cue.METADATA not in mention.cues
 
 
-def _score_position(mention: Mention, date_mention: Mention, *, is_in_list: bool) -> float:
+def _score_position(mention: Mention, date_mention: Mention, candidate_count: int) -> float:
     distance = date_mention.index - mention.index
+    is_masthead = mention.index == 0 and distance > 1 and candidate_count > 1
+    is_in_list = candidate_count > (1 if mention.description.specific_nouns else 2)
     features = (
-        (MARKED_HEADING_SCORE, mention.line.is_heading),
+        (MARKED_HEADING_SCORE, mention.line.is_heading and not is_masthead),
         (ENTRY_HEADING_SCORE, is_in_list and distance == 1 and is_heading(mention)),
         (SAME_PARAGRAPH_SCORE, mention.shares_paragraph_with(date_mention)),
         (SENTENCE_SCORE, not is_heading(mention)),
@@ -108,12 +115,22 @@ def _is_better_heading(mention: Mention, own: Title, candidate: Candidate) -> bo
     if title is None or len(title.tokens) > MAX_EXPANSION_TOKEN_COUNT:
         return False
     own_words = set(list_words(own.tokens))
+    if mention.line.is_heading and _is_invitation_under(mention, own, candidate.first):
+        return True
     # "Outdoor Movie Night" above "Movie starts at 7"
     if len(own_words) == 1 and own_words < set(list_words(title.tokens)):
         return True
     return (
         title.score >= EVENT_NOUN_SCORE and not candidate.is_deadline and _is_vague(own, candidate)
     )
+
+
+def _is_invitation_under(heading: Mention, own: Title, sentence: Mention) -> bool:
+    """Accept "Come and cheer on our singers on Friday" under "Talent Show"."""
+    if has_word(heading.tokens, _PUBLICATION_WORDS):
+        return False
+    is_invitation = has_word(sentence.tokens, INVITATION_VERBS) and not is_proper_name(own.tokens)
+    return is_invitation and heading.line_index == sentence.line_index - 1
 
 
 def _is_vague(own: Title, candidate: Candidate) -> bool:
@@ -128,7 +145,8 @@ def _is_vague(own: Title, candidate: Candidate) -> bool:
 
 
 def _score_as_entry_title(mention: Mention, candidate: Candidate) -> float:
-    title = mention.description.title if is_heading(mention) else None
+    is_amount = mention.tokens[-1].word[0] in "$£€"
+    title = mention.description.title if is_heading(mention) and not is_amount else None
     if title is None or title.score < 0 or has_word(title.tokens, SCHEDULE_NOUNS):
         return 0
     is_in_paragraph = mention.shares_paragraph_with(candidate.first)

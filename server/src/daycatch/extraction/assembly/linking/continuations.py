@@ -2,7 +2,7 @@
 
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
-from daycatch.extraction.assembly.clauses.timing import Timing, to_weekly_timing
+from daycatch.extraction.assembly.clauses.timing import Timing, to_end_timing, to_weekly_timing
 from daycatch.extraction.assembly.linking.proximity import (
     has_same_subject,
     has_short_subject,
@@ -38,6 +38,9 @@ def _align_timings(mention: Mention, candidate: Candidate) -> tuple[Timing, Timi
         return new, old
     if old.has_bare_time and new.time and not new.time.is_bare:
         old = old._replace(time=None)
+    # "Starts: Friday 6:30pm" and "Ends: Saturday 9am"
+    if all([new.last_date, new.time, old.time]) and not (new.has_day or old.repeat):
+        return to_end_timing(new), old
     # "Dates: April 6 - May 25" and "Day: Tuesday"
     has_period = new.has_calendar_range or old.has_calendar_range
     if new.last_date or (has_period and not mention.is_prose):
@@ -134,9 +137,7 @@ def _adds_time(mention: Mention, candidate: Candidate) -> bool:
     if timing.has_bare_time or (timing.repeat and not candidate.timing.has_calendar_range):
         is_under_date = is_agenda_row(mention) and not candidate.names_event
         return is_under_date or not list_new_words(mention, candidate)
-    follows_paragraph = candidate.last.is_prose and not is_in_same_paragraph(mention, candidate)
-    is_prose = mention.is_prose or (follows_paragraph and mention.line.tokens[-1].word == ".")
-    return _adds_time_in_prose(mention, candidate) if is_prose else is_related
+    return _adds_time_in_prose(mention, candidate) if mention.is_prose else is_related
 
 
 def _adds_time_in_prose(mention: Mention, candidate: Candidate) -> bool:

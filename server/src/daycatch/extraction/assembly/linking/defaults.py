@@ -87,9 +87,10 @@ def _is_default(mention: Mention, mentions: list[Mention], *, is_before_rows: bo
         )
     if not (timing.time or timing.duration) or mention.is_past_tense:
         return False
-    if not mention.is_prose:
-        return is_before_rows
-    return _speaks_of_several(mention) and (is_before_rows or _follows_rows(mention, mentions))
+    if is_before_rows:
+        return _speaks_of_several(mention) or not mention.is_prose
+    is_footnote = mention.is_prose or bool(mention.cues & {Cue.LENGTH, Cue.START})
+    return is_footnote and _speaks_of_several(mention) and _follows_rows(mention, mentions)
 
 
 def _speaks_of_several(mention: Mention) -> bool:

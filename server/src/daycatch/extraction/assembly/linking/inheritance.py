@@ -30,7 +30,7 @@ def inherit_fields(candidate: Candidate, previous: Candidate) -> None:
         previous.fill_timing(mention.timing.get_days())
     if not mention.timing.has_day and _is_on_same_day(mention, previous):
         candidate.fill_timing(source.get_days())
-        if mention.is_prose and not is_in_same_sentence(mention, previous):
+        if not _is_clearly_listed(mention, previous):
             candidate.assumptions.add(Assumption.DATE_INHERITED)
 
 
@@ -79,6 +79,17 @@ def _is_on_same_day(mention: Mention, previous: Candidate) -> bool:
     if time.is_bare and not description.event_nouns:
         return False
     return not _is_during(time.start, previous.timing.time) and _is_next_event(mention, previous)
+
+
+def _is_clearly_listed(mention: Mention, previous: Candidate) -> bool:
+    """Whether `mention` is in the same sentence as `previous`, or reads like the next row."""
+    if is_in_same_sentence(mention, previous):
+        return True
+    if mention.is_prose or previous.first.is_prose:
+        return False
+    return (
+        is_agenda_row(mention) or bool(mention.description.event_nouns) or not previous.event_nouns
+    )
 
 
 def _is_next_event(mention: Mention, previous: Candidate) -> bool:

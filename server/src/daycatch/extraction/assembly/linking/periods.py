@@ -1,6 +1,6 @@
 """Shares the dates of a season or term with the series that it covers."""
 
-from itertools import pairwise
+from itertools import groupby, pairwise, product
 
 from daycatch.core.recurrence import Frequency
 from daycatch.extraction.assembly.candidate import Candidate
@@ -14,6 +14,7 @@ from daycatch.extraction.lexicon.events import (
 from daycatch.extraction.nodes import Repeat
 
 MAX_SERIES_DISTANCE = 12
+MAX_CLOSING_SENTENCE_COUNT = 3
 MAX_ADJACENT_SENTENCE_DISTANCE = 2
 
 
@@ -28,10 +29,7 @@ def apply_periods(candidates: list[Candidate]) -> list[Candidate]:
                 )
                 series.context += period.mentions
                 periods.add(period)
-    all_series = [candidate for candidate in candidates if candidate.timing.repeat]
-    for source, target in [*pairwise(all_series), *pairwise(reversed(all_series))]:
-        if _shares_bounds(source, target):
-            target.fill_timing(_get_bounds(source.timing))
+    _share_bounds([candidate for candidate in candidates if candidate.timing.repeat])
     return [candidate for candidate in candidates if candidate not in periods]
 
 
@@ -105,13 +103,16 @@ def _introduces_timetable(period: Candidate) -> bool:
     )
 
 
-def _shares_bounds(source: Candidate, target: Candidate) -> bool:
-    """In "Wednesdays at 6 and Saturdays at 10 until May", the end applies to both series."""
-    is_one_event = not (source.names_event and target.names_event)
-    if is_one_event and source.first.sentence_index == target.first.sentence_index:
-        return True
-    # Bounds in a sentence of their own apply to every series of the paragraph.
-    timings = [mention.timing for mention in source.mentions]
-    has_bounds_apart = any(timing.has_calendar_date and not timing.repeat for timing in timings)
-    is_in_same_paragraph = source.first.shares_paragraph_with(target.first)
-    return has_bounds_apart and is_in_same_paragraph and not target.timing.has_calendar_date
+def _share_bounds(all_series: list[Candidate]) -> None:
+    # In "Wednesdays at 6 and Saturdays at 10 until May", the end applies to both series.
+    for source, target in [*pairwise(all_series), *pairwise(reversed(all_series))]:
+        is_one_event = not (source.names_event and target.names_event)
+        if is_one_event and source.first.sentence_index == target.first.sentence_index:
+            target.fill_timing(_get_bounds(source.timing))
+    # So does a closing "The season ends May 8" to every series of its paragraph.
+    for _, group in groupby(all_series, lambda series: series.first.line.paragraph_index):
+        *others, last = group
+        timings = [item.timing for item in last.mentions[1:] if item.timing.has_calendar_date]
+        for target, timing in product(others, timings[:MAX_CLOSING_SENTENCE_COUNT]):
+            if not (timing.repeat or target.timing.has_calendar_range):
+                target.fill_timing(_get_bounds(timing))

@@ -1,5 +1,7 @@
 """A mention that replaces a day or time: a correction, a move or a counterproposal."""
 
+from dataclasses import replace
+
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.clauses.timing import Timing
@@ -13,6 +15,7 @@ from daycatch.extraction.assembly.linking.proximity import (
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import ADDITION_WORDS, DENIALS
+from daycatch.extraction.nodes import DateSpan
 from daycatch.extraction.tokens import has_word
 
 
@@ -49,7 +52,7 @@ def apply_correction(mention: Mention, candidate: Candidate) -> bool:
     kept = old._replace(first_date=None) if new.dates else old
     if candidate.is_cancelled:
         kept = kept._replace(former_dates=old.dates)
-    candidate.timing = _remove_repetitions(new, old).fill_from(kept)
+    candidate.timing = _keep_details(new, old).fill_from(kept)
     candidate.is_cancelled = False
     if candidate.timing != old.fill_from(candidate.timing):
         candidate.assumptions.add(Assumption.REVISED)
@@ -106,8 +109,8 @@ def _is_reply(mention: Mention, candidate: Candidate) -> bool:
     return mention.line.is_message or (is_asked and not is_in_same_line(mention, candidate))
 
 
-def _remove_repetitions(new: Timing, old: Timing) -> Timing:
-    """Drop from `new` what only repeats `old` in less detail: "Saturday at 1 it is"."""
+def _keep_details(new: Timing, old: Timing) -> Timing:
+    """Keep the details of `old` that `new` omits: "Saturday at 1 it is"."""
     if new.time and old.time and new.time.end is None and new.time.start.meridiem is None:
         start, old_start = new.time.start, old.time.start
         if (start.hour, start.minute) == (old_start.hour, old_start.minute):
@@ -119,4 +122,9 @@ def _remove_repetitions(new: Timing, old: Timing) -> Timing:
         date.is_weekday_only and date.week_offset is None and date.weekday == old_date.weekday
     )
     is_same_day_number = date.month is None and date.day is not None and date.day == old_date.day
-    return new._replace(dates=()) if is_same_weekday or is_same_day_number else new
+    if is_same_weekday or is_same_day_number:
+        return new._replace(dates=())
+    # "May 15th, sorry, the 16th"
+    if date.day and not date.month and not old_date.is_numeric:
+        return new._replace(dates=(DateSpan(replace(date, month=old_date.month)),))
+    return new

@@ -61,7 +61,7 @@ def _starts_quotation(line: Line) -> bool:
 def _is_sent_header(lines: list[Line], index: int, context: DateContext) -> bool:
     line = lines[index]
     if line.label is not Label.WHEN:
-        return line.label is Label.SENT
+        return line.label is Label.SENT or list_words(line.tokens[-2:]) == ["ago", ")"]
     neighbors = lines[max(index - 1, 0) : index + 2]
     is_among_headers = any(neighbor.label in HEADER_LABELS for neighbor in neighbors)
     return is_among_headers and _read_past_date(line, context) is not None

@@ -16,6 +16,7 @@ from daycatch.extraction.assembly.wording.phrases import (
 from daycatch.extraction.assembly.wording.titles import Title, choose_title
 from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, STAGE_WORDS
+from daycatch.extraction.lexicon.grammar import AUDIENCE_WORDS
 from daycatch.extraction.nodes import TimeSpan
 from daycatch.extraction.tokens import Tokens, get_token, join_text, list_words
 from daycatch.extraction.words import (
@@ -111,7 +112,12 @@ def _read_event_nouns(phrases: list[Phrase]) -> frozenset[str]:
     for _, _, tokens in select_phrases(phrases, PhraseKind.TEXT):
         nouns += list_words(list(filter(is_event_mark, tokens)))
         for index, noun in find_event_nouns(tokens).items():
-            if tokens[index].node is None or is_topic_word(get_token(tokens, index - 1)):
+            modifier = get_token(tokens, index - 1)
+            if (
+                tokens[index].node is None
+                or is_topic_word(modifier)
+                or modifier.word in AUDIENCE_WORDS
+            ):
                 nouns.append(noun)
     return frozenset(nouns)
 

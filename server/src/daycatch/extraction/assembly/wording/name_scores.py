@@ -3,9 +3,10 @@
 from daycatch.extraction.assembly.wording.phrases import Phrase, is_proper_name
 from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon import grammar
+from daycatch.extraction.lexicon.cues import CLOSED_NOUNS
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, STAGE_WORDS, VENUE_NOUNS
 from daycatch.extraction.lexicon.numbers import NUMBER_LABELS
-from daycatch.extraction.nodes import Literal, Number, Repeat, TimeSpan
+from daycatch.extraction.nodes import Literal, Number, TimeSpan
 from daycatch.extraction.tokens import (
     Tokens,
     find_word,
@@ -36,8 +37,8 @@ MAX_SCORED_POSITION = 3
 LONG_CLAUSE_TOKEN_COUNT = 20
 
 _LABEL_WORDS = NUMBER_LABELS - VENUE_NOUNS
-_ASIDE_PREFIXES = grammar.GREETINGS | {"(", "during"}
-_PREDICATE_WORDS = grammar.AUXILIARIES | grammar.SCHEDULING_VERBS
+_ASIDE_PREFIXES = grammar.GREETINGS | {"(", "during", "after"}
+_PREDICATE_WORDS = (grammar.AUXILIARIES | grammar.SCHEDULING_VERBS | {"got"}) - {"being"}
 
 
 def score_names(clause: Tokens, names: list[Phrase], anchor_index: int) -> list[float]:
@@ -46,10 +47,7 @@ def score_names(clause: Tokens, names: list[Phrase], anchor_index: int) -> list[
     scores = []
     for position, name in enumerate(names):
         score = _score_words(clause, name) + POSITION_SCORE * min(position, MAX_SCORED_POSITION)
-        # "CanSkate Saturdays 9am, no skating Feb 19"
-        if name.tokens[0].word == "no" and has_node(
-            get_preceding(clause, name.start, LONG_CLAUSE_TOKEN_COUNT), Repeat
-        ):
+        if position > 0 and _is_remark(name.tokens):
             score = STAGE_SCORE
         if name is subject and not _is_label(name.tokens):
             score += SUBJECT_SCORE
@@ -82,6 +80,11 @@ def _score_words(clause: Tokens, name: Phrase) -> float:
     if is_introduced or is_proper_name(tokens):
         score += PROPER_NAME_SCORE
     return score + ASIDE_SCORE if _is_aside(clause, name) else score
+
+
+def _is_remark(tokens: Tokens) -> bool:
+    """Accept the end of "blood work tomorrow, no breakfast", but not "no school"."""
+    return tokens[0].word == "no" and get_word(tokens, 1) not in CLOSED_NOUNS
 
 
 def _is_label(tokens: Tokens) -> bool:

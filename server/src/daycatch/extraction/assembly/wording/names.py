@@ -16,7 +16,7 @@ MAX_SHORT_NAME_TOKEN_COUNT = 4
 
 _EDGE_WORDS = (
     grammar.FUNCTION_WORDS | grammar.FILLER_WORDS | grammar.SCHEDULING_VERBS | grammar.COMMAND_WORDS
-) - {"run", "falls"}
+) - {"run"}
 _INNER_WORDS = (grammar.ARTICLES | grammar.PREPOSITIONS | grammar.AUDIENCE_WORDS | {"and"}) - {
     "that"
 }

@@ -41,6 +41,7 @@ NON_NAME_WORDS = (FUNCTION_WORDS | VERSUS_WORDS | {"same", "usual"}) - {
 }
 
 
+_NAME_ENDINGS = STREET_NOUNS | {"kids"}
 _OCCASION_NOUNS = EVENT_NOUNS - ACTIVITY_NOUNS - BUSINESS_NOUNS
 
 
@@ -176,7 +177,7 @@ def _is_name_word(tokens: Tokens, index: int) -> bool:
     token, following = tokens[index], get_token(tokens, index + 1)
     if token.word in VERSUS_WORDS or token.word == "no" or token.is_punctuation:
         return False
-    if token.word not in NON_TOPIC_WORDS or (index > 0 and token.word in STREET_NOUNS):
+    if token.word not in NON_TOPIC_WORDS or (index > 0 and token.word in _NAME_ENDINGS):
         return True
     if token.word in FUNCTION_WORDS:
         return token.word == "a" and index > 0 and is_venue_noun(tokens[index - 1])
