@@ -37,7 +37,7 @@ def test_clear_text_is_safe_to_add(text):
         ("Fair March 5. Disco February 30.", "unparsed_date_text"),
         ("Practice starts 30 minutes later tomorrow", "unapplied_change"),
         ("Ann: is swim on Friday?\nBo: yes it is at 4pm", "pieced_from_conversation"),
-        ("The fair is May 1. The play is May 8. The gala is May 9.", "several_events_in_prose"),
+        ("The fair is May 1. The play is May 8. We have art on Friday.", "passing_mention"),
         ("Reunión de padres en la escuela el 3/18", "not_english"),
     ],
 )
@@ -63,6 +63,22 @@ def test_question_offers_other_reading(text, expected_kind, expected_schedule):
 
     assert question.kind == expected_kind
     assert format_schedule(question.alternative) == expected_schedule
+
+
+def test_ordinary_newsletter_is_safe_to_add():
+    text = """
+        There is no school on Monday, March 15.
+
+        Family Math Night is Thursday, March 25 from 6:00 to 7:30 p.m. in the cafeteria.
+
+        Please remember that the first bell rings at 8:05.
+
+        The spring concert will be held on April 8 at 6:30 p.m.
+    """
+
+    events = extract_text(text).events
+
+    assert [event.confidence >= AUTO_ADD_MIN_CONFIDENCE for event in events] == [True, True, True]
 
 
 def test_clear_text_has_no_question():

@@ -118,5 +118,9 @@ def test_date_ranges_cover_date_and_time():
     assert [text[item.start : item.end] for item in date_ranges] == ["May 20", "6pm"]
 
 
+def test_decomposed_accent_is_composed():
+    assert extract_event("Zoe\u0308 swim Friday 4pm").title == "Zoë swim"
+
+
 def test_result_title_is_subject_line():
     assert extract_text("Subject: Tech week\n\nRehearsal is Friday at 4").title == "Tech week"

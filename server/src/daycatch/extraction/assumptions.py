@@ -25,7 +25,7 @@ class Assumption(StrEnum):
     TITLE_UNCERTAIN = auto()
     RECURRENCE_GUESSED = auto()
     RECURRENCE_UNSUPPORTED = auto()
-    SEVERAL_EVENTS_IN_PROSE = auto()
+    PASSING_MENTION = auto()
     UNAPPLIED_CHANGE = auto()
     UNPARSED_DATE_TEXT = auto()
     NOT_ENGLISH = auto()

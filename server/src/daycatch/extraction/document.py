@@ -1,5 +1,6 @@
 """The extractor's input."""
 
+import unicodedata
 from collections.abc import Iterable
 from dataclasses import dataclass
 from datetime import date, datetime
@@ -82,7 +83,7 @@ class SourceDocument:
 
     @classmethod
     def from_text(cls, text: str, medium: Medium = Medium.TEXT) -> "SourceDocument":
-        return cls(text, medium)
+        return cls(compose_accents(text), medium)
 
     @classmethod
     def from_blocks(cls, blocks: Iterable[Block], medium: Medium = Medium.TEXT) -> "SourceDocument":
@@ -90,7 +91,7 @@ class SourceDocument:
         scored_ranges = []
         offset = 0
         for block in blocks:
-            part = block.kind.value.format(block.text)
+            part = block.kind.value.format(compose_accents(block.text))
             parts.append(part if parts else part.lstrip("\n"))
             text_range = TextRange(offset, offset + len(parts[-1].rstrip()))
             scored_ranges.append(ScoredRange(text_range, block.recognition_score))
@@ -105,3 +106,8 @@ class ExtractionContext:
     captured_at: datetime
     time_zone: str
     locale: str
+
+
+def compose_accents(text: str) -> str:
+    """Some programs save "é" as two code points. Return the form that has one."""
+    return unicodedata.normalize("NFC", text)

@@ -3,6 +3,7 @@
 from dataclasses import replace
 
 from daycatch.core import limits
+from daycatch.extraction.document import compose_accents
 from daycatch.extraction.result import FALLBACK_TITLE, ExtractedEvent
 
 
@@ -23,4 +24,4 @@ def apply_field_limits(event: ExtractedEvent) -> ExtractedEvent:
 
 def truncate_text(text: str | None, max_length: int) -> str | None:
     """Return None for a blank `text`."""
-    return (text or "").strip()[:max_length].rstrip() or None
+    return compose_accents(text or "").strip()[:max_length].rstrip() or None

@@ -5,9 +5,10 @@ from datetime import datetime
 from daycatch.core.limits import MAX_TITLE_LENGTH
 from daycatch.core.schedule import Schedule
 from daycatch.extraction.document import StructuredEvent
-from daycatch.extraction.field_limits import apply_field_limits
+from daycatch.extraction.field_limits import apply_field_limits, truncate_text
 from daycatch.extraction.resolution.upcoming import trim_past
 from daycatch.extraction.result import (
+    FALLBACK_TITLE,
     MAX_EVENT_COUNT,
     ChangeKind,
     ExtractedChange,
@@ -55,5 +56,5 @@ def _build_cancellation(source: StructuredEvent) -> ExtractedChange:
     day = source.occurrence_date
     if day is None and source.uid is None and source.schedule.recurrence is None:
         day = source.schedule.local_start.date()
-    title = source.title[:MAX_TITLE_LENGTH]
+    title = truncate_text(source.title, MAX_TITLE_LENGTH) or FALLBACK_TITLE
     return ExtractedChange(ChangeKind.CANCEL, title, source.source_range, day, day, uid=source.uid)

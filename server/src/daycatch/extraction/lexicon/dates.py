@@ -112,7 +112,7 @@ AMBIGUOUS_DAY_NAMES = split_words("sat sun")
 NON_DATE_PREFIXES = split_words("i he she we they you who just the of some full a an her his my")
 NON_DATE_SUFFIXES = split_words(
     """down there still cream hat hats screen block safe safety protection butter glasses prep test
-    exam scores valley devils"""
+    exam scores valley devils porch room deck"""
 )
 
 DATE_ABBREVIATIONS = split_words(

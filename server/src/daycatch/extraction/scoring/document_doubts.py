@@ -14,7 +14,7 @@ from daycatch.extraction.tokens import has_node
 MIN_FOREIGN_WORD_COUNT = 2
 MIN_FOREIGN_WORD_SHARE = 0.1
 LAST_LATIN_LETTER = "\u024f"
-MAX_PROSE_EVENT_COUNT = 2
+MIN_NEWSLETTER_EVENT_COUNT = 3
 USUAL_EVENT_MINUTES = range(30, 241)
 
 
@@ -24,14 +24,18 @@ def find_document_doubts(
     used = {mention for candidate in assembly.candidates for mention in candidate.mentions}
     unused = [mention for mention in assembly.mentions if mention not in used]
     has_invalid_date = any(len(item.ranges) < len(item.timing.dates) for item in resolutions)
-    prose_events = {draft.candidate.first for draft in drafts if draft.candidate.first.is_prose}
+    paragraph_indexes = {
+        mention.line.paragraph_index for draft in drafts for mention in draft.candidate.mentions
+    }
+    has_missed_text = any(_may_matter(item, paragraph_indexes) for item in assembly.rejected)
     checks = {
         Assumption.NOT_ENGLISH: _is_foreign(assembly.mentions),
-        Assumption.UNPARSED_DATE_TEXT: has_invalid_date or any(map(_may_matter, assembly.rejected)),
+        Assumption.UNPARSED_DATE_TEXT: has_invalid_date or has_missed_text,
         Assumption.TIME_POSSIBLY_MISSED: _has_number_after_all_day_event(unused, drafts),
         Assumption.UNAPPLIED_CHANGE: any(map(_announces_change, assembly.mentions)),
         Assumption.PIECED_FROM_CONVERSATION: _count_dated_messages(used, unused) > 1,
-        Assumption.SEVERAL_EVENTS_IN_PROSE: len(prose_events) > MAX_PROSE_EVENT_COUNT,
+        Assumption.PASSING_MENTION: len(drafts) >= MIN_NEWSLETTER_EVENT_COUNT
+        and any(_is_passing_mention(draft.candidate) for draft in drafts),
     }
     return {assumption for assumption, applies in checks.items() if applies}
 
@@ -44,21 +48,27 @@ def _is_foreign(mentions: list[Mention]) -> bool:
     return foreign_count > sum(word in FUNCTION_WORDS and len(word) > 1 for word in words)
 
 
-def _may_matter(rejected: Candidate) -> bool:
+def _may_matter(rejected: Candidate, event_paragraph_indexes: set[int]) -> bool:
     """Whether a rejected candidate may be an event, or a field of one, after all."""
-    timing = rejected.timing
-    if rejected.first.is_past_tense:
+    timing, mention = rejected.timing, rejected.first
+    if mention.is_past_tense:
         return False
-    if timing.duration and (
-        Cue.LENGTH in rejected.cues or timing.duration.minutes in USUAL_EVENT_MINUTES
-    ):
-        return True
-    has_date = timing.has_day or timing.last_date or timing.former_dates or timing.excluded_dates
-    return (
-        bool(has_date and rejected.topic)
-        or timing.has_definite_time
-        or bool(timing.time and rejected.event_nouns)
-    )
+    if any([timing.has_day, timing.last_date, timing.former_dates, timing.excluded_dates]):
+        return bool(rejected.topic) or timing.has_definite_time
+    # A newsletter's paragraph about the bell or the car line concerns none of its events.
+    is_apart = mention.line.paragraph_index not in event_paragraph_indexes
+    if is_apart and mention.is_prose and len(event_paragraph_indexes) > 1:
+        return False
+    if timing.duration:
+        return Cue.LENGTH in rejected.cues or timing.duration.minutes in USUAL_EVENT_MINUTES
+    return timing.has_definite_time or (timing.has_time and bool(rejected.event_nouns))
+
+
+def _is_passing_mention(candidate: Candidate) -> bool:
+    """A newsletter announces events with their dates, so a mere "on Friday" may be none."""
+    timing = candidate.timing
+    has_month = any(date.month for date in timing.list_dates())
+    return candidate.first.is_prose and not has_month and not timing.has_time
 
 
 def _announces_change(mention: Mention) -> bool:

@@ -20,6 +20,10 @@ MAX_ADJACENT_SENTENCE_DISTANCE = 2
 
 def apply_periods(candidates: list[Candidate]) -> list[Candidate]:
     """Bound each series by "the season runs April 5 - May 28", which is then no event itself."""
+    for candidate in candidates:
+        # "Tue & Thu starting March 9"
+        if candidate.timing.first_date:
+            candidate.timing = to_weekly_timing(candidate.timing)
     periods = set()
     for index, period in enumerate(candidates):
         if _is_period(period):
