@@ -79,7 +79,6 @@ test("a repeat set in Review reaches the calendar without its skipped date", asy
   await setPickerValue(page, "Last date", lastFriday);
   await getButton(page, "Skip a date").click();
   await setPickerValue(page, "Date to skip", getNextWeekday("Friday", 1));
-  await getButton(page, "Skip this date").click();
   await getButton(page, "Done").click();
   await getButton(page, "Add 1 event").click();
 

@@ -29,7 +29,7 @@ export function describeOutcome(capture: CaptureResponse, names: OutcomeNames): 
   if (appliedCount > 0) {
     return {
       title: `${formatCount(appliedCount, "event")} changed`,
-      message: "Your calendar follows, along with any work block or shared copy.",
+      message: "Any work block or shared copy changes too.",
     };
   }
   if (drafts.length > 0 && drafts.every(({ duplicate }) => duplicate !== null)) {

@@ -48,7 +48,7 @@ export function FreeTimeChips({ freeTimes, isSeries, selectedSpan, onSelect }: F
             variant={selectedSpan ? "filled" : "brand"}
             selected={selectedSpan && isSameSpan(span, selectedSpan)}
             onPress={() => onSelect(span)}
-            className="grow"
+            className="grow !px-1"
           />
         ))}
       </View>

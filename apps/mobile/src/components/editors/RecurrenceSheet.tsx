@@ -92,7 +92,7 @@ export function RecurrenceSheet({
           <ExcludedDateFields
             excludedDates={excludedDates}
             start={start}
-            preview={preview}
+            check={check}
             onChange={setExcludedDates}
           />
         </>

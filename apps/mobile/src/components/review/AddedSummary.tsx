@@ -42,7 +42,7 @@ export function AddingSummary({ capture }: { capture: CaptureResponse }) {
         icon={Smartphone}
         tone="warning"
         title="Open Daycatch to finish adding"
-        message={`Only the phone with ${formatList(otherPhoneCalendarNames)} can add to it. Open Daycatch there and it finishes by itself.`}
+        message={`Only the phone with ${formatList(otherPhoneCalendarNames)} can add to it, so open the app there.`}
       />
     );
   }
@@ -53,7 +53,7 @@ export function AddingSummary({ capture }: { capture: CaptureResponse }) {
           <Spinner size={36} />
         </RingTile>
       }
-      title={`Adding ${formatCount(drafts.length, "event")}`}
+      title={`Adding ${formatCount(drafts.length + capture.addedCount, "event")}`}
       titleVariant="title"
       message="No need to wait. This finishes by itself."
     />

@@ -13,7 +13,7 @@ import { formatList } from "~/utils/text";
 import type { DraftControlProps } from "./DraftEditor";
 import { WarningPanel } from "./WarningPanel";
 
-const ACTION_PROPS = { variant: "secondary", size: "compact", className: "grow" } as const;
+const ACTION_PROPS = { variant: "secondary", size: "compact", className: "grow !px-2" } as const;
 
 /** Renders nothing for a draft without conflicts, and one line once the user has accepted them. */
 export function ConflictPanel({

@@ -44,7 +44,7 @@ export const DraftCard = memo(function DraftCard({
         <InlineMessage
           icon={CalendarCheck}
           tone={draft.selected ? "warning" : "brand"}
-          className="pb-3 pl-5 pr-4"
+          className="-mt-1 pb-3 pl-[52px] pr-4"
         >
           {describeDuplicate(draft.duplicate)}
           {draft.selected && ". Adding it makes a second one."}

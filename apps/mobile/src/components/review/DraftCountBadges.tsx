@@ -16,7 +16,8 @@ export function DraftCountBadges({ drafts }: { drafts: readonly DraftResponse[] 
     (draft) => isAddable(draft) && !hasUnacceptedConflict(draft) && !needsConfirmation(draft),
   ).length;
   const attentionCount = selectedDrafts.length - readyCount - conflictCount;
-  const skippedCount = drafts.length - selectedDrafts.length;
+  const duplicateCount = drafts.filter(({ selected, duplicate }) => !selected && duplicate).length;
+  const skippedCount = drafts.length - selectedDrafts.length - duplicateCount;
 
   return (
     <View className="flex-row flex-wrap gap-1.5 pt-1.5">
@@ -35,6 +36,7 @@ export function DraftCountBadges({ drafts }: { drafts: readonly DraftResponse[] 
           label={`${attentionCount} to check`}
         />
       )}
+      {duplicateCount > 0 && <StatusBadge label={`${duplicateCount} already added`} />}
       {skippedCount > 0 && <StatusBadge label={`${skippedCount} skipped`} />}
     </View>
   );

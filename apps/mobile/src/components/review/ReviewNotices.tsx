@@ -17,7 +17,7 @@ export function DroppedEventsBanner({ capture: { droppedCount } }: { capture: Ca
       tone="warning"
       icon={ListEnd}
       title={`${formatCount(droppedCount, "more event")} didn’t fit`}
-      message="A capture holds up to 25. Capture the rest on their own."
+      message="The limit is 25. Capture the rest separately."
     />
   );
 }
@@ -30,7 +30,7 @@ export function NoCalendarNotice({ drafts }: { drafts: readonly DraftResponse[] 
         tone="warning"
         icon={CalendarPlus}
         title="No calendar to add to"
-        message="Your drafts wait in the Inbox until you connect one."
+        message="Your drafts will wait in the Inbox."
       />
       <DeviceCalendarNotice />
     </>

@@ -128,7 +128,7 @@ test("the menu saves the drafts as a routine named after the capture", async () 
     id: "routine-1",
     ownerId: "user-1",
     name: body.name,
-    category: "custom",
+    category: "custom" as const,
     fields: [],
   }));
   renderReview({ title: "Swim term" });

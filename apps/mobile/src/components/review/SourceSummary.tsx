@@ -34,23 +34,27 @@ export function SourceSummary({ capture, openDrafts, onOpenSheet }: SourceSummar
       <View className="flex-row items-start gap-3">
         <SourceThumbnail capture={capture} onOpenSheet={onOpenSheet} />
         <View className="flex-1">
-          <AppText role="heading" variant="heading">
-            {getReviewHeading(capture)}
-          </AppText>
-          <AppText variant="detail" tone="secondary" numberOfLines={2}>
-            {describeSource(capture, formatter)}
-          </AppText>
+          <View className="flex-row items-start gap-2">
+            <View className="flex-1">
+              <AppText role="heading" variant="heading">
+                {getReviewHeading(capture)}
+              </AppText>
+              <AppText variant="detail" tone="secondary" numberOfLines={2}>
+                {describeSource(capture, formatter)}
+              </AppText>
+            </View>
+            {hasRecording(capture) && <PlaybackButton captureId={capture.id} />}
+            {!isVoiceNote && hasText && (
+              <IconButton
+                icon={ScanText}
+                label={getSourceTextTitle(capture)}
+                variant="brand"
+                onPress={() => onOpenSheet("sourceText")}
+              />
+            )}
+          </View>
           <DraftCountBadges drafts={openDrafts} />
         </View>
-        {hasRecording(capture) && <PlaybackButton captureId={capture.id} />}
-        {!isVoiceNote && hasText && (
-          <IconButton
-            icon={ScanText}
-            label={getSourceTextTitle(capture)}
-            variant="brand"
-            onPress={() => onOpenSheet("sourceText")}
-          />
-        )}
       </View>
       {isVoiceNote && hasText && (
         <View className="flex-row items-center">

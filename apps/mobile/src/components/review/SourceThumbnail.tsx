@@ -28,7 +28,7 @@ export function SourceThumbnail({
       <Image
         accessibilityLabel=""
         source={source}
-        contentPosition="top"
+        contentPosition="top left"
         transition={motion.toggle.durationMs}
         style={StyleSheet.absoluteFill}
       />
