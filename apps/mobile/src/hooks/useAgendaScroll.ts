@@ -10,12 +10,13 @@ const SCROLL_DURATION_MS = 1000;
 const RENDER_DELAY_MS = 100;
 const VIEWABILITY_CONFIG = { viewAreaCoveragePercentThreshold: 10 };
 
-/** Keeps the day strip's selected date and the list's scroll position in step. */
+/** Keeps the day strip's selected date and the list's scroll position synchronized. */
 export function useAgendaScroll({ range, groups }: Pick<Agenda, "range" | "groups">) {
   const listRef = useRef<FlatList<AgendaGroup>>(null);
   const scrollStartTimeRef = useRef(0);
   const [selectedDate, setSelectedDate] = useState(range.start);
   const [previousStart, setPreviousStart] = useState(range.start);
+  const [isScrolled, setIsScrolled] = useState(false);
   const animated = !useReduceMotion();
   useScrollToTop(listRef);
 
@@ -46,6 +47,7 @@ export function useAgendaScroll({ range, groups }: Pick<Agenda, "range" | "group
   }, []);
 
   const scrollProps: Partial<FlatListProps<AgendaGroup>> = {
+    onScroll: ({ nativeEvent }) => setIsScrolled(nativeEvent.contentOffset.y > 0),
     viewabilityConfig: VIEWABILITY_CONFIG,
     onViewableItemsChanged: selectTopGroup,
     // A group has no offset until it has rendered, which scrolling towards it causes.
@@ -55,5 +57,5 @@ export function useAgendaScroll({ range, groups }: Pick<Agenda, "range" | "group
     },
   };
 
-  return { listRef, scrollProps, selectedDate, selectDate };
+  return { listRef, scrollProps, isScrolled, selectedDate, selectDate };
 }

@@ -18,15 +18,15 @@ function buildRangeQuery({ start, end }: DateRange) {
   return { from: parseApiDate(start).toISOString(), to: parseApiDate(end).toISOString() };
 }
 
-function findLatestCachedList(date: string): EventList | undefined {
+function findLongestCachedList(date: string): EventList | undefined {
   return queryClient
     .getQueriesData<EventList>({ queryKey: [KEY_PREFIX] })
     .flatMap(([, list]) => (list && includesDate(list.range, date) ? [list] : []))
-    .sort((first, second) => second.fetchedAt - first.fetchedAt)[0];
+    .sort((first, second) => second.range.end.localeCompare(first.range.end))[0];
 }
 
 /**
- * Until `range` has loaded, `list` is the latest cached list that includes `range.start`, such as
+ * Until `range` has loaded, `list` is another cached list that includes `range.start`, such as
  * yesterday's after an offline restart. `list.range` can therefore end before `range` does.
  */
 export function useEventList(range: DateRange, { isPersisted = false } = {}) {
@@ -48,5 +48,5 @@ export function useEventList(range: DateRange, { isPersisted = false } = {}) {
     onSuccess: () => invalidateTags("events", "accounts", "captures"),
   });
 
-  return { list: query.data ?? findLatestCachedList(range.start), query, refresh };
+  return { list: query.data ?? findLongestCachedList(range.start), query, refresh };
 }

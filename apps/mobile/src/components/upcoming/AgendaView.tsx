@@ -1,7 +1,8 @@
+import { clsx } from "clsx";
 import CalendarRange from "lucide-react-native/icons/calendar-range";
 import CalendarSearch from "lucide-react-native/icons/calendar-search";
 import { useState } from "react";
-import { FlatList } from "react-native";
+import { FlatList, View } from "react-native";
 
 import type { EventResponse } from "~/api/generated";
 import { EnterView } from "~/components/ui/EnterView";
@@ -38,7 +39,7 @@ export function AgendaView({ now }: { now: Date }) {
   const { formatDate, formatMonthYear } = useDateFormatter();
   const agenda = useAgenda(today);
   const { range, groups, list } = agenda;
-  const { listRef, scrollProps, selectedDate, selectDate } = useAgendaScroll(agenda);
+  const { listRef, scrollProps, isScrolled, selectedDate, selectDate } = useAgendaScroll(agenda);
   const [openEvent, setOpenEvent] = useState<EventResponse | null>(null);
   const [isMonthPickerOpen, setIsMonthPickerOpen] = useState(false);
   // AgendaBanners shows the error.
@@ -71,6 +72,7 @@ export function AgendaView({ now }: { now: Date }) {
         eventsByDate={agenda.eventsByDate}
         onSelect={selectDate}
       />
+      <View className={clsx("h-px", isScrolled && "bg-subtle")} />
       <FlatList
         key={range.start}
         ref={listRef}

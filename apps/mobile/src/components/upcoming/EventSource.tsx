@@ -1,4 +1,5 @@
 import { useRouter } from "expo-router";
+import Inbox from "lucide-react-native/icons/inbox";
 import { View } from "react-native";
 
 import { hasErrorCode } from "~/api/api-error";
@@ -15,16 +16,21 @@ import { formatCaptureTime } from "~/utils/capture-descriptions";
 import { getSourceLabel } from "~/utils/capture-sources";
 import { formatTimer } from "~/utils/durations";
 
-/** The event keeps its quote after its capture has been deleted. */
 export function EventSource({ event }: { event: ManagedEventResponse }) {
-  const { data, error, isLoading } = useCapture(event.captureId);
-  const isDeleted = hasErrorCode(error, "not_found");
-  const capture = isDeleted ? undefined : data;
+  const { data: capture, error, isLoading } = useCapture(event.captureId);
+  if (hasErrorCode(error, "not_found")) {
+    return (
+      <InlineMessage icon={Inbox} className="px-1">
+        The original was deleted from your Inbox.
+      </InlineMessage>
+    );
+  }
+
   const hasRow = capture !== undefined || isLoading;
   if (!hasRow && event.sourceQuote === null) return null;
 
   return (
-    <Section title="Captured from" detail={isDeleted ? "The original was deleted" : undefined}>
+    <Section title="Captured from">
       <Card>
         {isLoading && <SkeletonRow />}
         {capture && <SourceRow capture={capture} />}

@@ -17,7 +17,8 @@ export function UpcomingScreen() {
   const { formatMonthYear } = useDateFormatter();
   const hasNoCalendars = useAccounts().data?.every(({ calendars }) => calendars.length === 0);
 
-  if (!hasNoCalendars) return <AgendaView now={now} />;
+  // In another time zone, the same events fall on other days.
+  if (!hasNoCalendars) return <AgendaView key={now.getTimezoneOffset()} now={now} />;
   return (
     <ScreenFrame header={<TabHeader title="Upcoming" caption={formatMonthYear(now)} />}>
       <OfflineBanner />
