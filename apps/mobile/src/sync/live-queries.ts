@@ -20,7 +20,7 @@ const SUBSCRIPTIONS = [
   { tag: "captures", topics: ["ready", "captures"] },
   { tag: "conflicts", topics: ["ready", "accounts"] },
   { tag: "events", topics: ["ready", "events"] },
-  { tag: "partner", topics: ["ready", "accounts", "partner"] },
+  { tag: "partner", topics: ["ready", "accounts", "events", "partner"] },
   { tag: "users", topics: ["ready", "accounts", "partner"] },
 ].map(({ tag, topics }) => ({ topics, refetchTag: createTagRefetcher(tag) }));
 
