@@ -83,6 +83,22 @@ test("a failed capture can be retried three times", async ({ page }) => {
   await expect(page.getByRole("button", { name: "No retries left" })).toBeDisabled();
 });
 
+test("a failed capture can be deleted without a swipe", async ({ page }) => {
+  const dana = await createParent();
+  await captureDamagedPdf(dana);
+  await openInbox(page, dana);
+  await page.getByRole("button", { name: /Couldn’t open this file/ }).click();
+
+  await page.getByRole("button", { name: "Delete capture" }).click();
+  await page
+    .getByRole("dialog", { name: /^Delete/ })
+    .getByRole("button", { name: "Delete capture" })
+    .click();
+
+  await expect(page.getByRole("dialog")).toHaveCount(0);
+  expect(await listCaptures(dana)).toEqual([]);
+});
+
 test("a capture with more than 25 events is flagged", async ({ page }) => {
   const dana = await createParent();
   await captureText(dana, buildScheduleText(28));

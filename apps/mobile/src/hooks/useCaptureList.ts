@@ -12,7 +12,7 @@ function mergePages({ pages }: InfiniteData<CapturePageResponse>) {
 export function useCaptureList() {
   return useInfiniteQuery({
     // The generated infinite query key has no tags, so `invalidateTags` would miss it.
-    queryKey: listCapturesQueryKey(),
+    queryKey: [...listCapturesQueryKey(), "pages"],
     queryFn: async ({ pageParam, signal }) =>
       (await listCaptures({ query: { offset: pageParam }, signal })).data,
     initialPageParam: 0,

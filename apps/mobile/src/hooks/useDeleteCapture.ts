@@ -15,8 +15,15 @@ export function useDeleteCapture(captureId: string) {
 
   return useMutation({
     mutationFn: async () => {
-      if (findQueuedCapture(captureId)) await discardCapture(captureId);
-      else await deleteCapture({ path: { capture_id: captureId } });
+      const path = { capture_id: captureId };
+      const queuedCapture = findQueuedCapture(captureId);
+      if (!queuedCapture) {
+        await deleteCapture({ path });
+        return;
+      }
+      await discardCapture(captureId);
+      // A failed upload may have lost only its response. Otherwise this request answers 404.
+      if (queuedCapture.failureCount > 0) deleteCapture({ path }).catch(() => undefined);
     },
     // Invalidating the `captures` tag would also refetch the deleted capture.
     onSuccess: () => {

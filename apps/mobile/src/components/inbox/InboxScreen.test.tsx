@@ -1,4 +1,4 @@
-import { fireEvent, screen, userEvent } from "@testing-library/react-native";
+import { fireEvent, screen, userEvent, waitFor } from "@testing-library/react-native";
 
 import {
   countCaptures,
@@ -17,6 +17,9 @@ import { InboxScreen } from "./InboxScreen";
 
 // Its gestures need the real Reanimated runtime, so the end-to-end tests cover the swipe.
 jest.mock("react-native-gesture-handler/ReanimatedSwipeable", () => "View");
+
+// The list renders rows from a timer, which must fire inside `act`.
+jest.useFakeTimers();
 
 const findButton = (name: string | RegExp) => screen.findByRole("button", { name });
 
@@ -140,6 +143,16 @@ test("deletes a queued capture while offline", async () => {
   await pressButton("Delete capture");
 
   expect(screen.queryByText("Sends when you’re online")).toBeNull();
+});
+
+test("also deletes the server's copy of a capture whose upload response was lost", async () => {
+  setQueuedCaptures([createQueuedCapture({ uploadState: "retrying", failureCount: 1 })]);
+  renderWithProviders(<InboxScreen />);
+  await userEvent.longPress(await findButton(/Book fair/));
+
+  await pressButton("Delete capture");
+
+  await waitFor(() => expect(fakeApi.getRequests(deleteCapture)).toHaveLength(1));
 });
 
 test("lets the user copy the text of a rejected upload", async () => {

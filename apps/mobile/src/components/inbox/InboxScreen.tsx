@@ -7,8 +7,10 @@ import { TabHeader } from "~/components/ui/TabHeader";
 import { useCaptureCounts } from "~/hooks/useCaptureCounts";
 import { useCaptureList } from "~/hooks/useCaptureList";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
+import { useNow } from "~/hooks/useNow";
 import { useQueuedCaptures } from "~/sync/useQueuedCaptures";
 import { isReviewable } from "~/utils/capture-progress";
+import { formatApiDate } from "~/utils/event-times";
 import {
   buildInboxSections,
   getInboxItemTitle,
@@ -27,6 +29,7 @@ function opensInSheet(item: InboxItem): boolean {
 export function InboxScreen() {
   const router = useRouter();
   const formatter = useDateFormatter();
+  const today = formatApiDate(useNow());
   const listQuery = useCaptureList();
   const { data: counts } = useCaptureCounts();
   const sections = buildInboxSections(useQueuedCaptures(), listQuery.data ?? []);
@@ -63,6 +66,8 @@ export function InboxScreen() {
       scrollable={false}
     >
       <InboxList
+        // Memoized rows would keep saying “Today” after midnight.
+        key={today}
         sections={sections}
         query={listQuery}
         onOpen={openItem}

@@ -50,7 +50,7 @@ export function SwipeActionRow({
       onSwipeableClose={() => onOpenChange(false)}
       childrenContainerStyle={isOpen ? OPEN_STYLE : CLOSED_STYLE}
       renderRightActions={() => (
-        <View className="w-[60px] items-center justify-center">
+        <View className="w-14 items-center justify-center">
           {isOpen && (
             <IconButton icon={Trash2} label={deleteLabel} variant="danger" onPress={onDelete} />
           )}
