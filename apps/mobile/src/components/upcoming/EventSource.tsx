@@ -6,6 +6,7 @@ import { hasErrorCode } from "~/api/api-error";
 import type { CaptureResponse, ManagedEventResponse } from "~/api/generated";
 import { CaptureTile } from "~/components/capture/CaptureTile";
 import { SourceQuote } from "~/components/review/SourceQuote";
+import { InlineMessage } from "~/components/ui/InlineMessage";
 import { Card } from "~/components/ui/ListGroup";
 import { ListRow } from "~/components/ui/ListRow";
 import { Section } from "~/components/ui/SectionHeading";
