@@ -42,7 +42,7 @@ test("restores the cache of the same user", async () => {
 
 test("restores data whose last refetch failed", async () => {
   const queryFn = () => Promise.reject(new Error("Network request failed"));
-  await queryClient.prefetchQuery({ queryKey: ["events"], queryFn, staleTime: 0 });
+  await queryClient.query({ queryKey: ["events"], queryFn, staleTime: 0 }).catch(() => undefined);
 
   await restartApp("user-1");
 

@@ -1,10 +1,11 @@
 import { useBottomSheetModal } from "@gorhom/bottom-sheet";
 import { Stack, usePathname, useRouter } from "expo-router";
-import { useEffect } from "react";
+import { useEffect, useRef } from "react";
 import { View } from "react-native";
 
 import { useAuthStatus } from "~/hooks/useAuthStatus";
 import { useReduceMotion } from "~/hooks/useReduceMotion";
+import { useOpenSheetStore } from "~/stores/open-sheet-store";
 import { setPendingLink, usePendingLinkStore } from "~/stores/pending-link-store";
 import { LaunchScreen } from "./LaunchScreen";
 
@@ -12,6 +13,7 @@ import { LaunchScreen } from "./LaunchScreen";
 export function RootNavigator() {
   const authStatus = useAuthStatus();
   const isMotionReduced = useReduceMotion();
+  const hasOpenSheet = useOpenSheetStore((state) => state.sheetCount > 0);
   usePendingLink(authStatus === "ready");
   useDismissSheetsOnNavigation();
 
@@ -23,7 +25,13 @@ export function RootNavigator() {
 
   return (
     <View className="flex-1">
-      <View aria-hidden={authStatus === "loading"} className="flex-1">
+      <View
+        aria-hidden={authStatus === "loading"}
+        // TalkBack ignores `aria-modal` on a sheet.
+        importantForAccessibility={hasOpenSheet ? "no-hide-descendants" : "auto"}
+        collapsable={false}
+        className="flex-1"
+      >
         <Stack
           screenOptions={{ headerShown: false, animation: isMotionReduced ? "fade" : "default" }}
         >
@@ -35,6 +43,7 @@ export function RootNavigator() {
             <Stack.Screen name="review/[captureId]" />
             <Stack.Screen name="routine/[routineId]" />
             <Stack.Screen name="settings" />
+            <Stack.Screen name="time-zone" />
             <Stack.Screen name="partner" />
           </Stack.Protected>
           <Stack.Protected guard={authStatus === "onboarding"}>
@@ -75,6 +84,12 @@ function usePendingLink(isEnabled: boolean): void {
 function useDismissSheetsOnNavigation(): void {
   const { dismissAll } = useBottomSheetModal();
   const pathname = usePathname();
+  const lastPathnameRef = useRef(pathname);
 
-  useEffect(() => dismissAll(), [dismissAll, pathname]);
+  useEffect(() => {
+    // Android passes through /oauth and back while a sheet waits for the outcome.
+    if (pathname === "/oauth" || pathname === lastPathnameRef.current) return;
+    lastPathnameRef.current = pathname;
+    dismissAll();
+  }, [dismissAll, pathname]);
 }

@@ -5,6 +5,7 @@ import Layers from "lucide-react-native/icons/layers";
 import Repeat from "lucide-react-native/icons/repeat";
 
 import { CaptureSheet } from "~/components/capture/CaptureSheet";
+import { TimeZonePrompt } from "~/components/settings/TimeZonePrompt";
 import { TabBar } from "~/components/ui/TabBar";
 import { useCaptureCounts } from "~/hooks/useCaptureCounts";
 import {
@@ -58,6 +59,7 @@ export function TabNavigator() {
         ))}
       </Tabs>
       <CaptureSheet isOpen={isCaptureSheetOpen} onClose={closeCaptureSheet} />
+      <TimeZonePrompt />
     </>
   );
 }

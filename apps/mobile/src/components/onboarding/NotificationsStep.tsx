@@ -20,7 +20,7 @@ const MIN_HEIGHT_FOR_ICON = 800;
 
 const EXAMPLE_NOTIFICATIONS = [
   { title: "3 events added", body: "From Oakfield School newsletter", age: "now" },
-  { title: "2 events need a look", body: "One overlaps Budget review", age: "1h ago" },
+  { title: "2 events need a look", body: "One overlaps Budget review", age: "1h" },
 ];
 const CHOICES = [
   { label: "Turn on notifications", variant: "primary", requestNotifications: true },

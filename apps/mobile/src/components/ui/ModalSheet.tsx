@@ -1,11 +1,12 @@
 import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
 import X from "lucide-react-native/icons/x";
-import { useLayoutEffect, useRef, useState, type ReactNode } from "react";
+import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
 import { Keyboard, useWindowDimensions, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { createStore, useStore, type StoreApi } from "zustand";
 
 import { useHardwareBack } from "~/hooks/useHardwareBack";
+import { registerOpenSheet } from "~/stores/open-sheet-store";
 import { motion } from "~/theme/tokens";
 import { AppText } from "./AppText";
 import { CalendarDot } from "./CalendarDot";
@@ -50,6 +51,7 @@ function PresentedSheet({
   useLayoutEffect(() => contentStore.setState(contentProps, true));
 
   useHardwareBack(contentProps.onClose);
+  useEffect(() => registerOpenSheet(), []);
   useLayoutEffect(() => {
     const modal = modalRef.current;
     Keyboard.dismiss();

@@ -1,6 +1,6 @@
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { View } from "react-native";
-import Svg, { Path, Rect } from "react-native-svg";
+import Svg, { Path } from "react-native-svg";
 
 import { providerColors, sizes } from "~/theme/tokens";
 import { Icon } from "./Icon";
@@ -44,10 +44,10 @@ function MicrosoftMark() {
   const { red, yellow, green, blue } = providerColors.microsoft;
   return (
     <>
-      <Rect x={1.5} y={1.5} width={8} height={8} fill={red} />
-      <Rect x={10.5} y={1.5} width={8} height={8} fill={green} />
-      <Rect x={1.5} y={10.5} width={8} height={8} fill={blue} />
-      <Rect x={10.5} y={10.5} width={8} height={8} fill={yellow} />
+      <Path d="M1.5 1.5h8v8h-8z" fill={red} />
+      <Path d="M10.5 1.5h8v8h-8z" fill={green} />
+      <Path d="M1.5 10.5h8v8h-8z" fill={blue} />
+      <Path d="M10.5 10.5h8v8h-8z" fill={yellow} />
     </>
   );
 }

@@ -57,6 +57,8 @@ export function ScreenFrame({
       {scrollable ? (
         <KeyboardAwareScrollView
           bottomOffset={footerHeight + sizes.gutter}
+          // A hardware keyboard can then scroll content that has no enabled control.
+          tabIndex={0}
           keyboardShouldPersistTaps="handled"
           alwaysBounceVertical={onRefresh !== undefined}
           indicatorStyle="white"

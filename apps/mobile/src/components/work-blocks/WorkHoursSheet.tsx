@@ -49,7 +49,7 @@ export function WorkHoursSheet({ initialValues, onSave, onClose }: WorkHoursShee
       <ListGroup>
         <SwitchRow
           title="Work hours only"
-          subtitle="No blocks for all-day events or outside your hours"
+          subtitle="Also skips all-day events"
           checked={workHoursOnly}
           onChange={setWorkHoursOnly}
         />
