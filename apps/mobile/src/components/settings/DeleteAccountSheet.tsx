@@ -1,5 +1,5 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
-import Trash from "lucide-react-native/icons/trash";
+import Trash2 from "lucide-react-native/icons/trash-2";
 
 import { ConfirmationSheet } from "~/components/ui/ConfirmationSheet";
 import { IconTile } from "~/components/ui/IconTile";
@@ -40,7 +40,7 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
         <ListRow
           title="What goes"
           subtitle={formatList(deletedItems)}
-          leading={<IconTile icon={Trash} tone="danger" />}
+          leading={<IconTile icon={Trash2} tone="danger" />}
         />
         <ListRow
           title="What stays"
