@@ -6,15 +6,13 @@ from daycatch.extraction.lexicon.events import (
     ACTIVITY_NOUNS,
     EVENT_NOUNS,
     EVENT_WORD_PAIRS,
-    VENUE_NOUNS,
     VERSUS_WORDS,
 )
-from daycatch.extraction.lexicon.grammar import (
-    FUNCTION_WORDS,
+from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS, NON_TOPIC_WORDS, SENTENCE_WORDS
+from daycatch.extraction.lexicon.venues import VENUE_NOUNS
+from daycatch.extraction.lexicon.verbs import (
     IRREGULAR_PAST_VERBS,
-    NON_TOPIC_WORDS,
     SCHEDULING_VERBS,
-    SENTENCE_WORDS,
     TENSELESS_WORDS,
 )
 from daycatch.extraction.nodes import Holiday, Literal

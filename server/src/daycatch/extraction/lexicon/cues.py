@@ -78,7 +78,7 @@ CUE_PHRASES = {
     Cue.MOVE: """moved, move, moves, moving, rescheduled, reschedule, rescheduling, pushed, push,
         pushing, bumped, changed, changing, changes, switched, switching, shifted, postponed,
         rearranged, rebooked, brought forward, delayed, swapped, put back""",
-    Cue.NOW: """now, new date, new time, new day, new start time, new:""",
+    Cue.NOW: "now, new date, new time, new day, new start time, new:",
     Cue.CHANGE: """rescheduled, moved, postponed, rearranged, brought forward, pushed back, typo,
         later, earlier""",
     Cue.CORRECTION: """actually, make that, make it, no wait, wait no, i mean, i meant, meant,
@@ -117,7 +117,7 @@ CUE_PHRASES = {
     Cue.OPENING_HOURS: """hours, opening times, is open, are open, we're open, now open, lines open,
         open daily, open from, office open, shop open, staffed, in the office, call us,
         reach us, contact us, customer service, helpline, front desk, office:, walk-ins, phones""",
-    Cue.DEFAULT: """all, each, every, both, unless, always, everything""",
+    Cue.DEFAULT: "all, each, every, both, unless, always, everything",
     Cue.PROPOSAL: """how about, what about, how's, hows, could do, can do, can we do, could we do,
         works, suits, let's do, lets do, let's say, it is, see you, deal""",
     Cue.TENTATIVE: """maybe, might, possibly, probably, tentative, tentatively, perhaps,
@@ -141,12 +141,10 @@ NON_CANCELLING_WORDS = split_words(
     uniforms bus buses lunch homework parking problem worries rush later"""
 )
 
-
 # "No" before one of these nouns is a closure, which is an event.
 CLOSED_NOUNS = split_words(
-    """school classes daycare preschool nursery kindergarten kinder childcare aftercare students"""
+    "school classes daycare preschool nursery kindergarten kinder childcare aftercare students"
 )
-
 
 # In these pairs, neither word starts a cue.
 FALSE_CUE_PAIRS = split_pairs(

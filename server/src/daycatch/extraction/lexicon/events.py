@@ -1,4 +1,4 @@
-"""Nouns that name events and venues. Plurals are derived."""
+"""Nouns that name events and their parts. Plurals are derived."""
 
 from daycatch.extraction.lexicon.entries import split_pairs, split_words
 
@@ -69,50 +69,10 @@ EVENT_WORD_PAIRS = split_pairs(
     tune up"""
 )
 
-STREET_NOUNS = split_words(
-    """street st road rd avenue ave boulevard blvd lane ln drive dr way court ct place pl terrace
-    tce crescent cres close circle parkway pkwy pike highway hwy parade pde square trail row
-    loop"""
-)
-
-VENUE_NOUNS = split_words(
-    """park field pitch oval court rink arena stadium diamond ground grounds complex pool gym
-    gymnasium fieldhouse dojo studio center centre ctr hall auditorium theater theatre amphitheater
-    cinema cafeteria canteen library room rm classroom lab lobby foyer office commons mpr lounge
-    playground blacktop courtyard quad lawn garden terrace patio pavilion clubhouse boathouse barn
-    ballroom school elementary primary academy college university campus hs preschool church chapel
-    cathedral temple synagogue mosque hospital surgery clinic pediatrics dentistry orthodontics
-    museum zoo aquarium gallery farm orchard ranch beach lake reserve preserve meadow woods
-    trailhead campground fairgrounds restaurant cafe café diner pizzeria bakery grill bistro pub
-    hotel inn lodge resort house mall plaza store shop salon airport station terminal ymca y
-    building annex lot alley entrance suite shelter turf natatorium sportsplex rec high middle dome
-    bay hub dojang cottage cabin pier marina wharf square gardens estate manor castle vineyard
-    winery brewery tavern kitchen bar arms stables range lanes institute conservatory outpatients
-    ward nursery daycare quadrangle atrium clubrooms"""
-)
-
-# Where an event is when it has no physical location.
-NON_VENUES = split_words(
-    """home away h a zoom online virtual teams skype webex facetime phone tbd tba tbc least latest
-    earliest once all lunch recess pickup dismissal noon night risk work end start
-    cost ours mine yours theirs"""
-)
-
 # Words that begin an instruction, which belongs in the notes.
 NOTE_WORDS = split_words("bring byo wear pack arrive doors gates cost tickets admission")
 
 VERSUS_WORDS = split_words("vs v versus against")
-
-TITLE_ABBREVIATIONS = {
-    "w": "with",
-    "w/": "with",
-    "appt": "appointment",
-    "bday": "birthday",
-    "mtg": "meeting",
-    "anniv": "anniversary",
-    "conf": "conference",
-    "nite": "night",
-}
 
 # Event nouns that can also be part of a contact's name.
 PERSON_NOUNS = split_words("sitter babysitter nanny")
@@ -123,46 +83,21 @@ START_NOUNS = split_words("kickoff pickup dropoff registration show ceremony per
 # Nouns for the period that a series covers.
 PERIOD_NOUNS = split_words("season term session semester block series")
 
-SCHEDULE_NOUNS = split_words(
-    """schedule schedules fixtures results calendar timetable planner draw dates times events rota
-    agenda itinerary newsletter glance"""
-)
-
-# Words of a heading that are not part of its subject: "Fall 2027 soccer schedule".
-HEADING_WORDS = SCHEDULE_NOUNS | split_words(
-    "season upcoming important key revised updated fall autumn winter spring summer"
-)
-
 # Nouns that a sports schedule uses for one kind of event.
 MATCH_NOUNS = VERSUS_WORDS | split_words(
     """game match fixture race round final semifinal playoff championship scrimmage cup kickoff
     doubleheader"""
 )
 
-UPPER_CASE_WORDS = split_words(
-    """pta pto agm iep bbq gp mot mri ent vbs nye ymca rsvp jv pe ot stem inset fafsa naplan
-    steam"""
-)
-
-# A deadline's title needs no "due" if it has one of these words or starts with a task verb.
-DEADLINE_TITLE_WORDS = split_words("due deadline rsvp closes close expires last")
-TASK_VERBS = split_words("register pay order sign return submit apply send renew cancel buy bring")
-
-MILESTONE_VERBS = split_words(
-    """starts start begins begin ends end finishes resumes resume return"""
-)
-
-
 # Plural nouns for the meetings of a series: "classes run March 9 - May 13".
 SERIES_NOUNS = split_words("classes lessons clubs practices sessions rehearsals activities")
 
-# Words for a stage of an event. A phrase that has no other words is not the event's name.
+# Words for a stage or season. A phrase that has no other words is not the event's name.
 STAGE_WORDS = split_words(
     """doors gates open opens arrives arriving arrival depart departs departing departure leaves
     boarding check warm warmup warmups ups kick kickoff ko curtain previous new old original spring
     summer fall autumn winter"""
 )
-
 
 # A number after one of these nouns counts it or gives its level: "Game 4", "Ballet 2".
 NUMBERED_EVENT_NOUNS = (
@@ -171,34 +106,10 @@ NUMBERED_EVENT_NOUNS = (
     | split_words("game match race test exam quiz payment flight train rehearsal show camp project")
 )
 
-
 SHOW_NOUNS = split_words("show performance play musical concert recital matinee production")
 
-
 LOGISTICS_WORDS = STAGE_WORDS | split_words("drop dropoff pick pickup collect collection")
-
-
-# Nouns that end the name of a practice or business, which is where its appointments are.
-PRACTICE_NOUNS = split_words(
-    """clinic dental dentistry orthodontics pediatrics surgery hospital salon veterinary
-    optometry"""
-)
-BUSINESS_NOUNS = PRACTICE_NOUNS | split_words(
-    "club dentist orthodontist vet therapy physio market coffee bbq camp church reception"
-)
-
 
 COURSE_NOUNS = PERIOD_NOUNS | split_words(
     "course class lesson program programme camp clinic league workshop club"
 )
-
-
-BOOKING_NOUNS = split_words("booking order")
-
-
-# Alone, these name the venue that a family goes to every day, which needs no location.
-OWN_VENUES = split_words("school daycare nursery preschool")
-
-
-# A heading that ends with one of these names the sender or the paper, not the event.
-LETTERHEAD_NOUNS = PRACTICE_NOUNS | split_words("form slip letter notice")

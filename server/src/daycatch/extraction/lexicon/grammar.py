@@ -1,6 +1,7 @@
 """Function words, by the role that they play around an event's name."""
 
 from daycatch.extraction.lexicon.entries import split_words
+from daycatch.extraction.lexicon.verbs import SCHEDULING_VERBS, SENTENCE_VERBS
 
 RANGE_WORDS = split_words("- ~ → to til till until untill thru through")
 LIST_WORDS = split_words(", and & + /")
@@ -27,15 +28,6 @@ AUXILIARIES = split_words(
 # A clause that has one of these words is a sentence, not a fragment such as a note or a row.
 SENTENCE_WORDS = PRONOUNS | AUXILIARIES | split_words("please pls plz")
 
-# Verbs that join an event's name to its date: "the fair runs from".
-SCHEDULING_VERBS = split_words(
-    """starts start starting begins begin beginning commences commencing runs run running takes
-    held happening happens scheduled rescheduled booked confirmed set planned meets rehearses
-    resumes continues carries returns kicks ends finishes lasts moved moves moving changed
-    pushed bumped switched shifted postponed cancelled canceled locked slated due goes move
-    reschedule locking follows"""
-)
-
 # Words that are never part of a title's first or last position, and name no topic.
 FILLER_WORDS = split_words(
     """hi hey hiya hello dear ok okay oh um uh er erm hmm ah yes yeah yep yup yea sure nope well
@@ -50,20 +42,6 @@ FILLER_WORDS = split_words(
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
     completed am duration length everything ur k np hey yo gotta much itself invitation
     following hours busy future thing things"""
-)
-
-# Words that end a name inside a sentence, although a fragment may use them: "get haircut".
-SENTENCE_VERBS = split_words(
-    """join invite invited invites inviting come coming comes attend attending host hosting hosts
-    hold holding having go going gonna get got gets getting take taking need needs want wants wanna
-    love hope hoping know knows think thinking see look looking looks forward mark save plan
-    planning announce pleased delighted excited thrilled happy glad proud remind let tell told
-    found heard called put add offer offering celebrate celebrating welcome encouraged asked ask
-    expect expected required supposed able free available ready send sent return returned submit
-    submitted bring give giving making made use keep stay miss help try like meet leave arrive
-    receive received paid may place down out up back off presents compete present provided reserved
-    told wondering fancy visiting thought missed swing stop pop grab lead organizing organising
-    throwing head arranged enrolled registered change remain remains along signed"""
 )
 
 # Who a message addresses, and where it asks to put the event.
@@ -105,14 +83,13 @@ UNFINISHED_LINE_ENDINGS = split_words(
 
 # Words of a request to the app: "please add ... to my calendar".
 COMMAND_WORDS = split_words(
-    """add put schedule remind calendar calendars diary mark save got join coming"""
+    "add put schedule remind calendar calendars diary mark save got join coming"
 )
 
 GREETINGS = split_words("hi hey hiya hello dear thanks cheers")
 
 # Filler words that can also begin or end a name: "Great Pumpkin Run", "Rhyme Time".
-NAME_MODIFIERS = split_words("""great good fine best all time well run moving running start""")
-
+NAME_MODIFIERS = split_words("great good fine best all time well run moving running start")
 
 ADDITION_WORDS = split_words("and also plus then & afterwards afterward")
 DENIALS = split_words("no nope nah wait")
@@ -120,28 +97,5 @@ DENIALS = split_words("no nope nah wait")
 # Near a weekday, these words show that a sentence announces something.
 ANNOUNCING_WORDS = split_words("is are have has will i'm we're we'll i'll going need needs forget")
 
-
 # A sentence that starts with one of these words names its event only after the first comma.
 INTRODUCTORY_WORDS = split_words("as because since if for to in with due after although while when")
-
-
-# The event is the object of these verbs, not their subject.
-HOSTING_VERBS = split_words(
-    """has have having got host hosts hosting hold holding offer offering lead present organizing
-    organising throwing"""
-)
-
-
-# Words that end in "ed" without putting their sentence in the past.
-TENSELESS_WORDS = split_words("invited excited wanted signed closed dismissed need needed red bed")
-
-MODAL_VERBS = split_words("may might could can cannot not")
-
-
-TRANSACTION_VERBS = split_words("paid received charged billed invoiced refunded ordered purchased")
-
-
-IRREGULAR_PAST_VERBS = split_words("brought made sold sang swam met built wore led flew found")
-
-
-INVITATION_VERBS = split_words("come join invited invite drop enjoy cheer")

@@ -76,12 +76,10 @@ MASTHEAD_WORDS = split_words(
 # A cell that starts with one of these words gives the row's status, whatever its column.
 STATUS_WORDS = split_words("bye cancelled canceled postponed no")
 
-
 # On a line of its own, each of these applies to the date or time on the next line.
 STAGE_LABELS = split_entries(
     """check - in, check in, checkin, check - out, check out, checkout, depart, departs, departure,
     arrive, arrives, arrival, starts, ends, doors, previous, previously, was, now, new"""
 )
-
 
 FREE_DAY_WORDS = split_words("off none nothing free rest")

@@ -129,5 +129,4 @@ NON_LENGTH_SUFFIXES = split_entries(
     a month, a night, and older, to complete, to walk, to park"""
 )
 
-
-START_WORDS = split_words("starts start begins kickoff ko")
+START_WORDS = split_words("starts start begins kickoff ko doors gates")

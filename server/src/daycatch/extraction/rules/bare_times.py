@@ -1,14 +1,9 @@
 """Numbers that only their neighbors make a time: "at 7", "sat 10", "1030 tomorrow"."""
 
-from daycatch.extraction.lexicon.events import (
-    ACTIVITY_NOUNS,
-    EVENT_NOUNS,
-    NUMBERED_EVENT_NOUNS,
-    STREET_NOUNS,
-    VENUE_NOUNS,
-)
+from daycatch.extraction.lexicon.events import ACTIVITY_NOUNS, EVENT_NOUNS, NUMBERED_EVENT_NOUNS
 from daycatch.extraction.lexicon.grammar import TIME_PREPOSITIONS
 from daycatch.extraction.lexicon.times import CORRECTION_ENDINGS, REPLY_PREFIXES, START_WORDS
+from daycatch.extraction.lexicon.venues import STREET_NOUNS, VENUE_NOUNS
 from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan, Unit
 from daycatch.extraction.rules.engine import Match, Rule
 from daycatch.extraction.rules.times import build_definite_time, to_clock_time

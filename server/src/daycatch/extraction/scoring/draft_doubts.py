@@ -20,13 +20,11 @@ TENTATIVE_CUES = frozenset({Cue.TENTATIVE, Cue.DECLINE, Cue.CONDITION, Cue.CANCE
 
 
 def find_draft_doubts(draft: Draft, document: SourceDocument, today: date) -> set[Assumption]:
-    candidate, schedule = draft.candidate, draft.schedule
-    time, all_day = candidate.timing.time, schedule.span.all_day
+    candidate, timing = draft.candidate, draft.candidate.timing
     checks = {
-        Assumption.BARE_NUMBER_AS_TIME: bool(time and time.is_bare and not time.end),
-        Assumption.BARE_RANGE_AS_TIME: bool(time and time.is_bare and time.end),
-        Assumption.UNUSUAL_TIME: not all_day
-        and (schedule.span.duration > MAX_USUAL_DURATION or "noschool" in candidate.event_nouns),
+        Assumption.BARE_NUMBER_AS_TIME: timing.has_bare_time and not timing.has_time_range,
+        Assumption.BARE_RANGE_AS_TIME: timing.has_bare_time and timing.has_time_range,
+        Assumption.UNUSUAL_TIME: _has_unusual_time(draft),
         Assumption.TENTATIVE: not TENTATIVE_CUES.isdisjoint(candidate.cues),
         Assumption.POSSIBLY_PAST: _may_be_past(draft, today),
         Assumption.TITLE_UNCERTAIN: _is_unnamed(candidate),
@@ -34,6 +32,12 @@ def find_draft_doubts(draft: Draft, document: SourceDocument, today: date) -> se
         Assumption.LOW_RECOGNITION_SCORE: _is_poorly_recognized(candidate, document),
     }
     return {assumption for assumption, applies in checks.items() if applies}
+
+
+def _has_unusual_time(draft: Draft) -> bool:
+    span = draft.schedule.span
+    is_unusual = span.duration > MAX_USUAL_DURATION or "noschool" in draft.candidate.event_nouns
+    return is_unusual and not span.all_day
 
 
 def _may_be_past(draft: Draft, today: date) -> bool:

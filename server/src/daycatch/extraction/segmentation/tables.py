@@ -5,8 +5,9 @@ from dataclasses import dataclass, replace
 from functools import partial
 
 from daycatch.extraction.lexicon.dates import DAY_NAMES
-from daycatch.extraction.lexicon.events import NON_VENUES, VERSUS_WORDS
+from daycatch.extraction.lexicon.events import VERSUS_WORDS
 from daycatch.extraction.lexicon.labels import COLUMN_LABELS, STATUS_WORDS, Label
+from daycatch.extraction.lexicon.venues import NON_VENUES
 from daycatch.extraction.nodes import ClockTime, Number, PartialDate
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import (

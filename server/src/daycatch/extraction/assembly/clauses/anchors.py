@@ -26,7 +26,6 @@ ANCHOR_KEYS = frozenset(
 )
 MAX_LINKING_WORD_COUNT = 4
 MAX_EXCEPTION_NAME_LENGTH = 7
-MAX_STATION_NAME_LENGTH = 5
 
 
 # Each table is in order of precedence.

@@ -1,8 +1,9 @@
 """Rejects date and time phrases that are part of a name or describe something else."""
 
 from daycatch.extraction.lexicon.events import COURSE_NOUNS, SERIES_NOUNS
-from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS, SCHEDULING_VERBS
+from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS
 from daycatch.extraction.lexicon.times import NON_LENGTH_PREFIXES, NON_LENGTH_SUFFIXES
+from daycatch.extraction.lexicon.verbs import SCHEDULING_VERBS
 from daycatch.extraction.nodes import DateList, Duration, Repeat, Unit
 from daycatch.extraction.tokens import (
     Tokens,
@@ -60,15 +61,14 @@ def _is_adjective(tokens: Tokens, index: int) -> bool:
             return False
         if isinstance(token.node, DateList):
             span = token.node.spans[0]
-            return (span.first.day is not None and span.last is None) or get_word(
-                tokens, index - 1
-            ) in ("our", "the")
+            is_single_date = span.first.day is not None and span.last is None
+            return is_single_date or get_word(tokens, index - 1) in ("our", "the")
     return get_word(tokens, index - 1) in ARTICLES
 
 
 def _is_in_quoted_name(tokens: Tokens, index: int) -> bool:
     """Whether the word at `index` is part of a title such as "Freaky Friday"."""
-    before = tokens[max(index - MAX_QUOTED_NAME_LENGTH, 0) : index]
+    before = get_preceding(tokens, index, MAX_QUOTED_NAME_LENGTH)
     after = tokens[index + 1 : index + MAX_QUOTED_NAME_LENGTH]
     opening = next((token for token in reversed(before) if token.word == '"'), None)
     closing = next((token for token in after if token.word == '"'), None)

@@ -13,8 +13,9 @@ from daycatch.extraction.assembly.details.venue_lines import (
 from daycatch.extraction.assembly.linking.defaults import list_covering_defaults
 from daycatch.extraction.assembly.wording.phrases import split_phrases
 from daycatch.extraction.assembly.wording.venues import is_venue_name
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, PRACTICE_NOUNS, STAGE_WORDS
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, STAGE_WORDS
 from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.lexicon.venues import PRACTICE_NOUNS
 from daycatch.extraction.tokens import find_word, join_text, list_words
 from daycatch.extraction.words import to_singular
 

@@ -7,15 +7,9 @@ from daycatch.extraction.assembly.details.surroundings import Surroundings
 from daycatch.extraction.assembly.details.title_format import capitalize_first
 from daycatch.extraction.assembly.wording.venues import is_venue_noun
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import (
-    DEADLINE_TITLE_WORDS,
-    GENERIC_EVENT_NOUNS,
-    MILESTONE_VERBS,
-    OWN_VENUES,
-    PERIOD_NOUNS,
-    TASK_VERBS,
-    VERSUS_WORDS,
-)
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, PERIOD_NOUNS, VERSUS_WORDS
+from daycatch.extraction.lexicon.titles import DEADLINE_TITLE_WORDS, MILESTONE_VERBS, TASK_VERBS
+from daycatch.extraction.lexicon.venues import OWN_VENUES
 from daycatch.extraction.tokens import list_words
 
 MAX_QUALIFIER_WORD_COUNT = 6

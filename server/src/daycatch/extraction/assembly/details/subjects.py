@@ -9,11 +9,11 @@ from daycatch.extraction.lexicon.events import (
     ACTIVITY_NOUNS,
     GENERIC_EVENT_NOUNS,
     MATCH_NOUNS,
-    SCHEDULE_NOUNS,
     VERSUS_WORDS,
 )
 from daycatch.extraction.lexicon.grammar import HONORIFICS
 from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.lexicon.titles import SCHEDULE_NOUNS
 from daycatch.extraction.tokens import Tokens, join_text, list_words
 from daycatch.extraction.words import is_topic_word, to_singular
 

@@ -1,13 +1,13 @@
 """Writes title tokens as a person would."""
 
-from daycatch.extraction.lexicon.events import (
-    EVENT_NOUNS,
+from daycatch.extraction.lexicon.events import EVENT_NOUNS
+from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS
+from daycatch.extraction.lexicon.titles import (
     HEADING_WORDS,
     SCHEDULE_NOUNS,
     TITLE_ABBREVIATIONS,
     UPPER_CASE_WORDS,
 )
-from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS
 from daycatch.extraction.nodes import Month
 from daycatch.extraction.tokens import Token, Tokens, has_word, join_text
 from daycatch.extraction.words import find_event_nouns, is_topic_word, to_singular

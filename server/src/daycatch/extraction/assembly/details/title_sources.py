@@ -8,16 +8,11 @@ from daycatch.extraction.assembly.wording.name_scores import EVENT_NOUN_SCORE
 from daycatch.extraction.assembly.wording.phrases import is_proper_name
 from daycatch.extraction.assembly.wording.titles import Title
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import (
-    GENERIC_EVENT_NOUNS,
-    LETTERHEAD_NOUNS,
-    SCHEDULE_NOUNS,
-    START_NOUNS,
-    VENUE_NOUNS,
-    VERSUS_WORDS,
-)
-from daycatch.extraction.lexicon.grammar import INVITATION_VERBS
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, START_NOUNS, VERSUS_WORDS
 from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS, Label
+from daycatch.extraction.lexicon.titles import LETTERHEAD_NOUNS, SCHEDULE_NOUNS
+from daycatch.extraction.lexicon.venues import VENUE_NOUNS
+from daycatch.extraction.lexicon.verbs import INVITATION_VERBS
 from daycatch.extraction.tokens import has_word, list_words
 
 LABEL_SCORES = {Label.TITLE: 6.0, Label.SUBJECT: 1.5, None: 0.0}

@@ -5,8 +5,8 @@ from itertools import zip_longest
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.wording.phrases import split_phrases
 from daycatch.extraction.assembly.wording.venues import is_address, is_venue_name
-from daycatch.extraction.lexicon.events import NON_VENUES
 from daycatch.extraction.lexicon.grammar import HONORIFICS, NON_TOPIC_WORDS
+from daycatch.extraction.lexicon.venues import NON_VENUES
 from daycatch.extraction.nodes import Link
 from daycatch.extraction.tokens import Tokens, find_word, join_text
 

@@ -3,8 +3,8 @@
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.grammar import TRANSACTION_VERBS
 from daycatch.extraction.lexicon.labels import FREE_DAY_WORDS, MASTHEAD_WORDS
+from daycatch.extraction.lexicon.verbs import TRANSACTION_VERBS
 from daycatch.extraction.tokens import get_word
 
 

@@ -5,12 +5,8 @@ from itertools import groupby, pairwise, product
 from daycatch.core.recurrence import Frequency
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.timing import Timing, to_weekly_timing
-from daycatch.extraction.lexicon.events import (
-    GENERIC_EVENT_NOUNS,
-    PERIOD_NOUNS,
-    SCHEDULE_NOUNS,
-    SERIES_NOUNS,
-)
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, PERIOD_NOUNS, SERIES_NOUNS
+from daycatch.extraction.lexicon.titles import SCHEDULE_NOUNS
 from daycatch.extraction.nodes import Repeat
 
 MAX_SERIES_DISTANCE = 12

@@ -8,8 +8,8 @@ from daycatch.extraction.assembly.wording.venues import (
     is_venue_name,
     is_venue_noun,
 )
-from daycatch.extraction.lexicon.events import NON_VENUES
 from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS, HONORIFICS
+from daycatch.extraction.lexicon.venues import NON_VENUES
 from daycatch.extraction.tokens import Tokens, get_word, join_text
 from daycatch.extraction.words import is_sentence
 

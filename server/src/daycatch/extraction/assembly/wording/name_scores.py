@@ -4,8 +4,10 @@ from daycatch.extraction.assembly.wording.phrases import Phrase, is_proper_name
 from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon import grammar
 from daycatch.extraction.lexicon.cues import CLOSED_NOUNS
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, STAGE_WORDS, VENUE_NOUNS
+from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, STAGE_WORDS
 from daycatch.extraction.lexicon.numbers import NUMBER_LABELS
+from daycatch.extraction.lexicon.venues import VENUE_NOUNS
+from daycatch.extraction.lexicon.verbs import HOSTING_VERBS, SCHEDULING_VERBS
 from daycatch.extraction.nodes import Literal, Number, TimeSpan
 from daycatch.extraction.tokens import (
     Tokens,
@@ -38,7 +40,7 @@ LONG_CLAUSE_TOKEN_COUNT = 20
 
 _LABEL_WORDS = NUMBER_LABELS - VENUE_NOUNS
 _ASIDE_PREFIXES = grammar.GREETINGS | {"(", "during", "after"}
-_PREDICATE_WORDS = (grammar.AUXILIARIES | grammar.SCHEDULING_VERBS | {"got"}) - {"being"}
+_PREDICATE_WORDS = (grammar.AUXILIARIES | SCHEDULING_VERBS | {"got"}) - {"being"}
 
 
 def score_names(clause: Tokens, names: list[Phrase], anchor_index: int) -> list[float]:
@@ -146,7 +148,7 @@ def _is_hosted(name: Phrase, verb: Tokens) -> bool:
     if name.tokens[0].key is Number:
         return False
     is_state = has_word(verb, {"on"}) and bool(find_event_nouns(name.tokens))
-    return is_state or has_word(verb, grammar.HOSTING_VERBS)
+    return is_state or has_word(verb, HOSTING_VERBS)
 
 
 def _is_aside(clause: Tokens, name: Phrase) -> bool:

@@ -5,7 +5,9 @@ from itertools import pairwise
 
 from daycatch.extraction.assembly.wording.phrases import Phrase
 from daycatch.extraction.lexicon import grammar
-from daycatch.extraction.lexicon.events import BOOKING_NOUNS, NON_VENUES
+from daycatch.extraction.lexicon.titles import BOOKING_NOUNS
+from daycatch.extraction.lexicon.venues import NON_VENUES
+from daycatch.extraction.lexicon.verbs import SCHEDULING_VERBS, SENTENCE_VERBS
 from daycatch.extraction.nodes import DayPart, Holiday, Number, Unit
 from daycatch.extraction.tokens import Tokens, get_token, get_word, has_word, join_words
 from daycatch.extraction.words import find_event_nouns, is_plural_noun, is_sentence, is_topic_word
@@ -15,14 +17,14 @@ MAX_NAME_TOKEN_COUNT = 8
 MAX_SHORT_NAME_TOKEN_COUNT = 4
 
 _EDGE_WORDS = (
-    grammar.FUNCTION_WORDS | grammar.FILLER_WORDS | grammar.SCHEDULING_VERBS | grammar.COMMAND_WORDS
+    grammar.FUNCTION_WORDS | grammar.FILLER_WORDS | SCHEDULING_VERBS | grammar.COMMAND_WORDS
 ) - {"run"}
 _INNER_WORDS = (grammar.ARTICLES | grammar.PREPOSITIONS | grammar.AUDIENCE_WORDS | {"and"}) - {
     "that"
 }
 _BREAK_WORDS = grammar.NON_TOPIC_WORDS - _INNER_WORDS
-_VERBS = grammar.SCHEDULING_VERBS | {"got", "wants"}
-_NAME_WORDS = grammar.SENTENCE_VERBS | grammar.NAME_MODIFIERS
+_VERBS = SCHEDULING_VERBS | {"got", "wants"}
+_NAME_WORDS = SENTENCE_VERBS | grammar.NAME_MODIFIERS
 
 
 def list_names(phrase: Phrase) -> Iterator[Phrase]:

@@ -8,7 +8,7 @@ from daycatch.extraction.assembly.wording.venues import find_venue_span
 from daycatch.extraction.lexicon.events import NOTE_WORDS
 from daycatch.extraction.lexicon.labels import FIELD_LABELS, Label
 from daycatch.extraction.nodes import Link, Literal
-from daycatch.extraction.tokens import Tokens, find_word, get_word, is_inside_word
+from daycatch.extraction.tokens import Tokens, find_word, get_token, get_word, is_inside_word
 from daycatch.extraction.words import find_event_nouns
 
 NAME_MARKS = frozenset("&+/@#'")
@@ -83,7 +83,7 @@ def _classify_run(tokens: Tokens, start: int, end: int) -> list[Phrase]:
 
 
 def _split_run(run: Tokens) -> Iterator[tuple[PhraseKind, range]]:
-    note_index = find_word(run, NOTE_WORDS)
+    note_index = _find_note_start(run)
     text_end = len(run) if note_index is None else note_index
     position = 0
     while span := find_venue_span(run, position, text_end):
@@ -95,6 +95,15 @@ def _split_run(run: Tokens) -> Iterator[tuple[PhraseKind, range]]:
         note_end = _find_occasion(run, note_index)
         yield PhraseKind.NOTE, range(note_index, note_end)
         yield PhraseKind.TEXT, range(note_end, len(run))
+
+
+def _find_note_start(run: Tokens) -> int | None:
+    """The "pack" of "Pack 318" and "pack meeting" is a noun, not an instruction."""
+    index = find_word(run, NOTE_WORDS)
+    if index is None or run[index].word != "pack":
+        return index
+    following = get_token(run, index + 1)
+    return None if following.key is Literal or following.word == "meeting" else index
 
 
 def _find_occasion(run: Tokens, note_start: int) -> int:

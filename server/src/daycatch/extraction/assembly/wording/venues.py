@@ -4,16 +4,18 @@ from itertools import takewhile
 
 from daycatch.extraction.lexicon.events import (
     ACTIVITY_NOUNS,
-    BUSINESS_NOUNS,
     EVENT_NOUNS,
     EVENT_WORD_PAIRS,
+    VERSUS_WORDS,
+)
+from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS, NON_TOPIC_WORDS
+from daycatch.extraction.lexicon.venues import (
+    BUSINESS_NOUNS,
     NON_VENUES,
     OWN_VENUES,
     STREET_NOUNS,
     VENUE_NOUNS,
-    VERSUS_WORDS,
 )
-from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS, NON_TOPIC_WORDS
 from daycatch.extraction.nodes import DateList, Literal, Number
 from daycatch.extraction.tokens import (
     Token,
