@@ -9,6 +9,7 @@ from tests.extraction.helpers import list_events, list_schedules
         ("Wednesdays until March 31", "Mar 3 weekly until Mar 31"),
         ("Wednesdays, April 7 to May 5", "Apr 7 weekly until May 5"),
         ("Wednesdays Feb 3 - Mar 31", "Mar 3 weekly until Mar 31"),
+        ("every other Wed 4pm from Jan 5, 2000", "Mar 10 16:00-17:00 weekly interval 2"),
         ("Wed 4pm for 3 weeks", "Mar 3 16:00-17:00 weekly until Mar 23"),
         ("the next 5 Sundays", "Mar 7 weekly count 5"),
         ("Saturdays, 8 lessons, first lesson Mar 13", "Mar 13 weekly count 8"),

@@ -28,6 +28,7 @@ from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import join_text
 
 MAX_CONTEXT_MENTION_COUNT = 3
+MAX_CONTEXT_TOKEN_COUNT = 40
 
 
 @dataclass(frozen=True)
@@ -53,7 +54,10 @@ def assemble_candidates(lines: list[Line]) -> Assembly:
     blocks = list_surroundings(candidates, mentions)
     for block in blocks:
         block.candidate.timing = block.candidate.timing._replace(zone=zone)
-        block.candidate.context += block.section[-MAX_CONTEXT_MENTION_COUNT:]
+        context = block.section[-MAX_CONTEXT_MENTION_COUNT:]
+        block.candidate.context += [
+            item for item in context if len(item.tokens) <= MAX_CONTEXT_TOKEN_COUNT
+        ]
     headings = list_document_headings(mentions, candidates[0].first.index if candidates else 0)
     _describe_candidates(blocks, headings, defaults)
     return Assembly(
