@@ -28,12 +28,14 @@ def merge_duplicates(drafts: list[Draft]) -> list[Draft]:
 
 def _remove_references(drafts: list[Draft]) -> list[Draft]:
     """Drop a "see you at the concert on Saturday" whose Saturday the text also gives in full."""
-    dated = [draft for draft in drafts if draft.candidate.timing.has_calendar_date]
-    dated = dated[:MAX_EVENT_COUNT]
+    candidates = {draft.candidate for draft in drafts}
+    casual = set(filter(_is_casual, candidates))
+    dated = {candidate for candidate in candidates if candidate.timing.has_calendar_date}
+    targets = [draft for draft in drafts if draft.candidate in dated][:MAX_EVENT_COUNT]
     return [
         draft
         for draft in drafts
-        if not (_is_casual(draft.candidate) and any(_refers_to(draft, item) for item in dated))
+        if not (draft.candidate in casual and any(_refers_to(draft, item) for item in targets))
     ]
 
 

@@ -46,7 +46,7 @@ _PREDICATE_WORDS = (grammar.AUXILIARIES | SCHEDULING_VERBS | {"got"}) - {"being"
 def score_names(clause: Tokens, names: list[Phrase], anchor_index: int) -> list[float]:
     """`anchor_index` is the index of the clause's first date or time, or the clause's length."""
     subject = _find_subject(clause, names, anchor_index)
-    scores = []
+    scores: list[float] = []
     for position, name in enumerate(names):
         score = _score_words(clause, name) + POSITION_SCORE * min(position, MAX_SCORED_POSITION)
         if position > 0 and _is_remark(name.tokens):
