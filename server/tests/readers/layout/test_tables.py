@@ -192,3 +192,14 @@ def test_date_that_wraps_beside_two_rows_covers_both():
         "Tuesday May 25 | 8:00 AM | Algebra",
         "Tuesday May 25 | 10:00 AM | Spanish",
     ]
+
+
+def test_two_close_times_among_single_times_are_two_rows():
+    lines = parse_page("""
+        March 13    9:00 AM
+                    10:30 AM
+
+        April 3     12:00 PM
+    """)
+
+    assert read_layout(lines)[:2] == ["March 13 | 9:00 AM", "March 13 | 10:30 AM"]

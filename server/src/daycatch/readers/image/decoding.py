@@ -43,7 +43,8 @@ def decode_image(data: bytes, max_pixel_count: int) -> Image.Image:
         # A JPEG decodes directly at a fraction of its size, which saves time and memory.
         image.draft(None, _compute_reduced_size(image, max_pixel_count))
         ImageOps.exif_transpose(image, in_place=True)
-        return reduce_image(_convert_to_rgb(image), max_pixel_count)
+        # The copy is a plain image, detached from the decoder that the block closes.
+        return reduce_image(_convert_to_rgb(image), max_pixel_count).copy()
 
 
 def reduce_image(image: Image.Image, max_pixel_count: int) -> Image.Image:
@@ -57,6 +58,9 @@ def _compute_reduced_size(image: Image.Image, max_pixel_count: int) -> tuple[int
 
 
 def _convert_to_rgb(image: Image.Image) -> Image.Image:
+    if image.mode == "RGB":
+        # convert() would copy the pixels, which take 200 MB at the size limit.
+        return image
     if image.mode.startswith("I;16"):
         # convert() clips 16-bit samples to 255 instead of scaling them.
         return image.convert("I").point(lambda sample: sample / 256).convert("RGB")

@@ -6,7 +6,7 @@ from PIL import Image
 
 from daycatch.readers.image.decoding import decode_image, open_image
 
-MAX_STORED_PIXEL_COUNT = 13_000_000
+MAX_STORED_PIXEL_COUNT = 4032 * 3024
 MAX_THUMBNAIL_PIXEL_COUNT = 480 * 360
 MAX_JPEG_SIDE_LENGTH = 65_500
 JPEG_QUALITY = 90

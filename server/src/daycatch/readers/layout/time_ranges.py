@@ -16,11 +16,14 @@ MAX_CLOCK_LENGTH = len("12:30 p.m.")
 
 def merge_stacked_times(lines: list[Line]) -> list[Line]:
     clocks = sorted(filter(_is_clock, lines), key=lambda line: line.top)
-    for stack in group_adjacent(clocks, _is_stacked):
-        if len(stack) == 2 and _is_one_entry(stack, lines):
-            start, end = stack
-            time_range = replace_text(start, f"{start.text} - {end.text}")
-            lines = [line for line in lines if line not in stack] + mark_uncertain([time_range])
+    stacks = group_adjacent(clocks, _is_stacked)
+    pairs = [stack for stack in stacks if len(stack) == 2 and _is_one_entry(stack, lines)]
+    single_times = [clock for stack in stacks if stack not in pairs for clock in stack]
+    for start, end in pairs:
+        # In a column that also has single times, two close times are two rows of a table.
+        if not any(_is_same_column(start, clock) for clock in single_times):
+            time_range = mark_uncertain([replace_text(start, f"{start.text} - {end.text}")])
+            lines = [line for line in lines if line not in (start, end)] + time_range
     return lines
 
 
@@ -29,9 +32,12 @@ def _is_clock(line: Line) -> bool:
     return is_time and len(line.text) <= MAX_CLOCK_LENGTH and set(line.text).isdisjoint("-–")
 
 
+def _is_same_column(first: Line, second: Line) -> bool:
+    return first.left < second.center_x < first.right
+
+
 def _is_stacked(upper: Line, lower: Line) -> bool:
-    is_in_one_column = upper.left < lower.center_x < upper.right
-    return is_in_one_column and compute_vertical_gap([upper], [lower]) < MAX_LINE_GAP
+    return _is_same_column(upper, lower) and compute_vertical_gap([upper], [lower]) < MAX_LINE_GAP
 
 
 def _is_one_entry(stack: list[Line], lines: list[Line]) -> bool:
