@@ -14,6 +14,10 @@ import { createCaptureResponse } from "./review-factories";
 
 type ReviewOptions = Parameters<typeof renderWithProviders>[1] & { accounts?: AccountResponse[] };
 
+// FlatList renders in batches on a timer, which would otherwise fire outside act().
+beforeEach(() => jest.useFakeTimers());
+afterEach(() => jest.useRealTimers());
+
 /** Renders Review for a cached capture, as a user whose partner is Sam. */
 export function renderReview(
   overrides: Partial<CaptureResponse> = {},

@@ -42,19 +42,20 @@ function WriteIndicators({
   writes: EventWritesResponse;
 }) {
   const partnerName = usePartnerName();
+  const isBlocked = workBlock?.status === "confirmed";
+  const isShared = partnerCopy?.status === "confirmed";
+
   return (
     <View className="flex-row items-center gap-2">
-      {workBlock?.status === "confirmed" && (
-        <LabelledIcon icon={Briefcase} label="Blocked at work" />
-      )}
-      {partnerCopy?.status === "confirmed" && (
-        <LabelledIcon icon={Users} label={`Sent to ${partnerName}`} />
-      )}
+      {isBlocked && <LabelledIcon icon={Briefcase} label="Blocked at work" />}
+      {isShared && <LabelledIcon icon={Users} label={`Sent to ${partnerName}`} />}
       {primary?.status === "waiting_for_phone" && (
         <LabelledIcon icon={Smartphone} label="Waiting for the phone" />
       )}
       {primary?.status === "pending" && <Spinner label="Saving" />}
-      {primary?.status === "confirmed" && <Icon icon={CircleCheck} tone="brand" />}
+      {primary?.status === "confirmed" && !isBlocked && !isShared && (
+        <Icon icon={CircleCheck} tone="brand" />
+      )}
     </View>
   );
 }

@@ -26,8 +26,6 @@ function renderDeviceAdd(installationId: string) {
   );
 }
 
-afterEach(() => jest.useRealTimers());
-
 test("does not say added before the calendar confirms", async () => {
   renderDeviceAdd("installation-1");
 
@@ -51,7 +49,6 @@ test("Undo names the batch of the add", async () => {
 });
 
 test("Undo ignores a tap in the instant that it replaces Add", async () => {
-  jest.useFakeTimers();
   renderReview();
   fakeApi.setHandler(addDrafts, () => {
     fakeApi.setResponse(getCapture, ADDED_CAPTURE);

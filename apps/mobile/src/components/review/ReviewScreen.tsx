@@ -69,7 +69,7 @@ function CaptureReview({ capture, query }: Pick<ReviewViewProps, "capture" | "qu
   const isViewSettled = StatusView === STATUS_VIEWS[settledStatus];
 
   return (
-    <View style={{ flex: 1, pointerEvents: isViewSettled ? "auto" : "none" }}>
+    <View collapsable={false} style={{ flex: 1, pointerEvents: isViewSettled ? "auto" : "none" }}>
       <StatusView
         capture={capture}
         query={query}
@@ -96,7 +96,7 @@ function DeletedView() {
       <StateMessage
         icon={Trash2}
         title="This capture was deleted"
-        message="Any events it added are still on your calendars."
+        message="Events it added stay on your calendars."
       />
     </ReviewFrame>
   );

@@ -48,7 +48,7 @@ export function SaveRoutineSheet({ capture, onClose }: ReviewSheetProps) {
   return (
     <FormSheet
       title="Save as a routine"
-      subtitle="Keeps the days and times, to repeat each week."
+      subtitle="Reuse these days and times, weekly."
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={

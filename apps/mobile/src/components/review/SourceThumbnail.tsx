@@ -4,7 +4,6 @@ import { StyleSheet } from "react-native";
 import { AppPressable } from "~/components/ui/AppPressable";
 import { Icon } from "~/components/ui/Icon";
 import { usePayloadSource } from "~/device/usePayloadSource";
-import { motion } from "~/theme/tokens";
 import { getSourceIcon } from "~/utils/capture-sources";
 import { listImageFileIndexes } from "~/utils/review-summary";
 import type { ReviewViewProps } from "./review-view-props";
@@ -29,7 +28,6 @@ export function SourceThumbnail({
         accessibilityLabel=""
         source={source}
         contentPosition="top left"
-        transition={motion.toggle.durationMs}
         style={StyleSheet.absoluteFill}
       />
     </AppPressable>
