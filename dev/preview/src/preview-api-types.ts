@@ -10,7 +10,7 @@ export interface PreviewShare {
 export interface PreviewCalendarEvent {
   id: string;
   calendarName: string;
-  title: string;
+  title: string | null;
   start: string;
   end: string;
   allDay?: boolean;
