@@ -55,6 +55,16 @@ def test_side_remark_does_not_move_event():
     assert list_events(text) == ["Bake sale: Mar 4 15:00-16:30"]
 
 
+def test_reaction_is_not_event():
+    text = """
+        Mei: is the picnic on Saturday?
+        Tasha: yes, 5:45pm
+        Greg: Liked "yes, 5:45pm"
+    """
+
+    assert list_events(text) == ["Picnic: Mar 6 17:45-18:45"]
+
+
 def test_declined_proposal_gives_no_event():
     text = """
         Sam: movie Friday at 7?

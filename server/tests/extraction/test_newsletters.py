@@ -29,6 +29,16 @@ def test_next_sentence_gives_time_and_length():
     assert list_events(text) == ["Board meeting: Apr 6 19:00-20:30"]
 
 
+def test_length_belongs_to_sentence_before():
+    text = """
+        The trip is March 18 at 9:30 am. The visit lasts two hours, and each child needs a hat.
+
+        The parade is March 26.
+    """
+
+    assert list_events(text) == ["Trip: Mar 18 09:30-11:30", "Parade: Mar 26"]
+
+
 def test_time_in_other_paragraph_is_ignored():
     text = """
         Pink Shirt Day is March 24.

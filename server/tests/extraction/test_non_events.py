@@ -34,6 +34,7 @@ def test_text_without_upcoming_event_gives_none(text):
         "Sign up today, space is limited.",
         "Free cancellation until March 15.",
         "In case of rain, we will move to March 19.",
+        "Rainout line: 916-555-0112",
         "See you at the cleaning on Thursday!",
     ],
 )

@@ -37,6 +37,16 @@ def test_exception_is_excluded_date(phrase):
     assert schedules == ["Mar 3 weekly until Mar 31 except Mar 17"]
 
 
+def test_closure_below_series_is_excluded_date():
+    text = """
+        Hip Hop: Saturdays until March 27
+
+        No classes March 17 or March 20.
+    """
+
+    assert list_events(text) == ["Hip Hop: Mar 6 weekly until Mar 27 except Mar 20"]
+
+
 def test_excluded_first_date_moves_start():
     text = """
         Swim Wednesdays, not March 3

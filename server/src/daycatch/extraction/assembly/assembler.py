@@ -18,6 +18,7 @@ from daycatch.extraction.assembly.linking.defaults import (
     apply_defaults,
     find_defaults,
     find_document_zone,
+    list_unused_defaults,
 )
 from daycatch.extraction.assembly.linking.linker import link_mentions
 from daycatch.extraction.assembly.linking.non_events import find_empty_days
@@ -49,6 +50,7 @@ def assemble_candidates(lines: list[Line]) -> Assembly:
     linked = apply_periods(link_mentions([item for item in mentions if item not in skipped]))
     candidates, rejected = split_by_plausibility(linked, lines)
     apply_defaults(candidates, defaults)
+    rejected += map(Candidate.from_mention, list_unused_defaults(candidates, defaults))
 
     zone = find_document_zone(mentions)
     blocks = list_surroundings(candidates, mentions)

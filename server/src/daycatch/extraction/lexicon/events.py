@@ -48,12 +48,13 @@ EVENT_NOUNS = (
         call facetime club council committee pta pto agm volunteering duty shift cleanup kickoff
         launch opening rally roundup swap wash booth payment fee deposit balance tuition dues subs
         rent bill form slip application order enrollment enrolment signup homework project essay
-        report assignment renewal replacement maintenance groom trot lighting removal estimate pay
-        consent challenge blitz testing hearing forum summit conf mtg spectacular extravaganza bash
-        blast fiesta jubilee mingle soiree sendoff farewell dedication blessing vigil procession
-        carol caroling trick tailgate outreach readathon walkathon qualifier regional sectional
-        doubleheader opener shootout adjustment extraction injection referral intake photoshoot
-        tasting sledding viewing talk lecture demo awards sing singalong mot iep"""
+        report assignment renewal entry replacement maintenance groom trot lighting removal
+        estimate pay consent challenge blitz testing hearing forum summit conf mtg spectacular
+        extravaganza bash blast fiesta jubilee mingle soiree sendoff farewell dedication blessing
+        vigil procession carol caroling trick tailgate outreach readathon walkathon qualifier
+        regional sectional doubleheader opener shootout adjustment extraction injection referral
+        intake photoshoot tasting sledding viewing talk lecture demo awards sing singalong mot
+        iep"""
     )
 )
 
@@ -66,7 +67,7 @@ EVENT_WORD_PAIRS = split_pairs(
     run through, time trial, trunk or, trick or, working bee, students return, pupils return,
     moving up, well check, well visit, well child, moving day, all star, set up, move in,
     office hour, kwon do, relay meet, walk in, running club, run club, t ball, tee ball, x ray,
-    tune up"""
+    tune up, schedule pickup, sing along"""
 )
 
 # Words that begin an instruction, which belongs in the notes.

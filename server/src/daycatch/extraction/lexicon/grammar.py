@@ -41,7 +41,7 @@ FILLER_WORDS = split_words(
     correction make anyway otherwise noted unless originally previously said says like either
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
     completed am duration length everything ur k np hey yo gotta much itself invitation
-    following hours busy future thing things"""
+    following hours busy future thing things chance"""
 )
 
 # Who a message addresses, and where it asks to put the event.
@@ -99,3 +99,6 @@ ANNOUNCING_WORDS = split_words("is are have has will i'm we're we'll i'll going 
 
 # A sentence that starts with one of these words names its event only after the first comma.
 INTRODUCTORY_WORDS = split_words("as because since if for to in with due after although while when")
+
+
+REASON_WORDS = split_words("due because bc as for , - (")

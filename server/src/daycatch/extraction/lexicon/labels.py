@@ -42,7 +42,8 @@ FIELD_LABELS = index_phrases(
             instructor, teacher, stylist, with, who, meeting id, passcode, seat, seats, status,
             ages, age, confirmation number, order number, student, participant, our ref, your ref,
             booking ref, order, receipt, account, guest, party size, cost, fee, balance, subtotal,
-            tax""",
+            tax, hospital number, patient number, nhs number, booking number, booking reference,
+            date of letter, date of birth""",
     }
 )
 
@@ -83,3 +84,6 @@ STAGE_LABELS = split_entries(
 )
 
 FREE_DAY_WORDS = split_words("off none nothing free rest")
+
+
+REACTION_WORDS = split_words("liked loved disliked laughed emphasized emphasised questioned")

@@ -38,7 +38,7 @@ PRACTICE_NOUNS = split_words(
 )
 
 BUSINESS_NOUNS = PRACTICE_NOUNS | split_words(
-    "club dentist orthodontist vet therapy physio market coffee bbq camp church reception"
+    """club dentist orthodontist vet therapy physio market coffee bbq camp church reception play"""
 )
 
 # Alone, these name the venue that a family goes to every day, which needs no location.

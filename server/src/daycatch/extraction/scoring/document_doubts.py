@@ -1,5 +1,6 @@
 """Finds signs that the text says more than the drafts do. Each lowers every draft's confidence."""
 
+from daycatch.core.recurrence import Frequency
 from daycatch.extraction.assembly.assembler import Assembly
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
@@ -65,10 +66,13 @@ def _may_matter(rejected: Candidate, event_paragraph_indexes: set[int]) -> bool:
 
 
 def _is_passing_mention(candidate: Candidate) -> bool:
-    """A newsletter announces events with their dates, so a mere "on Friday" may be none."""
-    timing = candidate.timing
-    has_month = any(date.month for date in timing.list_dates())
-    return candidate.first.is_prose and not has_month and not timing.has_time
+    """A newsletter gives the dates of its events, so "on Friday" or "each day" may be none."""
+    timing, mention = candidate.timing, candidate.first
+    if any(date.month for date in timing.list_dates()):
+        return False
+    is_routine = timing.repeat is not None and timing.repeat.frequency is Frequency.DAILY
+    is_sentence = mention.is_prose or mention.tokens[-1].word == "."
+    return is_sentence and (is_routine or not timing.has_time)
 
 
 def _announces_change(mention: Mention) -> bool:

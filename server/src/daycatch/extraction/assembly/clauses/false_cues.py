@@ -4,7 +4,7 @@ from itertools import takewhile
 
 from daycatch.extraction.lexicon.cues import FALSE_CUE_PAIRS, Cue
 from daycatch.extraction.lexicon.verbs import MODAL_VERBS
-from daycatch.extraction.nodes import Duration
+from daycatch.extraction.nodes import DateList, Duration
 from daycatch.extraction.tokens import Tokens, get_preceding, get_token, get_word, has_word
 from daycatch.extraction.words import is_topic_word
 
@@ -41,6 +41,9 @@ def _has_other_meaning(tokens: Tokens, start: int) -> bool:
     if (previous.word, word) in FALSE_CUE_PAIRS or (word, following.word) in FALSE_CUE_PAIRS:
         # "The fee is due to Sam" is a deadline, unlike "due to rain".
         return word != "due" or previous.word not in ("is", "are")
+    # "Schedule, updated 5/3" dates the text, but "Updated: Friday 5pm" announces an event.
+    if word == "updated" and following.word != "on":
+        return following.key is not DateList or not get_token(tokens, start + 2).is_punctuation
     if word in ("later", "earlier"):
         return previous.key is not Duration
     # A leading "skip piano on Tuesday" cancels, and is no exception to a series.

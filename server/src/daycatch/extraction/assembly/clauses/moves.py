@@ -35,7 +35,11 @@ def _mark_move(tokens: Tokens, anchors: list[Anchor], cue: CueMatch) -> bool:
         gap = tokens[gap_start : anchors[index].token_index]
         gap_start = anchors[index].token_index + 1
         marker = _read_marker(cue, gap)
-        is_new_time = marker is not None and anchors[index].role in (Role.MAIN, Role.START)
+        is_new_time = (
+            marker is not None
+            and not _is_score(anchors[index])
+            and anchors[index].role in (Role.MAIN, Role.START)
+        )
         if len(gap) > MAX_GAP_LENGTH or (cue.cue is Cue.NOW and not is_new_time):
             break
         if marker == "from":
@@ -52,6 +56,11 @@ def _mark_move(tokens: Tokens, anchors: list[Anchor], cue: CueMatch) -> bool:
     # "5:30 (moved from 5:00)"
     anchors[origin_index] = _to_former(anchors[origin_index])
     return True
+
+
+def _is_score(anchor: Anchor) -> bool:
+    """Accept "we're now 6-2"."""
+    return isinstance(anchor.node, TimeSpan) and anchor.node.is_bare and anchor.node.end is not None
 
 
 def _read_marker(cue: CueMatch, gap: Tokens) -> str | None:

@@ -3,7 +3,7 @@
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
-from daycatch.extraction.assembly.details.title_format import format_subject
+from daycatch.extraction.assembly.details.title_format import capitalize_first, format_subject
 from daycatch.extraction.assembly.metadata.timestamps import read_prefix
 from daycatch.extraction.lexicon.events import (
     ACTIVITY_NOUNS,
@@ -38,6 +38,7 @@ def add_subject(block: Surroundings, headings: list[Mention], *, is_in_list: boo
     is_row = is_in_list and not candidate.first.is_prose
     if words[0] in VERSUS_WORDS | {"at", "@"} or (is_row and nouns <= TEAM_EVENT_NOUNS):
         _prefix_title(candidate, _list_names(nearby))
+        candidate.title = capitalize_first(candidate.title)
     elif nouns <= GENERIC_EVENT_NOUNS:
         senders = [item for item in block.above if item.line.label is Label.SENDER]
         names = [read_prefix(candidate.first.line.tokens), *_list_names(nearby + senders)]

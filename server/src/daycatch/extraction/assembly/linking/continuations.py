@@ -11,6 +11,7 @@ from daycatch.extraction.assembly.linking.proximity import (
     is_in_same_paragraph,
     is_in_same_sentence,
     is_near,
+    list_new_subject_words,
     list_new_words,
 )
 from daycatch.extraction.assembly.linking.supplements import is_supplement
@@ -23,12 +24,22 @@ def apply_continuation(mention: Mention, candidate: Candidate) -> bool:
     new, old = _align_timings(mention, candidate)
     if not _are_compatible(new, old) or not _is_continuation(mention, candidate):
         return False
-    is_other_sentence = mention.is_prose and not is_in_same_sentence(mention, candidate)
-    gains_time = new.has_time and not old.has_time
-    if gains_time and is_other_sentence and list_new_words(mention, candidate):
+    if _is_time_doubtful(mention, candidate):
         candidate.assumptions.add(Assumption.TIME_FROM_OTHER_SENTENCE)
     candidate.timing = old.fill_from(new)
     return True
+
+
+def _is_time_doubtful(mention: Mention, candidate: Candidate) -> bool:
+    """Whether another sentence, which may be about something else, sets the start or the end."""
+    new, old = mention.timing, candidate.timing
+    if is_in_same_sentence(mention, candidate) or not new.has_time:
+        return False
+    if not (old.has_time or new.time or new.secondary_time):
+        return True
+    is_loose = mention.is_prose or not new.time
+    changes_span = not old.has_time or bool(new.end_time)
+    return is_loose and changes_span and bool(list_new_subject_words(mention, candidate))
 
 
 def _align_timings(mention: Mention, candidate: Candidate) -> tuple[Timing, Timing]:
@@ -84,6 +95,8 @@ def _is_continuation(mention: Mention, candidate: Candidate) -> bool:
 
 def _adds_day(mention: Mention, candidate: Candidate) -> bool:
     description, old = mention.description, candidate.timing
+    if old.has_day and mention.cues & {Cue.CLOSURE, Cue.DEADLINE}:
+        return False
     # "CANCELLED" above "Friday, March 5"
     if candidate.is_cancelled:
         return not (description.names_event or description.is_sentence or mention.cues)

@@ -4,7 +4,8 @@ from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assumptions import Assumption
-from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.cues import CUE_PHRASES, Cue
+from daycatch.extraction.lexicon.entries import split_entries
 from daycatch.extraction.lexicon.events import (
     ACTIVITY_NOUNS,
     MATCH_NOUNS,
@@ -12,11 +13,12 @@ from daycatch.extraction.lexicon.events import (
     VERSUS_WORDS,
 )
 from daycatch.extraction.nodes import Zone
-from daycatch.extraction.tokens import get_word
+from daycatch.extraction.tokens import get_word, has_word
 from daycatch.extraction.words import find_event_nouns
 
 MAX_DEFAULT_COUNT = 8
 ROW_LOOKAHEAD = 8
+_GENERALIZING_WORDS = split_entries(CUE_PHRASES[Cue.DEFAULT])
 
 
 def find_defaults(mentions: list[Mention]) -> list[Mention]:
@@ -46,6 +48,13 @@ def apply_defaults(candidates: list[Candidate], defaults: list[Mention]) -> None
             item.timing.time for item in defaults
         ):
             candidate.assumptions.add(Assumption.TIME_POSSIBLY_MISSED)
+
+
+def list_unused_defaults(candidates: list[Candidate], defaults: list[Mention]) -> list[Mention]:
+    used = {
+        item for candidate in candidates for item in list_covering_defaults(candidate, defaults)
+    }
+    return [default for default in defaults if default.anchors and default not in used]
 
 
 def list_covering_defaults(candidate: Candidate, defaults: list[Mention]) -> list[Mention]:
@@ -79,9 +88,10 @@ def _is_default(mention: Mention, mentions: list[Mention], *, is_before_rows: bo
     timing = mention.timing
     if timing.repeat and timing.repeat.weekdays:
         return _precedes_own_dates(mention, mentions)
-    if any([mention.line.is_message, timing.excluded_dates, timing.has_bare_time]):
+    is_daily_amount = timing.repeat and not timing.time
+    if any([mention.line.is_message, timing.excluded_dates, timing.has_bare_time, is_daily_amount]):
         return False
-    if Cue.DEFAULT in mention.cues and Cue.NO_TIME not in mention.cues:
+    if _is_generalization(mention):
         return not mention.is_past_tense and (
             _speaks_of_several(mention) or not mention.description.topic
         )
@@ -91,6 +101,16 @@ def _is_default(mention: Mention, mentions: list[Mention], *, is_before_rows: bo
         return _speaks_of_several(mention) or not mention.is_prose
     is_footnote = mention.is_prose or bool(mention.cues & {Cue.LENGTH, Cue.START})
     return is_footnote and _speaks_of_several(mention) and _follows_rows(mention, mentions)
+
+
+def _is_generalization(mention: Mention) -> bool:
+    """Accept "each lesson is 2 hours", but not "it lasts 2 hours and each child needs a hat"."""
+    if Cue.DEFAULT not in mention.cues or Cue.NO_TIME in mention.cues:
+        return False
+    end = max(mention.anchor_indexes, default=len(mention.tokens)) + 2
+    return has_word(mention.tokens, {"unless"}) or has_word(
+        mention.tokens[:end], _GENERALIZING_WORDS
+    )
 
 
 def _speaks_of_several(mention: Mention) -> bool:

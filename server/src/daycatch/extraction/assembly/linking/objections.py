@@ -5,12 +5,16 @@ from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.linking.proximity import (
     has_same_subject,
     is_in_same_line,
+    is_in_same_paragraph,
     is_in_same_sentence,
     is_near,
+    list_new_words,
 )
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
+from daycatch.extraction.lexicon.grammar import REASON_WORDS
+from daycatch.extraction.tokens import find_word, has_word, join_words
 
 
 def apply_cancellation(mention: Mention, candidate: Candidate) -> bool:
@@ -22,7 +26,7 @@ def apply_cancellation(mention: Mention, candidate: Candidate) -> bool:
         # "I'm away Oct 15, so no lesson"
         is_cancelled = is_in_same_sentence(mention, candidate) and not candidate.event_nouns
     else:
-        is_cancelled = is_near(mention, candidate) and has_same_subject(mention, candidate)
+        is_cancelled = _cancels(mention, candidate)
     candidate.is_cancelled = candidate.is_cancelled or is_cancelled
     return is_cancelled
 
@@ -47,6 +51,24 @@ def apply_alternative(mention: Mention, candidate: Candidate) -> bool:
     else:
         candidate.assumptions.add(Assumption.TENTATIVE)
     return True
+
+
+def _cancels(mention: Mention, candidate: Candidate) -> bool:
+    """Accept "It has been cancelled" and "CANCELLED due to rain", but not "Rainout line"."""
+    if not is_near(mention, candidate) or not has_same_subject(mention, candidate):
+        return False
+    description = mention.description
+    if "last year" in join_words(mention.tokens):
+        return False
+    is_title_line = (
+        not candidate.names_event and not candidate.timing.has_time and not mention.is_prose
+    )
+    if is_title_line or mention.line.is_message or description.event_nouns & candidate.event_nouns:
+        return True
+    statement = mention.tokens[: find_word(mention.tokens, REASON_WORDS)]
+    has_other_subject = has_word(statement, list_new_words(mention, candidate))
+    is_in_block = is_in_same_paragraph(mention, candidate) or not candidate.last.is_prose
+    return is_in_block and (not has_other_subject or is_in_same_sentence(mention, candidate))
 
 
 def _is_other_commitment(mention: Mention, candidate: Candidate) -> bool:

@@ -45,7 +45,10 @@ def _has_hours_cue(mention: Mention) -> bool:
     if Cue.OPENING_HOURS in mention.cues:
         return not mention.is_question
     previous_words = [get_word(mention.tokens, item.token_index - 1) for item in mention.anchors]
-    return "open" in previous_words and Cue.SECONDARY not in mention.cues
+    is_open = "open" in previous_words or (
+        "opens" in previous_words and bool(mention.timing.repeat)
+    )
+    return is_open and Cue.SECONDARY not in mention.cues
 
 
 def _is_bare_weekday_range(mention: Mention) -> bool:

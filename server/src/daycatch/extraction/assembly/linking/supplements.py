@@ -54,4 +54,5 @@ def _states_arrival_or_end(mention: Mention, candidate: Candidate) -> bool:
         return False
     if mention.timing.secondary_time:
         return True
-    return candidate.timing.has_time and has_short_subject(mention, candidate)
+    lacks_end = candidate.timing.has_time and not candidate.timing.has_time_range
+    return lacks_end and has_short_subject(mention, candidate)

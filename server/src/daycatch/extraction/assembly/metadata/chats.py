@@ -5,10 +5,11 @@ from dataclasses import replace
 from daycatch.extraction.assembly.metadata import timestamps
 from daycatch.extraction.assembly.metadata.timestamps import Stamp, find_first_date, split_speaker
 from daycatch.extraction.lexicon.grammar import TIME_PREPOSITIONS
+from daycatch.extraction.lexicon.labels import REACTION_WORDS
 from daycatch.extraction.nodes import TimeSpan
 from daycatch.extraction.resolution.dates import DateContext, resolve_past_date
 from daycatch.extraction.segmentation.line import Line
-from daycatch.extraction.tokens import Tokens, get_token, has_word, join_words
+from daycatch.extraction.tokens import Tokens, get_token, get_word, has_word, join_words
 from daycatch.extraction.words import find_event_nouns, is_sentence
 
 MIN_TRAILING_STAMP_COUNT = 3
@@ -28,7 +29,14 @@ def read_messages(lines: list[Line], context: DateContext) -> list[Line]:
             output.append(replace(line, tokens=tokens, is_message=True, sent_date=line_date))
         elif tokens:
             output.append(line)
-    return _remove_speakers(_remove_trailing_stamps(output))
+    messages = _remove_speakers(_remove_trailing_stamps(output))
+    return [line for line in messages if not _is_reaction(line.tokens)]
+
+
+def _is_reaction(tokens: Tokens) -> bool:
+    """A reaction quotes the message that it is about."""
+    _, body = split_speaker(tokens) or ((), tokens)
+    return get_word(body, 0) in REACTION_WORDS and has_word(body[1:3], {'"'})
 
 
 def _read_stamp(

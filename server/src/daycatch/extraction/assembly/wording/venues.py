@@ -8,7 +8,12 @@ from daycatch.extraction.lexicon.events import (
     EVENT_WORD_PAIRS,
     VERSUS_WORDS,
 )
-from daycatch.extraction.lexicon.grammar import ARTICLES, FUNCTION_WORDS, NON_TOPIC_WORDS
+from daycatch.extraction.lexicon.grammar import (
+    ARTICLES,
+    FUNCTION_WORDS,
+    HONORIFICS,
+    NON_TOPIC_WORDS,
+)
 from daycatch.extraction.lexicon.venues import (
     BUSINESS_NOUNS,
     NON_VENUES,
@@ -112,7 +117,7 @@ def format_venue(tokens: Tokens, *, is_in_sentence: bool) -> str | None:
 def _read_destination(tokens: Tokens, index: int) -> str | None:
     words = _strip_article(_read_name(tokens[index + 1 : index + MAX_VENUE_TOKEN_COUNT]))
     name = list(takewhile(lambda token: token.node is None and token.is_capitalized, words))
-    if not name or name[0].word in OWN_VENUES:
+    if not name or name[0].word in OWN_VENUES or name[0].word in HONORIFICS:
         return None
     # In a clause without a date, "Alice in Wonderland" is more likely a title.
     nearby = tokens[max(index - MAX_VENUE_TOKEN_COUNT, 0) : index + MAX_VENUE_TOKEN_COUNT]
