@@ -1,4 +1,6 @@
 import {
+  buildGoogleAccount,
+  buildWorkAccount,
   createParent,
   getStackUrl,
   linkPartners,
@@ -8,7 +10,6 @@ import {
   SMALL_PHONE_VIEWPORT,
   test,
 } from "../support";
-import { buildExampleAccounts } from "../support/example-accounts";
 import { getButton } from "../support/review";
 import { openSettingsWithUnsentCapture } from "../support/settings";
 
@@ -25,7 +26,7 @@ for (const [suffix, viewport, name, partnerName, timeZone] of [
   ],
 ] as const) {
   test(`settings and its sheets at width ${viewport.width}`, async ({ page }) => {
-    const accounts = buildExampleAccounts();
+    const accounts = [{ ...buildGoogleAccount(), email: "dana.w@example.com" }, buildWorkAccount()];
     const parent = await createParent({
       name,
       accounts,

@@ -21,7 +21,10 @@ export function getTimeZoneRegion(timeZone: string): string {
 /** Sorts by city. The names are ASCII, so they need no `localeCompare`, which is slow on Hermes. */
 export function sortTimeZones(timeZones: readonly string[]): string[] {
   return timeZones
-    .map((timeZone) => ({ timeZone, sortKey: `${getTimeZoneCity(timeZone)} ${timeZone}` }))
+    .map((timeZone) => ({
+      timeZone,
+      sortKey: `${getTimeZoneCity(timeZone)} ${timeZone}`.toLowerCase(),
+    }))
     .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
     .map(({ timeZone }) => timeZone);
 }

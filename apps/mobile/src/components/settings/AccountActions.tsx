@@ -33,7 +33,7 @@ export function AccountActions() {
         />
       </View>
       <AppText variant="detail" tone="tertiary" className="text-center">
-        Photos and recordings are deleted after 30 days.
+        Photos and recordings are deleted after&nbsp;30&nbsp;days.
       </AppText>
       {openSheet === "signOut" && <SignOutSheet onClose={closeSheet} />}
       {openSheet === "delete" && <DeleteAccountSheet onClose={closeSheet} />}

@@ -29,7 +29,7 @@ export function NameSheet({ displayName, onClose }: { displayName: string; onClo
   return (
     <FormSheet
       title="Your name"
-      subtitle="Your partner sees it on shared events"
+      subtitle="What your partner sees"
       isDirty={formState.isDirty}
       onClose={onClose}
       footer={

@@ -14,7 +14,7 @@ export function SignOutSheet({ onClose }: { onClose: () => void }) {
   return (
     <ConfirmationSheet
       title="Sign out?"
-      subtitle="Your events and settings stay as they are."
+      subtitle="Your events and settings stay."
       confirmLabel={hasUnsentCaptures ? "Sign out anyway" : "Sign out of this phone"}
       confirmVariant={hasUnsentCaptures ? "danger" : "primary"}
       cancelLabel="Stay signed in"

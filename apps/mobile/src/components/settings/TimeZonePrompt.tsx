@@ -43,7 +43,7 @@ export function TimeZonePrompt() {
     <ConfirmationSheet
       isOpen={shouldAsk && hasDelayElapsed}
       title={`Switch to ${deviceCity} time?`}
-      subtitle="Your phone is in a different time zone."
+      subtitle="Your phone is in another zone."
       confirmLabel={`Use ${deviceCity} time`}
       confirmVariant="primary"
       cancelLabel={`Keep ${getTimeZoneCity(userTimeZone)} time`}
