@@ -23,6 +23,7 @@ export function useAgendaScroll({ range, groups }: Pick<Agenda, "range" | "group
   if (range.start !== previousStart) {
     setPreviousStart(range.start);
     setSelectedDate(range.start);
+    setIsScrolled(false);
   }
 
   function scrollToGroup(index: number) {

@@ -11,7 +11,7 @@ import { ListGroup } from "~/components/ui/ListGroup";
 import { ListRow } from "~/components/ui/ListRow";
 import { QueryStatusBanner } from "~/components/ui/QueryStatusBanner";
 import { ScreenFrame } from "~/components/ui/ScreenFrame";
-import { Section } from "~/components/ui/SectionHeading";
+import { Section, SectionHeading } from "~/components/ui/SectionHeading";
 import { StateMessage } from "~/components/ui/StateMessage";
 import { TabHeader } from "~/components/ui/TabHeader";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
@@ -89,6 +89,7 @@ function RoutineGallery({ routines }: { routines: RoutineResponse[] }) {
 function GallerySkeleton() {
   return (
     <View accessible role="progressbar" aria-label="Loading" className="pt-1.5">
+      <SectionHeading title="Ready-made" />
       <CardGrid>
         {Array.from({ length: SKELETON_CARD_COUNT }, (_, index) => (
           <RoutineCardSkeleton key={index} />

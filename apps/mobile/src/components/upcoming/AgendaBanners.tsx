@@ -14,8 +14,17 @@ import { useCalendars } from "~/hooks/useCalendars";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useIsOnline } from "~/hooks/useIsOnline";
 import { useQueuedCaptures } from "~/sync/useQueuedCaptures";
-import { formatList } from "~/utils/text";
+import { formatCount, formatList } from "~/utils/text";
 import { ProcessingStrip } from "./ProcessingStrip";
+
+const NO_BREAK_SPACE = "\u00A0";
+const MAX_NAMED_CALENDAR_COUNT = 2;
+
+function summarizeCalendars(names: string[]): string {
+  return names.length > MAX_NAMED_CALENDAR_COUNT
+    ? formatCount(names.length, "calendar")
+    : formatList(names);
+}
 
 export function AgendaBanners({ agenda, now }: { agenda: Agenda; now: Date }) {
   const { list, query, refresh } = agenda;
@@ -39,7 +48,10 @@ export function AgendaBanners({ agenda, now }: { agenda: Agenda; now: Date }) {
     onPress: () => refresh.mutate(),
   };
   const describeUpdate = (time: Date) =>
-    `Updated ${isSameDay(time, now) ? formatTime(time) : formatDayMonth(time)}`;
+    `Updated ${isSameDay(time, now) ? formatTime(time) : formatDayMonth(time)}`.replaceAll(
+      " ",
+      NO_BREAK_SPACE,
+    );
 
   return (
     <>
@@ -74,7 +86,7 @@ export function AgendaBanners({ agenda, now }: { agenda: Agenda; now: Date }) {
         <StatusBanner
           tone="warning"
           icon={CloudAlert}
-          title={`Can’t reach ${formatList(unreachableNames)}`}
+          title={`Can’t reach ${summarizeCalendars(unreachableNames)}`}
           message="Some events may be missing"
           action={{ ...retryAction, variant: "secondary" }}
           className="mb-2"

@@ -42,9 +42,9 @@ export function AgendaPlaceholder({ agenda, onOpenMonthPicker }: AgendaPlacehold
     <StateMessage
       icon={CalendarCheck}
       title={`Nothing in ${agenda.startsToday ? "the next" : "these"} ${countDays(agenda.range)} days`}
-      message="Snap a flyer, say it or paste a message, and it shows up here."
+      message="Events from your calendars, and any that you capture, show up here."
     >
-      <ActionButton label="Add something" variant="secondary" onPress={openCaptureSheet} />
+      <ActionButton label="Capture an event" variant="secondary" onPress={openCaptureSheet} />
       <ActionButton label="Look further ahead" variant="brandText" onPress={onOpenMonthPicker} />
     </StateMessage>
   );

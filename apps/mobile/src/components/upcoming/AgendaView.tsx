@@ -27,6 +27,8 @@ import { EventSheets } from "./EventSheets";
 import { MonthPickerSheet } from "./MonthPickerSheet";
 import { RemovalOfferCard } from "./RemovalOfferCard";
 
+// The list cannot scroll past its rendered groups, so the first render includes a full week.
+const INITIAL_GROUP_COUNT = 7;
 const CONTENT_STYLE = {
   flexGrow: 1,
   paddingTop: 4,
@@ -108,7 +110,8 @@ export function AgendaView({ now }: { now: Date }) {
           <AgendaPlaceholder agenda={agenda} onOpenMonthPicker={openMonthPicker} />
         }
         ListFooterComponent={groups.length > 0 ? <AgendaFooter agenda={agenda} /> : null}
-        initialNumToRender={5}
+        scrollEnabled={groups.length > 0 || !agenda.isLoading}
+        initialNumToRender={INITIAL_GROUP_COUNT}
         maxToRenderPerBatch={5}
         refreshControl={refreshControl}
         indicatorStyle="white"

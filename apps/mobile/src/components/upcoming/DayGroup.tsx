@@ -7,6 +7,7 @@ import { ListGroup } from "~/components/ui/ListGroup";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import type { AgendaGroup } from "~/utils/agenda";
 import { getRelativeDayName } from "~/utils/date-formatter";
+import { countDays, shiftDate } from "~/utils/date-ranges";
 import { formatApiDate, parseApiDate } from "~/utils/event-times";
 import { EventRow } from "./EventRow";
 
@@ -55,12 +56,17 @@ export const DayGroup = memo(function DayGroup({ group, now, onOpenEvent }: DayG
 });
 
 export function EmptyDays({ group }: { group: AgendaGroup }) {
-  const { formatEventDates } = useDateFormatter();
+  const { formatDate, formatDayMonth } = useDateFormatter();
+  const firstDay = parseApiDate(group.start);
+  const lastDay = parseApiDate(shiftDate(group.end, -1));
+
   return (
     <View className="flex-row items-center gap-3 px-1 py-2">
       <View className="h-px flex-1 bg-subtle" />
       <AppText variant="detail" tone="tertiary" className="shrink text-center">
-        Nothing on {formatEventDates({ ...group, allDay: true })}
+        {countDays(group) === 1
+          ? `Nothing on ${formatDate(firstDay)}`
+          : `Nothing from ${formatDayMonth(firstDay)} to ${formatDayMonth(lastDay)}`}
       </AppText>
       <View className="h-px flex-1 bg-subtle" />
     </View>

@@ -21,6 +21,9 @@ import { describeWriteStatus } from "~/utils/event-writes";
 import { ConflictBadge } from "./ConflictBadge";
 import { EventTimeColumn } from "./EventTimeColumn";
 
+/** Beside the badge, a longer title would be truncated. */
+const MAX_INLINE_TITLE_LENGTH = 28;
+
 interface EventRowProps {
   event: EventResponse;
   /** The day under which the row is listed. */
@@ -32,7 +35,7 @@ interface EventRowProps {
 export function EventRow({ event, date, now, onPress }: EventRowProps) {
   const { formatEventDateTime } = useDateFormatter();
   const calendar = useCalendars().getCalendar(event.calendarId);
-  const isBadgeInline = !useIsNarrow();
+  const isBadgeInline = !useIsNarrow() && event.title.length <= MAX_INLINE_TITLE_LENGTH;
   const hasEnded = hasEventEnded(event, now);
   const countdown = formatCountdown(event, date, now);
   const writeStatusText = describeWriteStatus(event);
@@ -79,7 +82,11 @@ export function EventRow({ event, date, now, onPress }: EventRowProps) {
               {subtitle}
             </AppText>
             {countdown !== undefined && (
-              <AppText variant="detail" tone="brand">{` · ${countdown}`}</AppText>
+              <AppText
+                variant="detail"
+                tone="brand"
+                className="shrink-0"
+              >{` · ${countdown}`}</AppText>
             )}
           </View>
           {event.hasWorkBlock && <Icon icon={Briefcase} size={15} tone="secondary" />}

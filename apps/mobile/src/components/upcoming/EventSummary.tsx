@@ -2,6 +2,7 @@ import Bell from "lucide-react-native/icons/bell";
 import MapPin from "lucide-react-native/icons/map-pin";
 import Repeat from "lucide-react-native/icons/repeat";
 import StickyNote from "lucide-react-native/icons/sticky-note";
+import { Fragment } from "react";
 import { View } from "react-native";
 
 import type { EventResponse, ManagedEventResponse } from "~/api/generated";
@@ -13,6 +14,11 @@ import { describeEventDays } from "~/utils/agenda-labels";
 import { splitDayPeriod } from "~/utils/date-formatter";
 import { describeRecurrence } from "~/utils/recurrence";
 import { formatReminder } from "~/utils/reminders";
+import { DayPeriod } from "./DayPeriod";
+
+const TIME_SEPARATOR = " – ";
+/** A longer location would wrap inside its chip. */
+const MAX_CHIP_LENGTH = 32;
 
 interface EventSummaryProps {
   event: EventResponse;
@@ -21,34 +27,37 @@ interface EventSummaryProps {
 
 export function EventSummary({ event, managedEvent }: EventSummaryProps) {
   const formatter = useDateFormatter();
-  const { clock, period } = splitDayPeriod(formatter.formatEventTime(event));
-  const reminderMinutes = managedEvent?.reminderMinutes ?? [];
-  const hasChips =
-    Boolean(event.location ?? managedEvent?.recurrence) || reminderMinutes.length > 0;
+  const location = event.location ?? "";
+  const isLongLocation = location.length > MAX_CHIP_LENGTH;
+  const chips = [
+    { icon: MapPin, label: isLongLocation ? "" : location },
+    {
+      icon: Repeat,
+      label: managedEvent?.recurrence ? describeRecurrence(managedEvent, formatter) : "",
+    },
+    ...(managedEvent?.reminderMinutes ?? []).map((minutes) => ({
+      icon: Bell,
+      label: formatReminder(minutes),
+    })),
+  ].filter(({ label }) => label !== "");
 
   return (
     <>
       <View accessible className="gap-1 px-1">
-        <AppText variant="title" weight="semibold" tabular>
-          {clock}
-          {period !== "" && (
-            <AppText variant="subheading" tone="secondary" style={{ lineHeight: undefined }}>
-              {` ${period}`}
-            </AppText>
-          )}
-        </AppText>
+        <TimeRange text={formatter.formatEventTime(event)} />
         <AppText variant="subtitle" tone="secondary">
           {describeEventDays(event, formatter)}
         </AppText>
       </View>
-      {hasChips && (
+      {isLongLocation && (
+        <InlineMessage icon={MapPin} tone="primary" className="px-1">
+          {location}
+        </InlineMessage>
+      )}
+      {chips.length > 0 && (
         <View className="flex-row flex-wrap gap-2">
-          {event.location !== null && <Chip icon={MapPin} label={event.location} />}
-          {managedEvent?.recurrence && (
-            <Chip icon={Repeat} label={describeRecurrence(managedEvent, formatter)} />
-          )}
-          {reminderMinutes.map((minutes) => (
-            <Chip key={minutes} icon={Bell} label={formatReminder(minutes)} />
+          {chips.map((chip) => (
+            <Chip key={chip.label} {...chip} />
           ))}
         </View>
       )}
@@ -58,5 +67,20 @@ export function EventSummary({ event, managedEvent }: EventSummaryProps) {
         </InlineMessage>
       )}
     </>
+  );
+}
+
+function TimeRange({ text }: { text: string }) {
+  const times = text.split(TIME_SEPARATOR).map(splitDayPeriod);
+  return (
+    <AppText variant="title" weight="semibold" tabular>
+      {times.map(({ clock, period }, index) => (
+        <Fragment key={index}>
+          {index > 0 && TIME_SEPARATOR}
+          {clock}
+          <DayPeriod text={period} variant="subheading" tone="secondary" />
+        </Fragment>
+      ))}
+    </AppText>
   );
 }

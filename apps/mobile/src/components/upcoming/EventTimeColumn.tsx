@@ -2,14 +2,16 @@ import { useWindowDimensions, View } from "react-native";
 
 import { AppText, type AppTextProps } from "~/components/ui/AppText";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
+import type { Tone } from "~/theme/tokens";
 import { getTimeLabels } from "~/utils/agenda-labels";
 import type { TimeParts } from "~/utils/date-formatter";
 import type { EventTimes } from "~/utils/event-times";
+import { DayPeriod } from "./DayPeriod";
 
 const COLUMN_WIDTH = 66;
 const MAX_FONT_SCALE = 1.3;
 
-function TimeLabel({ clock, period, ...textProps }: TimeParts & AppTextProps) {
+function TimeLabel({ clock, period, ...textProps }: TimeParts & AppTextProps & { tone: Tone }) {
   return (
     <AppText
       tabular
@@ -20,11 +22,7 @@ function TimeLabel({ clock, period, ...textProps }: TimeParts & AppTextProps) {
       {...textProps}
     >
       {clock}
-      {period !== "" && (
-        <AppText variant="micro" tone={textProps.tone} style={{ lineHeight: undefined }}>
-          {` ${period}`}
-        </AppText>
-      )}
+      <DayPeriod text={period} variant="micro" tone={textProps.tone} />
     </AppText>
   );
 }

@@ -20,9 +20,9 @@ export function RemovalOfferCard({ offer }: { offer: RemovalOfferResponse }) {
   const isOnline = useIsOnline();
   const { mutate, isPending, variables: isAccepted, error } = useAnswerRemovalOffer(offer.id);
   const pronoun = copyNames.length > 1 ? "both" : "it";
-  const subject = offer.isSeries
-    ? `The “${offer.title}” series`
-    : `“${offer.title}” on ${formatEventDates(offer)}`;
+  const summary = offer.isSeries
+    ? "The series is off your calendar."
+    : `It was on ${formatEventDates(offer)}.`;
   const getAnswerProps = (accept: boolean) => ({
     size: "compact" as const,
     loading: isPending && isAccepted === accept,
@@ -34,8 +34,8 @@ export function RemovalOfferCard({ offer }: { offer: RemovalOfferResponse }) {
     <EnterView style={{ marginBottom: 8 }}>
       <WarningNotice
         icon={CalendarX}
-        title={`Remove ${formatList(copyNames)}?`}
-        message={`${subject} was deleted from your calendar.`}
+        title={`“${offer.title}” was deleted`}
+        message={`${summary} Remove ${formatList(copyNames)} too?`}
       >
         <ErrorBanner error={error} />
         <ButtonRow>
