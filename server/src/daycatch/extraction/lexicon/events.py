@@ -67,7 +67,8 @@ EVENT_WORD_PAIRS = split_pairs(
     run through, time trial, trunk or, trick or, working bee, students return, pupils return,
     moving up, well check, well visit, well child, moving day, all star, set up, move in,
     office hour, kwon do, relay meet, walk in, running club, run club, t ball, tee ball, x ray,
-    tune up, schedule pickup, sing along"""
+    tune up, schedule pickup, sing along, holiday shop, santa shop, gingerbread house,
+    haunted house, escape room, petting zoo"""
 )
 
 # Words that begin an instruction, which belongs in the notes.

@@ -92,9 +92,10 @@ def _can_be_source(mention: Mention) -> bool:
 def _score_position(mention: Mention, date_mention: Mention, candidate_count: int) -> float:
     distance = date_mention.index - mention.index
     is_masthead = mention.index == 0 and distance > 1 and candidate_count > 1
+    is_generic = mention.description.topic <= GENERIC_EVENT_NOUNS
     is_in_list = candidate_count > (1 if mention.description.specific_nouns else 2)
     features = (
-        (MARKED_HEADING_SCORE, mention.line.is_heading and not is_masthead),
+        (MARKED_HEADING_SCORE, mention.line.is_heading and not is_masthead and not is_generic),
         (ENTRY_HEADING_SCORE, is_in_list and distance == 1 and is_heading(mention)),
         (SAME_PARAGRAPH_SCORE, mention.shares_paragraph_with(date_mention)),
         (SENTENCE_SCORE, not is_heading(mention)),

@@ -35,11 +35,13 @@ def _is_time_doubtful(mention: Mention, candidate: Candidate) -> bool:
     new, old = mention.timing, candidate.timing
     if is_in_same_sentence(mention, candidate) or not new.has_time:
         return False
-    if not (old.has_time or new.time or new.secondary_time):
-        return True
-    is_loose = mention.is_prose or not new.time
-    changes_span = not old.has_time or bool(new.end_time)
-    return is_loose and changes_span and bool(list_new_subject_words(mention, candidate))
+    if old.has_time:
+        return bool(new.end_time and list_new_subject_words(mention, candidate))
+    has_start = new.secondary_time or (new.time and Cue.PICKUP not in mention.cues)
+    is_loose = mention.is_prose or not (new.time and is_in_same_paragraph(mention, candidate))
+    return not has_start or (
+        is_loose and bool(list_new_subject_words(mention, candidate) - START_NOUNS)
+    )
 
 
 def _align_timings(mention: Mention, candidate: Candidate) -> tuple[Timing, Timing]:

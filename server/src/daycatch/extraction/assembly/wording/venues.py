@@ -78,7 +78,7 @@ def is_venue_name(tokens: Tokens) -> bool:
     ]
     modifier, noun = get_word(words, len(words) - 2), get_token(words, len(words) - 1)
     # "Last day of school" and "Open House" end with a venue noun, but name events.
-    if modifier == "of" or (modifier, noun.word) in EVENT_WORD_PAIRS:
+    if modifier == "of" or (modifier, to_singular(noun.word)) in EVENT_WORD_PAIRS:
         return False
     return is_venue_noun(noun) or (
         bool(modifier) and noun.word in ("street", "road", "avenue", "lane")
