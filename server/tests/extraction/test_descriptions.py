@@ -24,6 +24,8 @@ def test_title_omits_surrounding_sentence(text, expected):
     [
         ("dinner w nana fri at 7", "Dinner with nana"),
         ("weds 3p vet - biscuit shots", "Vet - biscuit shots"),
+        ("put in our beach trip July tenth", "Beach trip"),
+        ("Clay Studio - Wednesdays 3:15 - Art Room", "Clay Studio"),
         ("U10 blitz Saturday", "U10 blitz"),
         ("Running club Thursday at 5", "Running club"),
         ("SPRING CARNIVAL MAY 8", "Spring Carnival"),

@@ -10,6 +10,10 @@ from tests.extraction.helpers import list_events, list_schedules
             "haircut sat 10, party sat 2-4",
             ["Haircut: Mar 6 10:00-11:00", "Party: Mar 6 14:00-16:00"],
         ),
+        (
+            "Sat: haircut 11:30, Jonah's party 2-4 at Pump It Up",
+            ["Haircut: Mar 6 11:30-12:30", "Jonah's party: Mar 6 14:00-16:00"],
+        ),
         ("tue vet 9:30, wed haircut 4", ["Vet: Mar 2 09:30-10:30", "Haircut: Mar 3 16:00-17:00"]),
         (
             "Saturday ballet at nine then lunch at one",
@@ -36,6 +40,7 @@ def test_line_holds_several_events(text, expected):
         "piano on Wednesday, no wait, Friday, at ten",
         "piano Friday at nine, sorry, ten",
         "piano Friday 10am not 9",
+        "piano Friday at 9\noops 10 not 9, Finn has basketball",
         "piano Friday 9:30\n*10:00",
     ],
 )

@@ -33,6 +33,7 @@ def test_opponent_column_takes_team_from_heading():
     "status",
     [
         "BYE",
+        "no meet",
         "no game",
         "vs Suns POSTPONED",
         "off",

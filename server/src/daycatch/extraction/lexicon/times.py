@@ -115,7 +115,7 @@ EVENING_EVENTS = split_words(
 )
 
 # A lone number after one of these may answer or correct a time: "make it 5", "how about 10?".
-CORRECTION_ENDINGS = split_words("it that not mean meant actually or no sorry wait")
+CORRECTION_ENDINGS = split_words("""it that not mean meant actually or no sorry wait oops whoops""")
 REPLY_PREFIXES = CORRECTION_ENDINGS | split_words(". ? ! : * say like maybe to now do of for")
 
 # A duration beside one of these words is not the length of an event.

@@ -41,3 +41,8 @@ BOOKING_NOUNS = split_words("booking order")
 
 # A heading that ends with one of these names the sender or the paper, not the event.
 LETTERHEAD_NOUNS = PRACTICE_NOUNS | split_words("form slip letter notice")
+
+# A heading of only these words reports on a booking without naming its event.
+STATUS_HEADING_WORDS = split_words(
+    "registration enrollment enrolment order complete successful receipt"
+)

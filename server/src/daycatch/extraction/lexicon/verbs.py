@@ -41,3 +41,6 @@ TRANSACTION_VERBS = split_words("paid received charged billed invoiced refunded 
 IRREGULAR_PAST_VERBS = split_words("brought made sold sang swam met built wore led flew found")
 
 INVITATION_VERBS = split_words("come join invited invite drop enjoy cheer")
+
+# After one of these verbs, "in" introduces no venue.
+PARTICLE_VERBS = split_words("drop walk check sign put book pencil turn hand send")

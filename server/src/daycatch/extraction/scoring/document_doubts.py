@@ -29,11 +29,12 @@ def find_document_doubts(
         mention.line.paragraph_index for draft in drafts for mention in draft.candidate.mentions
     }
     has_missed_text = any(_may_matter(item, paragraph_indexes) for item in assembly.rejected)
+    changes = [*filter(_announces_change, assembly.mentions), *filter(_corrects_number, unused)]
     checks = {
         Assumption.NOT_ENGLISH: _is_foreign(assembly.mentions),
         Assumption.UNPARSED_DATE_TEXT: has_invalid_date or has_missed_text,
         Assumption.TIME_POSSIBLY_MISSED: _has_number_after_all_day_event(unused, drafts),
-        Assumption.UNAPPLIED_CHANGE: any(map(_announces_change, assembly.mentions)),
+        Assumption.UNAPPLIED_CHANGE: bool(changes),
         Assumption.PIECED_FROM_CONVERSATION: _count_dated_messages(used, unused) > 1,
         Assumption.PASSING_MENTION: len(drafts) >= MIN_NEWSLETTER_EVENT_COUNT
         and any(_is_passing_mention(draft.candidate) for draft in drafts),
@@ -78,6 +79,10 @@ def _is_passing_mention(candidate: Candidate) -> bool:
 def _announces_change(mention: Mention) -> bool:
     """Whether `mention` speaks of a change whose new time no rule found."""
     return Cue.CHANGE in mention.cues and not (Cue.MOVE in mention.cues or mention.is_cancellation)
+
+
+def _corrects_number(mention: Mention) -> bool:
+    return Cue.CORRECTION in mention.cues and has_node(mention.tokens, Number, Ordinal, TimeSpan)
 
 
 def _count_dated_messages(used: set[Mention], unused: list[Mention]) -> int:

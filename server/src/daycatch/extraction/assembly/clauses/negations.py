@@ -17,6 +17,8 @@ def find_negated_name_end(tokens: Tokens, index: int) -> int | None:
     start = end = index + 1
     while end < start + MAX_NAME_TOKEN_COUNT and _is_name_part(tokens, end):
         end += 1
+    if get_word(tokens, start) == "meet":
+        return start + 1
     if end == start or tokens[start].word in CLOSED_NOUNS:
         return None
     if has_word(tokens[start : end + 2], NON_CANCELLING_WORDS):

@@ -61,7 +61,11 @@ def _collect_own_titles(candidates: list[Candidate]) -> dict[Candidate, Title | 
 
 def _get_best_title(candidate: Candidate) -> Title | None:
     """A mention that only adds a length or a reminder does not name the event."""
-    later = [item for item in candidate.mentions[1:] if item.timing.has_day or item.timing.time]
+    later = [
+        item
+        for item in candidate.mentions[1:]
+        if item.timing.dates or item.timing.repeat or item.timing.time
+    ]
     titles = [title for item in [candidate.first, *later] if (title := item.description.title)]
     named = [title for title in titles if title.score >= EVENT_NOUN_SCORE]
     return named[0] if named else max(titles, key=lambda title: title.score, default=None)
@@ -72,7 +76,7 @@ def _get_own_title(candidate: Candidate) -> Title | None:
     title, mention = _get_best_title(candidate), candidate.first
     if title is None or _is_stage_name(title, candidate):
         return None
-    if title.score >= GENERIC_NOUN_SCORE:
+    if title.score >= GENERIC_NOUN_SCORE or _is_venue_like_name(title, mention):
         return title
     if title is not mention.description.title and not _is_agenda_row(candidate):
         return None
@@ -80,6 +84,12 @@ def _get_own_title(candidate: Candidate) -> Title | None:
     is_instruction = title.tokens[0].word in NOTE_WORDS
     min_score = MIN_PROSE_TITLE_SCORE if is_conversational and not is_instruction else 0
     return title if title.score >= min_score else None
+
+
+def _is_venue_like_name(title: Title, mention: Mention) -> bool:
+    """In "Clay Studio - Wednesdays 3:15 - Art Room", only the second name is the venue."""
+    starts_row = title.tokens[0] is mention.tokens[0] and is_venue_name(title.tokens)
+    return starts_row and mention.description.location is not None
 
 
 def _is_stage_name(title: Title, candidate: Candidate) -> bool:

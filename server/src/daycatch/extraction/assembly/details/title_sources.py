@@ -10,7 +10,11 @@ from daycatch.extraction.assembly.wording.titles import Title
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, START_NOUNS, VERSUS_WORDS
 from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS, Label
-from daycatch.extraction.lexicon.titles import LETTERHEAD_NOUNS, SCHEDULE_NOUNS
+from daycatch.extraction.lexicon.titles import (
+    LETTERHEAD_NOUNS,
+    SCHEDULE_NOUNS,
+    STATUS_HEADING_WORDS,
+)
 from daycatch.extraction.lexicon.venues import VENUE_NOUNS
 from daycatch.extraction.lexicon.verbs import INVITATION_VERBS
 from daycatch.extraction.tokens import has_word, list_words
@@ -22,6 +26,7 @@ SAME_PARAGRAPH_SCORE = 1.0
 DISTANCE_SCORE = -0.3
 SENTENCE_SCORE = -1.5
 BELOW_SCORE = -2.0
+STATUS_SCORE = -3.0
 LETTERHEAD_SCORE = -5.5
 MAX_VAGUE_TITLE_SCORE = 2.7
 MAX_EXPANSION_TOKEN_COUNT = 7
@@ -86,7 +91,8 @@ def are_titles_below(unnamed_blocks: list[Surroundings]) -> bool:
 
 
 def _can_be_source(mention: Mention) -> bool:
-    return mention.line.label in LABEL_SCORES and Cue.METADATA not in mention.cues
+    is_ticket_detail = Cue.METADATA in mention.cues or has_word(mention.tokens, {"seat", "seats"})
+    return mention.line.label in LABEL_SCORES and not is_ticket_detail
 
 
 def _score_position(mention: Mention, date_mention: Mention, candidate_count: int) -> float:
@@ -100,6 +106,7 @@ def _score_position(mention: Mention, date_mention: Mention, candidate_count: in
         (SAME_PARAGRAPH_SCORE, mention.shares_paragraph_with(date_mention)),
         (SENTENCE_SCORE, not is_heading(mention)),
         (BELOW_SCORE, distance < 0),
+        (STATUS_SCORE, mention.description.topic <= STATUS_HEADING_WORDS),
         (LETTERHEAD_SCORE, mention.line.is_heading and mention.tokens[-1].word in LETTERHEAD_NOUNS),
     )
     base_score = LABEL_SCORES[mention.line.label] + DISTANCE_SCORE * abs(distance)
@@ -111,7 +118,9 @@ def _is_better_heading(mention: Mention, own: Title, candidate: Candidate) -> bo
     if title is None or len(title.tokens) > MAX_EXPANSION_TOKEN_COUNT:
         return False
     own_words = set(list_words(own.tokens))
-    if mention.line.is_heading and _is_invitation_under(mention, own, candidate.first):
+    is_after_date = all(own.tokens[0].start > item.start for item in candidate.date_ranges[:1])
+    is_section = mention.line.is_heading or (is_after_date and mention.description.event_nouns)
+    if is_section and _is_invitation_under(mention, own, candidate.first):
         return True
     # "Outdoor Movie Night" above "Movie starts at 7"
     if len(own_words) == 1 and own_words < set(list_words(title.tokens)):

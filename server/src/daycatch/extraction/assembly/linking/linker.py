@@ -6,6 +6,8 @@ from daycatch.extraction.assembly.clauses.timing import EMPTY_TIMING
 from daycatch.extraction.assembly.linking import continuations, journeys, objections, revisions
 from daycatch.extraction.assembly.linking.inheritance import inherit_fields
 from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import EVENT_NOUNS
+from daycatch.extraction.tokens import get_word
 
 # Each rule merges a mention into a candidate and returns True, or changes nothing.
 LINK_RULES = (
@@ -61,5 +63,6 @@ def _affects_schedule(mention: Mention) -> bool:
     # "We are learning the numbers 7-10."
     if mention.timing.has_bare_time and len(mention.anchors) == 1 and mention.is_prose:
         is_suggestion = bool(mention.cues & {Cue.CORRECTION, Cue.PROPOSAL})
-        return is_suggestion or len(mention.description.topic) <= 1
+        follows_event = get_word(mention.tokens, mention.anchors[0].token_index - 1) in EVENT_NOUNS
+        return is_suggestion or follows_event or len(mention.description.topic) <= 1
     return True

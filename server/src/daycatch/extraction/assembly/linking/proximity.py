@@ -53,7 +53,7 @@ def list_new_words(mention: Mention, candidate: Candidate) -> frozenset[str]:
 
 def list_new_subject_words(mention: Mention, candidate: Candidate) -> frozenset[str]:
     """Return the new words before the first date or time: a sentence names its subject there."""
-    subject = mention.tokens[: mention.anchors[0].token_index]
+    subject = mention.tokens[: min(mention.anchor_indexes, default=None)]
     return list_new_words(mention, candidate) & {to_singular(token.word) for token in subject}
 
 

@@ -10,6 +10,7 @@ from daycatch.extraction.assembly.linking.proximity import (
     is_in_same_line,
     is_in_same_sentence,
     is_near,
+    list_new_subject_words,
     list_new_words,
 )
 from daycatch.extraction.assumptions import Assumption
@@ -60,8 +61,12 @@ def apply_correction(mention: Mention, candidate: Candidate) -> bool:
 
 
 def _refers_back(mention: Mention, candidate: Candidate) -> bool:
+    """Words after the new time give a reason: "oops 3 not 2, Finn has basketball"."""
     is_other_row = mention.line.is_row and not is_in_same_line(mention, candidate)
-    return not is_other_row and is_near(mention, candidate) and has_same_subject(mention, candidate)
+    if is_other_row or not is_near(mention, candidate):
+        return False
+    has_no_subject = not mention.timing.has_day and not list_new_subject_words(mention, candidate)
+    return has_no_subject or has_same_subject(mention, candidate)
 
 
 def _is_correction(mention: Mention) -> bool:

@@ -21,6 +21,7 @@ from daycatch.extraction.lexicon.venues import (
     STREET_NOUNS,
     VENUE_NOUNS,
 )
+from daycatch.extraction.lexicon.verbs import PARTICLE_VERBS
 from daycatch.extraction.nodes import DateList, Literal, Number
 from daycatch.extraction.tokens import (
     Token,
@@ -130,13 +131,7 @@ def _read_destination(tokens: Tokens, index: int) -> str | None:
 def _is_preposition(tokens: Tokens, index: int) -> bool:
     """The "in" of "walk-in clinic" is none."""
     word = tokens[index].word
-    is_particle = word == "in" and get_word(tokens, index - 1) in (
-        "-",
-        "drop",
-        "walk",
-        "check",
-        "sign",
-    )
+    is_particle = word == "in" and get_word(tokens, index - 1) in PARTICLE_VERBS | {"-"}
     return word in PREPOSITIONS and not is_particle
 
 
