@@ -19,7 +19,7 @@ export function buildInviteMessage({ inviteCode, inviteUrl }: InviteResponse): s
 /** The server words an invite error as one sentence for the problem, then the next step. */
 export function describeInviteError(error: unknown): { problem: string; nextStep: string } {
   const fieldError = getFieldError(error, "inviteCode");
-  if (fieldError) return { problem: "That code doesn’t look right", nextStep: fieldError };
+  if (fieldError) return { problem: "Check that code", nextStep: fieldError };
 
   const [problem = "", ...otherSentences] = getErrorMessage(error).split(/\.(?: |$)/);
   return { problem, nextStep: otherSentences.join(". ").trim() };

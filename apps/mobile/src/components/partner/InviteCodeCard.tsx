@@ -1,4 +1,3 @@
-import { clsx } from "clsx";
 import Check from "lucide-react-native/icons/check";
 import Copy from "lucide-react-native/icons/copy";
 import Share from "lucide-react-native/icons/share";
@@ -15,7 +14,6 @@ import { SkeletonBlock } from "~/components/ui/SkeletonRow";
 import { useDeviceServices } from "~/device/DeviceServicesContext";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useInvite } from "~/hooks/useInvite";
-import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { useIsOnline } from "~/hooks/useIsOnline";
 import { playHaptic } from "~/theme/haptics";
 import { radii } from "~/theme/tokens";
@@ -26,7 +24,6 @@ const COPIED_LABEL_DURATION_MS = 2000;
 
 export function InviteCodeCard() {
   const { clipboard, openShareSheet } = useDeviceServices();
-  const isLargeText = useIsLargeText();
   const isOnline = useIsOnline();
   const inviteQuery = useInvite();
   const invite = inviteQuery.data;
@@ -57,21 +54,21 @@ export function InviteCodeCard() {
           <AppText className="py-5 text-center">Connect to get your code.</AppText>
         )}
       </View>
-      <View className={clsx("gap-2", !isLargeText && "flex-row")}>
+      <View className="flex-row flex-wrap gap-2">
         <ActionButton
           label={isCopied ? "Copied" : "Copy"}
           icon={isCopied ? Check : Copy}
           variant="secondary"
           disabled={!invite}
           onPress={() => invite && void copyCode(invite.inviteCode)}
-          className="min-w-[114px]"
+          className="min-w-[114px] grow"
         />
         <ActionButton
           label="Share link"
           icon={Share}
           disabled={!invite}
           onPress={() => invite && void openShareSheet(buildInviteMessage(invite))}
-          className="grow"
+          className="grow-[8]"
         />
       </View>
     </Card>

@@ -14,7 +14,7 @@ export function PartnerIntro({ title, message, ...avatarProps }: PartnerIntroPro
     <EnterView>
       <View className="items-center gap-5 pb-1 pt-3">
         <PartnerAvatars {...avatarProps} />
-        <View className="w-full max-w-[340px] gap-1.5">
+        <View className="w-full max-w-[300px] gap-1.5">
           <AppText role="heading" variant="heading" className="text-center">
             {title}
           </AppText>

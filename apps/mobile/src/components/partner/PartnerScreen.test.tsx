@@ -131,7 +131,7 @@ describe("with a partner", () => {
   test("without a writable calendar, the screen says that events wait", async () => {
     renderPartner(createPartnerLink({ targetCalendarId: null }));
 
-    expect(await screen.findByText("Sam’s events wait until you connect one.")).toBeVisible();
+    expect(await screen.findByText("Sam’s events will wait for one.")).toBeVisible();
   });
 
   test("Stay linked sends no unlink request", async () => {

@@ -45,6 +45,7 @@ export function SharingSettings({ link, firstName }: SharingSettingsProps) {
         {hasTarget && (
           <ListRow
             title={targetTitle}
+            titleLineLimit={3}
             value={targetCalendar?.name}
             valueDotColor={targetCalendar?.color}
             chevron
@@ -58,7 +59,7 @@ export function SharingSettings({ link, firstName }: SharingSettingsProps) {
           tone="warning"
           icon={CalendarOff}
           title="No calendar to add to"
-          message={`${firstName}’s events wait until you connect one.`}
+          message={`${firstName}’s events will wait for one.`}
           link={{ label: "Connect", onPress: () => router.dismissTo("/calendars") }}
         />
       )}

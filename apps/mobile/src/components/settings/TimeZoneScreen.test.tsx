@@ -7,6 +7,9 @@ import { fakeRouter } from "~/testing/fake-router";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { TimeZoneScreen } from "./TimeZoneScreen";
 
+// FlatList renders batches on a timer, which would otherwise fire outside `act`.
+jest.useFakeTimers();
+
 beforeEach(() =>
   fakeApi.setResponse(getTimeZones, ["America/New_York", "Asia/Tokyo", "Europe/London"]),
 );
