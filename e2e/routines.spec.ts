@@ -24,7 +24,7 @@ test("acceptance check 9: after-school pickup becomes a weekly draft on weekdays
 
   const draftCard = getCard(page, "After-school pickup");
   await expect(draftCard).toContainText("3:15 – 3:35 PM");
-  await expect(getButton(draftCard, /^Repeat: (Weekly|Every weekday|Weekdays)/)).toBeVisible();
+  await expect(getButton(draftCard, "Repeat: Every weekday")).toBeVisible();
   expect((await waitForOnlyCapture(dana)).drafts).toMatchObject([
     { recurrence: { frequency: "weekly", weekdays: ["MO", "TU", "WE", "TH", "FR"] } },
   ]);

@@ -44,6 +44,6 @@ export async function saveSheetScreenshot(page: Page, name: string): Promise<voi
   const sheet = page.getByRole("dialog");
   await expect(sheet).toHaveCount(1);
   await expect(sheet).toBeInViewport();
-  await (await sheet.elementHandle())?.waitForElementState("stable");
+  await (await sheet.elementHandle()).waitForElementState("stable");
   await saveScreenshot(page, name);
 }

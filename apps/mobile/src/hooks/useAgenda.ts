@@ -30,9 +30,10 @@ export function useAgenda(today: string) {
   const isReadingCalendars = list?.isLoading ?? false;
   const groups = useMemo(() => {
     const allGroups = buildAgendaGroups(eventsByDate);
-    const eventGroups = allGroups.filter((group) => group.events.length > 0);
-    // A day is not known to be empty until every calendar has been read.
-    return isReadingCalendars || eventGroups.length === 0 ? eventGroups : allGroups;
+    if (allGroups.every((group) => group.events.length === 0)) return [];
+    // The days after the last event may only look empty because they have not been read yet.
+    const hasUnreadDays = isReadingCalendars && allGroups.at(-1)?.events.length === 0;
+    return hasUnreadDays ? allGroups.slice(0, -1) : allGroups;
   }, [eventsByDate, isReadingCalendars]);
 
   const isComplete = loadedEnd === range.end && !isReadingCalendars;

@@ -1,5 +1,5 @@
 import { onlineManager } from "@tanstack/react-query";
-import { act, fireEvent, screen } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { RefreshControl } from "react-native";
 
 import {
@@ -59,6 +59,17 @@ test("reports a slow first read of the calendars instead of an empty list", asyn
 
   expect(await screen.findByText("Taking longer than usual")).toBeVisible();
   expect(screen.queryByText(/^Nothing/)).toBeNull();
+});
+
+test("keeps the earlier days in place while 14 more are read", async () => {
+  renderUpcoming({ events: [createEvent()] });
+  await screen.findByText("Dentist");
+  fakeApi.setResponse(listEvents, createEventList({ events: [createEvent()], isLoading: true }));
+
+  await pressButton("Show 14 more days");
+
+  await waitFor(() => expect(screen.queryByText(/^Nothing from Jan 16/)).toBeNull());
+  expect(screen.getByText("Nothing from Jan 12 to Jan 14")).toBeVisible();
 });
 
 test("marks a conflict on its day in the strip", async () => {
