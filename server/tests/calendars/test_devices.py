@@ -47,3 +47,30 @@ def test_mirror_does_not_reveal_a_private_title(dana):
     Phone(dana).upload_events(build_device_event("Interview", FRIDAY_AT_THREE))
 
     assert [event["title"] for event in dana.list_upcoming_events()] == ["Busy"]
+
+
+def test_new_phone_becomes_the_target_in_place_of_an_inactive_one(server, dana):
+    dana.update_settings(defaultCalendarId=Phone(dana).calendar["id"])
+    server.advance_clock(hours=25)
+
+    new_phone = Phone(dana)
+
+    assert dana.fetch_json("GET", "/me")["defaultCalendarId"] == new_phone.calendar["id"]
+
+
+def test_replaced_phone_does_not_prevent_auto_add(server, dana):
+    Phone(dana).upload_events()
+    server.advance_clock(hours=25)
+
+    Phone(dana).upload_events()
+
+    assert dana.share_text("Dentist Friday 3pm")["status"] == "added"
+
+
+def test_calendar_that_only_an_inactive_phone_has_stays_unverified(server, dana):
+    Phone(dana, name="Clubs").upload_events()
+    server.advance_clock(hours=25)
+
+    Phone(dana).upload_events()
+
+    assert dana.share_text("Dentist Friday 3pm")["status"] == "review"

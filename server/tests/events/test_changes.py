@@ -125,3 +125,17 @@ def test_undo_removes_an_event_whose_write_was_never_confirmed(dana):
     dana.undo_add(dana.add_text("Dentist Friday 3pm"))
 
     assert dana.calendars["Family"].list_titles() == []
+
+
+def test_partner_is_told_that_only_one_occurrence_was_removed(dana, sam, three_calendars):
+    event_path = dana.add_event(SERIES_TEXT)
+
+    dana.run_action("DELETE", event_path, params={"occurrenceDate": "2027-01-19", **REMOVE_ALL})
+
+    assert [push["body"] for push in sam.list_pushes()] == ["Only the one on Tue, Jan 19."]
+
+
+def test_partner_is_told_the_new_time(dana, sam, three_calendars):
+    dana.run_action("PATCH", dana.add_event("Dentist Friday 3pm"), json={"span": WEDNESDAY_AT_SIX})
+
+    assert [push["body"] for push in sam.list_pushes()] == ["Now Wed, Jan 20 at 6 PM."]

@@ -128,3 +128,15 @@ def test_deletion_that_the_phone_confirms_is_offered(dana, phone, work_blocks):
     phone.answer_check()
 
     assert [offer["title"] for offer in dana.refresh_upcoming()["removalOffers"]] == ["Dentist"]
+
+
+def test_block_follows_the_last_occurrence_moved_on_the_phone(server, dana, phone, work_blocks):
+    dana.add_text("Swim every Tuesday at 5pm until Jan 19")
+    phone.apply_writes()
+    server.advance_clock(days=6)
+
+    span = build_span("2027-01-20T18:00", "2027-01-20T19:00")
+    phone.upload_events(build_device_event("Swim", span, eventId="event-1"))
+    phone.answer_check(span | {"originalStart": "2027-01-19T17:00:00-05:00"})
+
+    assert dana.calendars["Work"].list_starts() == ["2027-01-12T17:00", "2027-01-20T18:00"]

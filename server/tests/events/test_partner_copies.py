@@ -16,7 +16,7 @@ def shared_family_calendar(server, dana, sam):
     return calendar
 
 
-def add_at_the_same_moment(server, dana, sam):
+def add_concurrently(server, dana, sam):
     dana_capture = dana.submit_capture("Winter gala Saturday 10am")
     sam_capture = sam.submit_capture("Winter Gala Saturday 10am")
     run_concurrently(lambda: dana.request_add(dana_capture), lambda: sam.request_add(sam_capture))
@@ -145,7 +145,7 @@ def test_undo_after_unlink_leaves_the_copy(dana, sam):
 
 
 def test_simultaneous_adds_leave_one_event_on_each_calendar(server, dana, sam):
-    add_at_the_same_moment(server, dana, sam)
+    add_concurrently(server, dana, sam)
 
     assert dana.calendars["Family"].list_starts() == ["2027-01-16T10:00"]
     assert sam.calendars["Home"].list_starts() == ["2027-01-16T10:00"]
@@ -154,6 +154,16 @@ def test_simultaneous_adds_leave_one_event_on_each_calendar(server, dana, sam):
 def test_simultaneous_adds_leave_one_event_on_a_shared_calendar(
     server, dana, sam, shared_family_calendar
 ):
-    add_at_the_same_moment(server, dana, sam)
+    add_concurrently(server, dana, sam)
 
     assert shared_family_calendar.list_starts() == ["2027-01-16T10:00"]
+
+
+def test_pending_copy_arrives_with_its_title_on_a_new_default_calendar(dana, sam, work_blocks):
+    dana.update_settings(defaultCalendarId=dana.calendars["Work"].id)
+    dana.calendars["Work"].revoke_grant()
+    sam.add_text("Dentist Friday 3pm")
+
+    dana.update_settings(defaultCalendarId=dana.calendars["Family"].id)
+
+    assert dana.calendars["Family"].list_titles() == ["Dentist"]

@@ -62,8 +62,8 @@ class Connection:
     def create_event(self, content):
         return self.adapter.create_event(self.calendar_id, KEY, content)
 
-    def update_event(self, event_id, content):
-        self.adapter.update_event(self.calendar_id, event_id, content)
+    def update_event(self, event_id, content, **options):
+        self.adapter.update_event(self.calendar_id, event_id, content, **options)
 
     def read_event(self, event_id, window=MARCH, time_zone=NEW_YORK):
         return self.adapter.read_event(

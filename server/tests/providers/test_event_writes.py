@@ -188,3 +188,14 @@ def test_outlook_refusal_to_delete_from_a_read_only_calendar_is_an_error(outlook
 
     with pytest.raises(CalendarAccessError):
         outlook.adapter.delete_event(outlook.calendar_id, event_id)
+
+
+def test_update_leaves_the_fields_that_it_does_not_name(connection):
+    event_id = connection.create_event(
+        build_content(notes="Towel", reminder_minutes=(30,), is_private=True)
+    )
+
+    connection.update_event(event_id, build_content("2027-03-03T18:00"), field_names=["schedule"])
+
+    [event] = connection.list_stored_events()
+    assert (event.notes, event.reminder_minutes, event.is_private) == ("Towel", [30], True)

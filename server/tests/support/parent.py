@@ -42,6 +42,10 @@ class ConnectedCalendar:
         [event] = self.list_events()
         self.fake.move_event(self.provider_calendar_id, event.id, start, **fields)
 
+    def change_only_event(self, **fields):
+        [event] = self.list_events()
+        self.fake.change_event(self.provider_calendar_id, event.id, **fields)
+
     def delete_only_event(self, occurrence_date=None):
         [event] = self.list_events()
         self.fake.delete_event(self.provider_calendar_id, event.id, occurrence_date)

@@ -30,3 +30,9 @@ def test_invalid_setting_names_its_field(dana, changes):
     response = dana.send_request("PATCH", "/me", json=changes)
 
     assert (response.status_code, response.json()["fieldErrors"].keys()) == (422, changes.keys())
+
+
+def test_time_zone_list_has_no_legacy_alias(dana):
+    names = set(dana.fetch_json("GET", "/time-zones"))
+
+    assert names & {"Australia/Sydney", "Australia/NSW"} == {"Australia/Sydney"}

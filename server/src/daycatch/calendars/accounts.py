@@ -125,14 +125,31 @@ def store_calendar_list(
             publish_account_change(db, user.id)
         calendars.append(calendar)
     db.flush()
-    _remove_calendars(db, user, [item for item in account.calendars if item not in calendars])
+    for calendar in account.calendars:
+        if calendar not in calendars:
+            remove_calendar(db, user, calendar)
     return calendars
+
+
+def remove_calendar(
+    db: UnitOfWork, user: User, calendar: Calendar, successor_id: str | None = None
+) -> None:
+    """`successor_id` takes over as default, work calendar and partner target."""
+    if calendar.is_removed:
+        return
+    calendar.is_removed = True
+    clear_cache(db, calendar.id)
+    for field_name in _TARGET_FIELD_NAMES:
+        if getattr(user, field_name) == calendar.id:
+            setattr(user, field_name, successor_id)
+    publish_account_change(db, user.id)
 
 
 def remove_account(db: UnitOfWork, user: User, account: CalendarAccount) -> None:
     account.status = AccountStatus.REMOVED
     account.encrypted_refresh_token = account.encrypted_access_token = None
-    _remove_calendars(db, user, account.calendars)
+    for calendar in account.calendars:
+        remove_calendar(db, user, calendar)
     publish_account_change(db, user.id)
 
 
@@ -156,15 +173,3 @@ def revoke_grant(runtime: Runtime, db: UnitOfWork, account: CalendarAccount) -> 
 def publish_account_change(db: UnitOfWork, user_id: str) -> None:
     for topic in (Topic.ACCOUNTS, Topic.EVENTS, Topic.CAPTURES):
         db.publish_update(user_id, topic)
-
-
-def _remove_calendars(db: UnitOfWork, user: User, calendars: list[Calendar]) -> None:
-    for calendar in calendars:
-        if calendar.is_removed:
-            continue
-        calendar.is_removed = True
-        clear_cache(db, calendar.id)
-        for field_name in _TARGET_FIELD_NAMES:
-            if getattr(user, field_name) == calendar.id:
-                setattr(user, field_name, None)
-        publish_account_change(db, user.id)

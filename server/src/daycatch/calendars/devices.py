@@ -4,8 +4,10 @@ from daycatch.calendars.accounts import (
     activate_account,
     find_account,
     list_accounts,
+    remove_calendar,
     store_calendar_list,
 )
+from daycatch.calendars.freshness import MAX_VERIFIED_DEVICE_AGE
 from daycatch.calendars.models import AccountProvider, AccountStatus, CalendarAccount
 from daycatch.calendars.schemas import DeviceCalendarListRequest, DeviceCalendarRequest
 from daycatch.core.database import UnitOfWork
@@ -51,6 +53,7 @@ def store_device_calendars(
     for calendar, item in zip(store_calendar_list(db, user, account, listed), items, strict=True):
         calendar.source_name = item.source_name
         calendar.supports_private_events = item.supports_private_events
+    _replace_inactive_calendars(db, user, account)
     return account
 
 
@@ -96,3 +99,20 @@ def _update_changed_ids(account: CalendarAccount, items: list[DeviceCalendarRequ
         if calendar.provider_calendar_id not in listed_ids:
             key = (calendar.source_name or "", calendar.name)
             calendar.provider_calendar_id = new_ids.pop(key, calendar.provider_calendar_id)
+
+
+def _replace_inactive_calendars(db: UnitOfWork, user: User, account: CalendarAccount) -> None:
+    """Take over the calendars that `account` shares with an installation that has stopped syncing.
+
+    Event ids are local to a phone, so the other installation's outbox rows are not carried over.
+    """
+    successor_ids = {
+        (calendar.source_name, calendar.name): calendar.id
+        for calendar in account.calendars
+        if not calendar.is_removed
+    }
+    for other in list_accounts(db, user.id):
+        if other.is_device and other.connected_at < db.now - MAX_VERIFIED_DEVICE_AGE:
+            for calendar in other.calendars:
+                if successor_id := successor_ids.get((calendar.source_name, calendar.name)):
+                    remove_calendar(db, user, calendar, successor_id)

@@ -144,7 +144,7 @@ def build_schedule(
     if first_span is None:
         raise EmptySeriesError(f"rrule={series.rrule} has no occurrence")
 
-    last_requested_date = max([date.min, *requested_dates])
+    last_requested_date: date = max([date.min, *requested_dates])
     rule_dates = map(series.get_occurrence_date, series.iterate_occurrences())
     skipped_dates = requested_dates & set(
         takewhile(lambda day: day <= last_requested_date, rule_dates)
@@ -161,14 +161,27 @@ def move_schedule(schedule: Schedule, span: Span) -> Schedule:
     """Start `schedule` at `span`. A series on one weekday moves to the weekday of `span`."""
     recurrence = schedule.recurrence
     new_date = Schedule(span, schedule.time_zone).local_start.date()
-    weekday_shift = timedelta(0)
     if recurrence and len(recurrence.weekdays) == 1:
         recurrence = replace(recurrence, weekdays=(WEEKDAYS[new_date.weekday()],))
-        weekday_shift = timedelta(days=new_date.weekday() - schedule.local_start.weekday())
     elif recurrence and recurrence.week_ordinal and new_date != schedule.local_start.date():
         recurrence = replace(recurrence, week_ordinal=get_week_ordinal(new_date))
-    excluded_dates = [day + weekday_shift for day in schedule.excluded_dates]
+    excluded_dates = shift_excluded_dates(schedule, span)
     return build_schedule(span, schedule.time_zone, recurrence, excluded_dates)
+
+
+def shift_excluded_dates(schedule: Schedule, span: Span) -> list[date]:
+    """Return the excluded dates of `schedule` once it starts at `span`."""
+    shift = timedelta(0)
+    if schedule.recurrence and len(schedule.recurrence.weekdays) == 1:
+        new_date = Schedule(span, schedule.time_zone).local_start.date()
+        shift = compute_weekday_shift(schedule.local_start.date(), new_date)
+    return [day + shift for day in schedule.excluded_dates]
+
+
+def compute_weekday_shift(previous_date: date, new_date: date) -> timedelta:
+    """Return how far a weekly occurrence moves within its week. Sunday and Monday are adjacent."""
+    day_count = new_date.weekday() - previous_date.weekday()
+    return timedelta(days={-6: 1, 6: -1}.get(day_count, day_count))
 
 
 def _validate_day_of_month(recurrence: Recurrence, start: datetime) -> None:

@@ -9,6 +9,7 @@ from sqlalchemy import select
 from daycatch.core.database import UnitOfWork
 from daycatch.core.errors import InvalidStateError
 from daycatch.core.event_details import EventDetails
+from daycatch.core.recurrence import Recurrence
 from daycatch.core.schedule import Schedule
 from daycatch.events import outbox
 from daycatch.events.models import CreatedEvent, CreatedEventKind, EventState, ManagedEvent
@@ -17,6 +18,7 @@ from daycatch.events.queries import list_edited_occurrences
 from daycatch.events.service import EventOrigin, insert_managed_event
 
 ALL_KINDS = frozenset(CreatedEventKind)
+_INHERITED_FIELD_NAMES = ("title", "location", "notes", "reminder_minutes")
 
 
 def is_editable(event: ManagedEvent) -> bool:
@@ -49,6 +51,8 @@ def edit_event(
         exclude_occurrence(db, series, occurrence_date, ALL_KINDS)
     else:
         event.details = details
+        if previous.schedule.recurrence:
+            _update_edited_occurrences(db, event, previous)
         for row in _list_live_rows(event):
             outbox.update_row(db, row)
     if details.schedule != previous.schedule:
@@ -66,7 +70,7 @@ def delete_event(
 ) -> None:
     get_editable_details(event, occurrence_date)
     if CreatedEventKind.PARTNER_COPY in removed_kinds:
-        notify_partner(db, event, verb="removed")
+        notify_partner(db, event, verb="removed", occurrence_date=occurrence_date)
     if occurrence_date and event.rrule:
         exclude_occurrence(db, event, occurrence_date, removed_kinds)
         return
@@ -128,6 +132,36 @@ def split_occurrence(
     for row in series_rows:
         outbox.create_row(db, event, row.kind, row.user, row.calendar, series_row=row)
     return event
+
+
+def _update_edited_occurrences(
+    db: UnitOfWork, series: ManagedEvent, previous: EventDetails
+) -> None:
+    """Carry an edit of `series`, whose details were `previous`, over to its edited occurrences."""
+    recurrence, primary = series.schedule.recurrence, series.primary
+    for occurrence in list_edited_occurrences(db, series):
+        if recurrence is None or _is_after_last_date(occurrence, recurrence):
+            remove_event(db, occurrence, ALL_KINDS)
+            continue
+        inherited_values = {
+            name: getattr(series.details, name)
+            for name in _INHERITED_FIELD_NAMES
+            if getattr(occurrence.details, name) == getattr(previous, name)
+        }
+        occurrence.details = replace(occurrence.details, **inherited_values)
+        for row in _list_live_rows(occurrence):
+            outbox.update_row(db, row)
+        # The write can reset the exceptions of the series, so each becomes an event of its own.
+        if primary and occurrence.primary is None:
+            outbox.create_row(db, occurrence, primary.kind, primary.user, primary.calendar)
+    if primary:
+        primary.retained_dates = ()
+
+
+def _is_after_last_date(occurrence: ManagedEvent, recurrence: Recurrence) -> bool:
+    if occurrence.original_date is None or recurrence.until is None:
+        return False
+    return occurrence.original_date > recurrence.until
 
 
 def _list_live_rows(event: ManagedEvent) -> list[CreatedEvent]:

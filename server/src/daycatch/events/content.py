@@ -46,7 +46,7 @@ def build_content(row: CreatedEvent) -> EventContent:
 def _choose_privacy(row: CreatedEvent) -> WorkPrivacy | None:
     """A looser setting never reveals an event that was added under a stricter one."""
     calendar = row.calendar
-    is_at_work = calendar is not None and _is_seen_by_colleagues(calendar, row.user)
+    is_at_work = calendar is not None and is_seen_by_colleagues(calendar, row.user)
     if row.kind is CreatedEventKind.PRIMARY or not (row.privacy or is_at_work):
         return None
     modes = [row.user.work_privacy, row.privacy or WorkPrivacy.FULL]
@@ -56,7 +56,7 @@ def _choose_privacy(row: CreatedEvent) -> WorkPrivacy | None:
     return privacy
 
 
-def _is_seen_by_colleagues(calendar: Calendar, owner: User) -> bool:
+def is_seen_by_colleagues(calendar: Calendar, owner: User) -> bool:
     """True for the work calendar, and for a work account that is a target only as the fallback."""
     is_chosen = calendar.id in (owner.default_calendar_id, owner.partner_target_calendar_id)
     is_work_fallback = calendar.account.kind is AccountKind.WORK and not is_chosen

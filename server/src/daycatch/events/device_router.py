@@ -47,7 +47,7 @@ def upload_device_events(
 def claim_device_work(
     installation_id: str, db: DbSession, user: AuthenticatedUser
 ) -> schemas.DeviceWorkResponse:
-    """Returns each write and direct read that the phone owes, until it reports the result."""
+    """Returns each pending write and direct read, until the phone reports its result."""
     lock_user_and_partner(db, user.id)
     work = device_work.claim_device_work(db, get_device_account(db, user.id, installation_id))
     db.commit()

@@ -139,7 +139,14 @@ def _build_snapshot(
         return EventSnapshot(schedule=None, occurrences={})
     if written.recurrence is None:
         return EventSnapshot(Schedule(spans[0], written.time_zone), occurrences={})
-    rule = _infer_rule(written, spans, window)
+    has_exception = any(
+        item.original_start not in (None, item.to_span().start) for item in result.occurrences
+    )
+    rule = (
+        replace(written, excluded_dates=())
+        if has_exception
+        else _infer_rule(written, spans, window)
+    )
     occurrences = {
         written.to_local_time(item.original_start or item.to_span().start).date(): item.to_span()
         for item in result.occurrences

@@ -1,10 +1,11 @@
 """Follows what the user does to a primary event in the calendar app.
 
-A refresh only raises the suspicion. The change is taken from a direct read of the event.
+A refresh only requests a check. The change is taken from a direct read of the event.
 Callers hold the user lock.
 """
 
 from collections import defaultdict
+from collections.abc import Collection
 from dataclasses import replace
 from datetime import date, datetime, timedelta
 
@@ -37,8 +38,8 @@ def request_checks(
         if occurrence.span.overlaps(window):
             listed_spans[occurrence.idempotency_key].add(occurrence.span)
     for row in rows:
-        is_settled = row.is_desired and not row.is_pending
-        if row.kind is not CreatedEventKind.PRIMARY or not is_settled:
+        is_applied = row.is_desired and not row.is_pending
+        if row.kind is not CreatedEventKind.PRIMARY or not is_applied:
             continue
         if listed_spans[row.idempotency_key] != _list_expected_spans(db, row, window):
             row.needs_check = True
@@ -54,7 +55,7 @@ def apply_snapshot(
         return
     row.needs_check = False
     if version == row.version and not row.is_pending and snapshot.schedule:
-        _follow_schedule(db, row.managed_event, snapshot.schedule)
+        _follow_schedule(db, row.managed_event, snapshot.schedule, snapshot.occurrences)
         if snapshot.schedule.recurrence:
             _follow_occurrences(db, row.managed_event, snapshot.schedule, snapshot.occurrences)
         # The primary calendar already holds all of this.
@@ -87,10 +88,21 @@ def _mark_deleted(db: UnitOfWork, event: ManagedEvent) -> None:
     offer_removal(db, event, occurrence_date=None, expires_at=event.series_end)
 
 
-def _follow_schedule(db: UnitOfWork, event: ManagedEvent, schedule: Schedule) -> None:
+def _follow_schedule(
+    db: UnitOfWork, event: ManagedEvent, schedule: Schedule, listed_dates: Collection[date] = ()
+) -> None:
+    """`listed_dates` are the dates that the calendar has, since a move can reset exceptions."""
     if (schedule.span, schedule.recurrence) == (event.schedule.span, event.schedule.recurrence):
         return
-    event.schedule = replace(schedule, excluded_dates=event.excluded_dates)
+    moved_events = _list_externally_moved_occurrences(db, event)
+    moved_dates = {moved_event.original_date for moved_event in moved_events}
+    excluded_dates = [
+        day for day in event.excluded_dates if day in moved_dates or day not in listed_dates
+    ]
+    event.schedule = replace(schedule, excluded_dates=tuple(excluded_dates))
+    for moved_event in moved_events:
+        if moved_event.end > db.now and moved_event.original_date not in listed_dates:
+            changes.remove_event(db, moved_event, changes.ALL_KINDS)
     for row in event.secondaries:
         outbox.update_row(db, row)
     notify_partner(db, event, verb="moved")
@@ -111,6 +123,7 @@ def _follow_occurrences(
             _follow_schedule(db, moved_events[day], Schedule(actual_span, series.time_zone))
         elif day in moved_events:
             _mark_deleted(db, moved_events[day])
+            changes.exclude_occurrence(db, series, day, changes.ALL_KINDS)
         elif day in series.excluded_dates or actual_span == expected_span:
             continue
         elif actual_span:

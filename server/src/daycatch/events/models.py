@@ -120,9 +120,12 @@ class CreatedEvent(EventDetailsColumns, LeaseColumns, Base):
     desired_state: Mapped[DesiredState]
     version: Mapped[int]
     applied_version: Mapped[int]
+    # The `EventContent` fields that a pending update writes. The others may have been edited in
+    # the calendar app.
+    changed_field_names: Mapped[list[str]]
     # True once a write may have reached the calendar.
     was_attempted: Mapped[bool] = mapped_column(default=False)
-    # True when a refresh disagreed with the row, until a direct read settles it.
+    # True when a refresh disagreed with the row, until a direct read completes.
     needs_check: Mapped[bool] = mapped_column(default=False)
     error_code: Mapped[WriteErrorCode | None]
     created_at: Mapped[datetime]

@@ -17,11 +17,11 @@ from daycatch.events.models import (
     ManagedEvent,
     WriteErrorCode,
 )
-from daycatch.providers.protocol import ProviderOccurrence
+from daycatch.providers.protocol import CONTENT_FIELD_NAMES, ProviderOccurrence
 from daycatch.users.models import User
 
 # About a minute of backoff. After that the user is told, and only background retries continue.
-SILENT_ATTEMPT_COUNT = 7
+UNREPORTED_ATTEMPT_COUNT = 7
 MAX_ATTEMPT_COUNT = 100
 MAX_RETRY_DELAY_SECONDS = 3600
 CACHED_SERIES_DURATION = timedelta(days=366)
@@ -51,6 +51,7 @@ def create_row(
         desired_state=DesiredState.PRESENT,
         version=1,
         applied_version=0,
+        changed_field_names=[],
         created_at=db.now,
     )
     with db.no_autoflush:
@@ -60,10 +61,20 @@ def create_row(
 
 
 def update_row(db: UnitOfWork, row: CreatedEvent) -> None:
-    """Request a write if the row's content no longer follows from its managed event."""
-    previous_content = build_content(row)
+    """Request a write of the fields that no longer follow from the row's managed event."""
+    previous_content, previous_privacy = build_content(row), row.privacy
     derive_content(row)
-    if build_content(row) != previous_content:
+    content = build_content(row)
+    # A stricter mode also clears what was added in the calendar app.
+    field_names = {
+        name
+        for name in CONTENT_FIELD_NAMES
+        if row.privacy is not previous_privacy
+        or getattr(content, name) != getattr(previous_content, name)
+    }
+    if field_names:
+        unwritten_names = row.changed_field_names if row.is_pending else []
+        row.changed_field_names = sorted(field_names.union(unwritten_names))
         row.version += 1
         retry_row(db, row)
     db.publish_update(row.user_id, Topic.EVENTS)
@@ -131,7 +142,7 @@ def fail_write(
 ) -> None:
     event = row.managed_event
     is_transient = code is WriteErrorCode.PROVIDER_UNAVAILABLE
-    if row.is_pending and (not is_transient or row.attempt_count >= SILENT_ATTEMPT_COUNT):
+    if row.is_pending and (not is_transient or row.attempt_count >= UNREPORTED_ATTEMPT_COUNT):
         if row.kind is CreatedEventKind.PRIMARY and event.state is EventState.PENDING:
             _abandon_event(db, event, code)
             return
@@ -184,4 +195,5 @@ def _publish_row_change(db: UnitOfWork, row: CreatedEvent) -> None:
     event = row.managed_event
     db.publish_update(row.user_id, Topic.EVENTS)
     db.publish_update(event.user_id, Topic.EVENTS)
-    db.publish_update(event.user_id, Topic.CAPTURES, event.capture_id)
+    # A later version may come from a proposal in any capture.
+    db.publish_update(event.user_id, Topic.CAPTURES, event.capture_id if row.version == 1 else None)

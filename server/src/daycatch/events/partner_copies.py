@@ -1,9 +1,12 @@
-"""The life of partner copies beyond their writes. Callers that change rows hold the user lock."""
+"""Listing, detaching and announcing partner copies. Callers that change rows hold the user lock."""
+
+from datetime import date
 
 from sqlalchemy import select, update
 
 from daycatch.core.database import UnitOfWork
 from daycatch.events.models import CreatedEvent, CreatedEventKind, ManagedEvent
+from daycatch.notifications.formatting import format_date, format_start
 from daycatch.notifications.service import notify_user
 from daycatch.senders.push import PushMessage
 from daycatch.users.models import User
@@ -32,13 +35,27 @@ def detach_partner_copies(db: UnitOfWork, user: User) -> None:
     )
 
 
-def notify_partner(db: UnitOfWork, event: ManagedEvent, *, verb: str) -> None:
+def notify_partner(
+    db: UnitOfWork, event: ManagedEvent, *, verb: str, occurrence_date: date | None = None
+) -> None:
     for row in event.secondaries:
         if row.kind is CreatedEventKind.PARTNER_COPY:
             message = PushMessage(
                 title=f"{event.user.first_name} {verb} {event.title}",
-                body="Open Daycatch to see what’s coming up.",
+                body=_describe_change(event, verb, occurrence_date, row.user.time_zone),
                 data={"screen": "upcoming"},
                 collapse_id=event.id,
             )
             notify_user(db, row.user, message)
+
+
+def _describe_change(
+    event: ManagedEvent, verb: str, occurrence_date: date | None, time_zone: str
+) -> str:
+    if verb == "moved" and event.rrule is None:
+        return f"Now {format_start(event.schedule.span, time_zone)}."
+    if event.series_id:
+        occurrence_date = event.schedule.local_start.date()
+    if occurrence_date:
+        return f"Only the one on {format_date(occurrence_date)}."
+    return "Open Daycatch to see what’s coming up."

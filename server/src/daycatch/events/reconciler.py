@@ -15,7 +15,12 @@ from daycatch.events.content import build_content
 from daycatch.events.models import CreatedEvent, ManagedEvent, WriteErrorCode
 from daycatch.events.queries import select_rows
 from daycatch.providers import errors
-from daycatch.providers.protocol import CalendarProvider, EventContent, EventSnapshot
+from daycatch.providers.protocol import (
+    CONTENT_FIELD_NAMES,
+    CalendarProvider,
+    EventContent,
+    EventSnapshot,
+)
 from daycatch.runtime import Runtime
 from daycatch.users.service import lock_user_and_partner
 
@@ -39,6 +44,7 @@ class Claim:
     idempotency_key: str
     was_attempted: bool
     content: EventContent | None
+    changed_field_names: list[str]
     time_zone: str
 
 
@@ -103,6 +109,7 @@ def _claim_row(runtime: Runtime, db: UnitOfWork, row: CreatedEvent) -> Claim | N
         idempotency_key=row.idempotency_key,
         was_attempted=row.was_attempted,
         content=build_content(row) if row.is_desired else None,
+        changed_field_names=row.changed_field_names,
         time_zone=row.time_zone,
     )
     if calendar.needs_reauth:
@@ -140,7 +147,9 @@ def _write_event(claim: Claim) -> list[str]:
         return []
     if event_id is None:
         return [provider.create_event(calendar_id, claim.idempotency_key, claim.content)]
-    provider.update_event(calendar_id, event_id, claim.content)
+    # A create with an unknown outcome may be incomplete.
+    field_names = claim.changed_field_names if claim.event_id else CONTENT_FIELD_NAMES
+    provider.update_event(calendar_id, event_id, claim.content, field_names)
     return [event_id]
 
 

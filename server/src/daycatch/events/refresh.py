@@ -15,8 +15,8 @@ from daycatch.calendars.targets import load_calendars
 from daycatch.core.database import UnitOfWork
 from daycatch.core.messages import TaskName, Topic
 from daycatch.core.schedule import Span
-from daycatch.events.external_changes import request_checks
-from daycatch.events.models import CreatedEvent
+from daycatch.events.external_changes import apply_snapshot, get_check_window, request_checks
+from daycatch.events.models import CreatedEvent, ManagedEvent
 from daycatch.events.queries import select_rows
 from daycatch.providers.errors import CalendarAccessError, GrantRevokedError, ProviderError
 from daycatch.providers.protocol import ProviderOccurrence
@@ -74,6 +74,32 @@ def refresh_calendars(
             db.publish_update(user_id, Topic.EVENTS)
         calendar.refresh_failed_at = db.now if calendar in failed_calendars else None
     db.commit()
+
+
+def refresh_series(runtime: Runtime, db: UnitOfWork, event: ManagedEvent) -> None:
+    """Read a series before a change to it, since writing its times resets its exceptions.
+
+    A failed read changes nothing. Commits, so the caller must hold no lock.
+    """
+    row = event.primary
+    if row is None or row.rrule is None or row.is_pending or not row.is_desired:
+        return
+    if row.calendar is None or row.calendar.is_removed or not row.calendar.is_server_readable:
+        return
+    version = row.version
+    read = partial(
+        open_provider(runtime, row.calendar.account).read_event,
+        row.calendar.provider_calendar_id,
+        row.provider_event_ids[0],
+        window=get_check_window(db.now),
+        time_zone=row.time_zone,
+    )
+    db.commit()
+    [result] = run_reads([read])
+    if not isinstance(result, ProviderError):
+        lock_user_and_partner(db, event.user_id)
+        apply_snapshot(db, row, version, result)
+        db.commit()
 
 
 def list_rows_in_windows(db: UnitOfWork, user_id: str, windows: list[Span]) -> list[CreatedEvent]:

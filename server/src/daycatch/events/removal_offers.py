@@ -33,7 +33,7 @@ def list_open_offers(db: UnitOfWork, user_id: str) -> list[RemovalOffer]:
         .options(joinedload(RemovalOffer.managed_event).selectinload(ManagedEvent.created_events))
         .order_by(RemovalOffer.expires_at)
     )
-    return [offer for offer in db.scalars(statement) if offer.managed_event.secondaries]
+    return [offer for offer in db.scalars(statement) if _has_remaining_event(offer)]
 
 
 def answer_offer(db: UnitOfWork, user_id: str, offer_id: str, *, is_accepted: bool) -> None:
@@ -43,10 +43,17 @@ def answer_offer(db: UnitOfWork, user_id: str, offer_id: str, *, is_accepted: bo
         raise NotFoundError(f"offer_id does not exist for user_id={user_id}")
     event = offer.managed_event
     if is_accepted:
-        notify_partner(db, event, verb="removed")
+        notify_partner(db, event, verb="removed", occurrence_date=offer.occurrence_date)
         if offer.occurrence_date:
             changes.exclude_occurrence(db, event, offer.occurrence_date, changes.ALL_KINDS)
         else:
             changes.remove_event(db, event, changes.ALL_KINDS)
     db.delete(offer)
     db.publish_update(user_id, Topic.EVENTS)
+
+
+def _has_remaining_event(offer: RemovalOffer) -> bool:
+    return any(
+        offer.occurrence_date is None or row.schedule.find_occurrence(offer.occurrence_date)
+        for row in offer.managed_event.secondaries
+    )

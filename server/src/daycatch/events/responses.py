@@ -47,7 +47,7 @@ def get_write_status(row: CreatedEvent, viewer_id: str) -> WriteStatus:
 def build_writes_response(event: ManagedEvent) -> schemas.EventWritesResponse:
     response = schemas.EventWritesResponse(primary=None, work_block=None, partner_copy=None)
     for row in event.created_events:
-        if row.is_detached or not (row.is_desired or row.error_code):
+        if row.is_detached or not (row.is_desired or row.is_pending):
             continue
         status = get_write_status(row, event.user_id)
         if row.kind is CreatedEventKind.PARTNER_COPY:

@@ -16,7 +16,7 @@ from daycatch.events import changes, removal_offers, responses, schemas
 from daycatch.events.date_range import DateRange, build_date_range
 from daycatch.events.models import CreatedEventKind
 from daycatch.events.queries import get_managed_event
-from daycatch.events.refresh import refresh_calendars
+from daycatch.events.refresh import refresh_calendars, refresh_series
 from daycatch.events.service import retry_pending_writes
 from daycatch.events.timeline import TimelineEntry, load_timeline
 from daycatch.users.service import lock_user_and_partner
@@ -84,11 +84,16 @@ def get_event(
 
 @router.patch("/events/{event_id}")
 def update_event(
-    event_id: str, body: schemas.ManagedEventChanges, db: DbSession, user: AuthenticatedUser
+    event_id: str,
+    body: schemas.ManagedEventChanges,
+    db: DbSession,
+    runtime: AppRuntime,
+    user: AuthenticatedUser,
 ) -> schemas.ManagedEventResponse:
     """The block and the copy follow. An edited occurrence comes back as an event of its own."""
     if body.occurrence_date and body.recurrence:
         raise InvalidFieldError("recurrence", "Change the repeat for the whole series instead.")
+    refresh_series(runtime, db, get_managed_event(db, user.id, event_id))
     lock_user_and_partner(db, user.id)
     event = get_managed_event(db, user.id, event_id)
     details = body.apply_to_details(changes.get_editable_details(event, body.occurrence_date))
@@ -101,6 +106,7 @@ def update_event(
 def delete_event(
     event_id: str,
     db: DbSession,
+    runtime: AppRuntime,
     user: AuthenticatedUser,
     occurrence_date: Annotated[SupportedDate | None, Query(alias="occurrenceDate")] = None,
     remove_work_block: Annotated[bool, Query(alias="removeWorkBlock")] = False,
@@ -111,6 +117,8 @@ def delete_event(
         removed_kinds.add(CreatedEventKind.WORK_BLOCK)
     if remove_partner_copy:
         removed_kinds.add(CreatedEventKind.PARTNER_COPY)
+    if occurrence_date:
+        refresh_series(runtime, db, get_managed_event(db, user.id, event_id))
     lock_user_and_partner(db, user.id)
     event = get_managed_event(db, user.id, event_id)
     changes.delete_event(db, event, occurrence_date, removed_kinds)

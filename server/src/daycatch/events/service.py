@@ -107,6 +107,7 @@ def retry_pending_writes(db: UnitOfWork, event: ManagedEvent) -> None:
 
 def _redirect_copy(db: UnitOfWork, row: CreatedEvent, target: Calendar | None) -> None:
     row.calendar = target
+    row.privacy = None
     derive_content(row)
     if _holds_primary_event(target, row.managed_event):
         outbox.remove_row(db, row)

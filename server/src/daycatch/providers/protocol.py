@@ -1,6 +1,7 @@
 """The interface of a calendar account, independent of its provider."""
 
-from dataclasses import dataclass
+from collections.abc import Collection
+from dataclasses import dataclass, fields
 from datetime import date
 from enum import StrEnum
 from typing import Protocol
@@ -58,6 +59,9 @@ class EventContent:
     is_private: bool = False
 
 
+CONTENT_FIELD_NAMES = tuple(field.name for field in fields(EventContent))
+
+
 @dataclass(frozen=True)
 class EventSnapshot:
     """The result of reading one event directly.
@@ -102,8 +106,17 @@ class CalendarProvider(Protocol):
         event exists.
         """
 
-    def update_event(self, calendar_id: str, event_id: str, content: EventContent) -> None:
-        """Make the event match `content`. Raises `EventDeletedError` instead of restoring it."""
+    def update_event(
+        self,
+        calendar_id: str,
+        event_id: str,
+        content: EventContent,
+        field_names: Collection[str] = CONTENT_FIELD_NAMES,
+    ) -> None:
+        """Write `field_names` of `content`, and leave the event's other fields as they are.
+
+        Raises `EventDeletedError` instead of restoring a deleted event.
+        """
 
     def delete_event(self, calendar_id: str, event_id: str) -> None:
         """Delete the event or series. An event that is already deleted is not an error."""

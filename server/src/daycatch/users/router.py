@@ -3,19 +3,16 @@ from fastapi import APIRouter
 from daycatch.auth.dependencies import AuthenticatedUser
 from daycatch.calendars.targets import load_calendars
 from daycatch.core.database import UnitOfWork
-from daycatch.core.schemas import list_time_zones
 from daycatch.dependencies import DbSession
-from daycatch.events.service import apply_privacy_settings
+from daycatch.events.service import apply_privacy_settings, update_pending_writes
 from daycatch.users.models import User
 from daycatch.users.schemas import UserChanges, UserResponse
 from daycatch.users.service import find_partner, lock_user_and_partner
+from daycatch.users.time_zones import list_current_time_zones
 
 router = APIRouter(tags=["users"])
 
 _PRIVACY_FIELD_NAMES = {"work_calendar_id", "work_privacy", "generic_title"}
-_TIME_ZONE_REGIONS = (
-    "Africa/", "America/", "Asia/", "Atlantic/", "Australia/", "Europe/", "Indian/", "Pacific/",
-)  # fmt: skip
 
 
 @router.get("/me")
@@ -33,6 +30,8 @@ def update_me(body: UserChanges, db: DbSession, user: AuthenticatedUser) -> User
         setattr(user, field_name, value)
     if "work_calendar_id" in body.model_fields_set:
         user.work_calendar_id = body.work_calendar_id
+    if body.default_calendar_id:
+        update_pending_writes(db, user)
     if body.model_fields_set & _PRIVACY_FIELD_NAMES:
         apply_privacy_settings(db, user)
     db.commit()
@@ -42,7 +41,7 @@ def update_me(body: UserChanges, db: DbSession, user: AuthenticatedUser) -> User
 @router.get("/time-zones")
 def get_time_zones(_user: AuthenticatedUser) -> list[str]:
     """The IANA names of the form Region/City, for the time zone picker."""
-    return sorted(name for name in list_time_zones() if name.startswith(_TIME_ZONE_REGIONS))
+    return list_current_time_zones()
 
 
 def build_user_response(db: UnitOfWork, user: User) -> UserResponse:

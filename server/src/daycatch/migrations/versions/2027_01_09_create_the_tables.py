@@ -4,7 +4,7 @@ import sqlalchemy as sa
 from alembic import op
 from sqlalchemy.dialects import mysql
 
-revision = "c1b50ee58237"
+revision = "ffc6c12256ae"
 down_revision = None
 
 
@@ -746,6 +746,7 @@ def upgrade() -> None:
         ),
         sa.Column("version", sa.Integer(), nullable=False),
         sa.Column("applied_version", sa.Integer(), nullable=False),
+        sa.Column("changed_field_names", sa.JSON(), nullable=False),
         sa.Column("was_attempted", sa.Boolean(), nullable=False),
         sa.Column("needs_check", sa.Boolean(), nullable=False),
         sa.Column(

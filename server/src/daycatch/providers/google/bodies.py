@@ -2,13 +2,14 @@
 
 import html
 import re
+from collections.abc import Collection
 from dataclasses import replace
 from datetime import datetime
 
 from daycatch.core.schedule import Schedule
 from daycatch.providers.google.resources import KEY_PROPERTY, Event
 from daycatch.providers.http import JsonObject
-from daycatch.providers.protocol import EventContent
+from daycatch.providers.protocol import CONTENT_FIELD_NAMES, EventContent
 
 MAX_DESCRIPTION_LENGTH = 8192
 
@@ -21,14 +22,18 @@ def build_insert_body(idempotency_key: str, content: EventContent) -> JsonObject
         "extendedProperties": {"private": {KEY_PROPERTY: idempotency_key}},
         "recurrence": _build_recurrence_lines(content.schedule),
         **_build_times(content.schedule),
-        **_build_details(content),
+        **_build_details(content, CONTENT_FIELD_NAMES),
     }
 
 
-def build_patch_body(stored_event: Event, content: EventContent) -> JsonObject:
+def build_patch_body(
+    stored_event: Event, content: EventContent, field_names: Collection[str]
+) -> JsonObject:
     """Omit unchanged times and rules, since writing them can reset the exceptions of a series."""
     schedule = content.schedule
-    body = _build_details(content)
+    body = _build_details(content, field_names)
+    if "schedule" not in field_names:
+        return body
     if stored_event.to_schedule(schedule.time_zone) != replace(schedule, excluded_dates=()):
         body |= _build_times(schedule)
     recurrence_lines = _build_recurrence_lines(schedule)
@@ -37,19 +42,25 @@ def build_patch_body(stored_event: Event, content: EventContent) -> JsonObject:
     return body
 
 
-def _build_details(content: EventContent) -> JsonObject:
-    reminder_minutes = sorted(set(content.reminder_minutes or ()))
-    return {
-        "summary": content.title,
-        "location": content.location or "",
-        "description": _format_description(content.notes or ""),
-        "transparency": "opaque" if content.is_busy else "transparent",
-        "visibility": "private" if content.is_private else "default",
-        "reminders": {
+def _build_details(content: EventContent, field_names: Collection[str]) -> JsonObject:
+    body: JsonObject = {}
+    if "title" in field_names:
+        body["summary"] = content.title
+    if "location" in field_names:
+        body["location"] = content.location or ""
+    if "notes" in field_names:
+        body["description"] = _format_description(content.notes or "")
+    if "is_busy" in field_names:
+        body["transparency"] = "opaque" if content.is_busy else "transparent"
+    if "is_private" in field_names:
+        body["visibility"] = "private" if content.is_private else "default"
+    if "reminder_minutes" in field_names:
+        reminder_minutes = sorted(set(content.reminder_minutes or ()))
+        body["reminders"] = {
             "useDefault": content.reminder_minutes is None,
             "overrides": [{"method": "popup", "minutes": minutes} for minutes in reminder_minutes],
-        },
-    }
+        }
+    return body
 
 
 def _format_description(notes: str) -> str:

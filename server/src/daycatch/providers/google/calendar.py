@@ -1,6 +1,6 @@
 """`CalendarProvider` for Google Calendar v3. An event's id is its idempotency key."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 from contextlib import suppress
 
 import httpx2
@@ -13,6 +13,7 @@ from daycatch.providers.google.errors import DuplicateEventIdError, classify_err
 from daycatch.providers.google.resources import CalendarListEntry, Event, ItemT, Page
 from daycatch.providers.http import ApiClient, Query, ResourceNotFoundError
 from daycatch.providers.protocol import (
+    CONTENT_FIELD_NAMES,
     EventContent,
     EventSnapshot,
     ProviderCalendar,
@@ -90,11 +91,18 @@ class GoogleCalendarProvider:
             self.update_event(calendar_id, idempotency_key, content)
         return idempotency_key
 
-    def update_event(self, calendar_id: str, event_id: str, content: EventContent) -> None:
-        body = bodies.build_patch_body(self._fetch_event(calendar_id, event_id), content)
+    def update_event(
+        self,
+        calendar_id: str,
+        event_id: str,
+        content: EventContent,
+        field_names: Collection[str] = CONTENT_FIELD_NAMES,
+    ) -> None:
+        stored_event = self._fetch_event(calendar_id, event_id)
+        body = bodies.build_patch_body(stored_event, content, field_names)
         url = self._build_events_url(calendar_id, event_id, fields="id")
         self._api.send_request("PATCH", url, body)
-        if content.schedule.excluded_dates:
+        if "schedule" in field_names and content.schedule.excluded_dates:
             self._delete_excluded_exceptions(calendar_id, event_id, content.schedule)
 
     def delete_event(self, calendar_id: str, event_id: str) -> None:

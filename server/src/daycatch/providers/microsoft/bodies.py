@@ -1,5 +1,6 @@
 """The request bodies that write an event to Microsoft Graph."""
 
+from collections.abc import Collection
 from dataclasses import replace
 
 from dateutil.tz import datetime_ambiguous
@@ -10,7 +11,7 @@ from daycatch.providers.http import JsonObject
 from daycatch.providers.microsoft.recurrence import build_patterned_recurrence
 from daycatch.providers.microsoft.resources import EXCLUDED_DATES_PROPERTY, KEY_PROPERTY, Event
 from daycatch.providers.microsoft.time_zones import find_windows_zone
-from daycatch.providers.protocol import EventContent
+from daycatch.providers.protocol import CONTENT_FIELD_NAMES, EventContent
 
 # Outlook's initial setting. Graph does not expose a mailbox's own default.
 DEFAULT_REMINDER_MINUTES = 15
@@ -25,21 +26,25 @@ def build_create_body(idempotency_key: str, content: EventContent) -> JsonObject
         "transactionId": idempotency_key,
         "singleValueExtendedProperties": properties,
         **_build_schedule_fields(content.schedule),
-        **_build_details(content),
+        **_build_details(content, CONTENT_FIELD_NAMES),
     }
 
 
-def build_patch_bodies(stored_event: Event, content: EventContent) -> list[JsonObject]:
+def build_patch_bodies(
+    stored_event: Event, content: EventContent, field_names: Collection[str]
+) -> list[JsonObject]:
     """Return the PATCH bodies to send, in order.
 
     Writing the schedule resets the exceptions of a series, so an unchanged one is omitted.
     Graph cannot restore one occurrence: if Daycatch no longer excludes a date, a first PATCH
     removes the recurrence and the second writes it again.
     """
+    body = _build_details(content, field_names)
+    if "schedule" not in field_names:
+        return [body]
     schedule = content.schedule
     stored_dates = set((stored_event.find_property(EXCLUDED_DATES_PROPERTY) or "").split())
     excluded_dates = {day.isoformat() for day in schedule.excluded_dates}
-    body = _build_details(content)
     if stored_dates != excluded_dates:
         body["singleValueExtendedProperties"] = [_build_excluded_dates_property(schedule)]
     if stored_dates - excluded_dates:
@@ -55,17 +60,24 @@ def _build_excluded_dates_property(schedule: Schedule) -> JsonObject:
     return {"id": EXCLUDED_DATES_PROPERTY, "value": value}
 
 
-def _build_details(content: EventContent) -> JsonObject:
-    return {
-        "subject": content.title,
-        "body": {"contentType": "text", "content": content.notes or ""},
-        "location": {"displayName": content.location or ""},
-        "showAs": "busy" if content.is_busy else "free",
-        "sensitivity": "private" if content.is_private else "normal",
-        "isReminderOn": content.reminder_minutes is None or len(content.reminder_minutes) > 0,
+def _build_details(content: EventContent, field_names: Collection[str]) -> JsonObject:
+    body: JsonObject = {}
+    if "title" in field_names:
+        body["subject"] = content.title
+    if "location" in field_names:
+        body["location"] = {"displayName": content.location or ""}
+    if "notes" in field_names:
+        body["body"] = {"contentType": "text", "content": content.notes or ""}
+    if "is_busy" in field_names:
+        body["showAs"] = "busy" if content.is_busy else "free"
+    if "is_private" in field_names:
+        body["sensitivity"] = "private" if content.is_private else "normal"
+    if "reminder_minutes" in field_names:
+        reminder_minutes = content.reminder_minutes
+        body["isReminderOn"] = reminder_minutes is None or len(reminder_minutes) > 0
         # Outlook stores one reminder per event.
-        "reminderMinutesBeforeStart": min(content.reminder_minutes or [DEFAULT_REMINDER_MINUTES]),
-    }
+        body["reminderMinutesBeforeStart"] = min(reminder_minutes or [DEFAULT_REMINDER_MINUTES])
+    return body
 
 
 def _build_schedule_fields(schedule: Schedule) -> JsonObject:

@@ -1,6 +1,6 @@
 """`CalendarProvider` for Outlook calendars, through Microsoft Graph v1.0."""
 
-from collections.abc import Iterator
+from collections.abc import Collection, Iterator
 
 import httpx2
 
@@ -21,6 +21,7 @@ from daycatch.providers.microsoft.errors import (
 )
 from daycatch.providers.microsoft.resources import Calendar, Entity, Event, ItemT, Page
 from daycatch.providers.protocol import (
+    CONTENT_FIELD_NAMES,
     EventContent,
     EventSnapshot,
     ProviderCalendar,
@@ -110,10 +111,18 @@ class MicrosoftCalendarProvider:
         self._delete_excluded_occurrences(calendar_id, event_id, content.schedule)
         return event_id
 
-    def update_event(self, calendar_id: str, event_id: str, content: EventContent) -> None:
-        for body in bodies.build_patch_bodies(self._fetch_event(calendar_id, event_id), content):
+    def update_event(
+        self,
+        calendar_id: str,
+        event_id: str,
+        content: EventContent,
+        field_names: Collection[str] = CONTENT_FIELD_NAMES,
+    ) -> None:
+        stored_event = self._fetch_event(calendar_id, event_id)
+        for body in bodies.build_patch_bodies(stored_event, content, field_names):
             self._api.send_request("PATCH", self._build_url(calendar_id, "events", event_id), body)
-        self._delete_excluded_occurrences(calendar_id, event_id, content.schedule)
+        if "schedule" in field_names:
+            self._delete_excluded_occurrences(calendar_id, event_id, content.schedule)
 
     def delete_event(self, calendar_id: str, event_id: str) -> None:
         try:
