@@ -84,3 +84,21 @@ def test_next_newsletter_adds_only_what_is_new(dana):
 
     assert len(dana.calendars["Family"].list_events()) == 4
     assert dana.list_push_titles()[-1] == "1 event added"
+
+
+def test_share_is_not_added_unseen_to_a_work_account_that_is_only_the_fallback(dana):
+    dana.run_action("DELETE", f"/accounts/{dana.calendars['Family'].account_id}")
+
+    assert dana.share_text("Therapy Friday 3pm")["status"] == "review"
+
+
+def test_share_is_added_to_a_work_account_that_is_the_chosen_default(dana):
+    dana.update_settings(defaultCalendarId=dana.calendars["Work"].id)
+
+    assert dana.share_text("Dentist Friday 3pm")["status"] == "added"
+
+
+def test_push_for_one_event_gives_its_time(dana):
+    dana.share_text("Dentist Friday 3:30pm")
+
+    assert dana.list_pushes()[0]["body"] == "Dentist, Fri, Jan 15 at 3:30 PM"

@@ -50,3 +50,13 @@ def test_stored_photo_has_no_location(dana):
 
     stored_photo = dana.send_request("GET", f"/captures/{capture['id']}/files/0").content
     assert not Image.open(BytesIO(stored_photo)).getexif()
+
+
+def test_converted_photo_is_served_with_its_new_media_type(dana):
+    photo = BytesIO()
+    Image.new("RGB", (64, 64), "white").save(photo, "WEBP")
+
+    capture = dana.submit_capture(source="photo", files=[photo.getvalue()])
+
+    response = dana.send_request("GET", f"/captures/{capture['id']}/files/0")
+    assert response.headers["Content-Type"] == "image/jpeg"

@@ -1,3 +1,7 @@
+import pytest
+
+from tests.support.parent import build_span
+
 SERIES_TEXT = "Swim practice every Tuesday at 5pm until Jan 19"
 MOVE_TEXT = "Tuesday's practice is moved to Wednesday at 6"
 ORIGINAL_STARTS = ["2027-01-12T17:00", "2027-01-19T17:00"]
@@ -111,3 +115,137 @@ def test_new_exception_in_a_calendar_file_removes_its_occurrence(dana):
     answer_only_proposal(dana, capture, accept=True)
 
     assert dana.calendars["Family"].list_starts() == ["2027-01-16T10:00", "2027-01-30T10:00"]
+
+
+def test_updated_calendar_file_does_not_restore_a_deleted_occurrence(dana):
+    capture = share_calendar_file(dana, "DTSTART:20270116T100000", "RRULE:FREQ=WEEKLY;COUNT=3")
+    event_path = f"/events/{capture['drafts'][0]['managedEventId']}"
+    dana.run_action("DELETE", event_path, params={"occurrenceDate": "2027-01-23"})
+
+    capture = share_calendar_file(dana, "DTSTART:20270116T110000", "RRULE:FREQ=WEEKLY;COUNT=3")
+    answer_only_proposal(dana, capture, accept=True)
+
+    assert dana.calendars["Family"].list_starts() == ["2027-01-16T11:00", "2027-01-30T11:00"]
+
+
+def test_recurring_move_changes_every_remaining_occurrence(dana):
+    dana.add_text(SERIES_TEXT)
+
+    capture = dana.share_text("Swim practice moves to Wednesdays at 6pm")
+    answer_only_proposal(dana, capture, accept=True)
+
+    assert dana.calendars["Family"].list_starts() == ["2027-01-13T18:00", "2027-01-20T18:00"]
+
+
+def test_recurring_move_that_starts_in_a_later_week_is_an_ordinary_draft(dana):
+    dana.add_text("Swim practice every Tuesday at 5pm")
+
+    capture = dana.share_text("Swim practice moves to Wednesdays at 6pm starting March 3")
+
+    assert (capture["proposals"], capture["draftCount"]) == ([], 1)
+
+
+def test_move_without_a_former_date_is_proposed_for_each_candidate(dana):
+    dana.add_text("Mia dentist Thursday 3pm\nTheo dentist Friday 3pm")
+
+    capture = dana.share_text("Dentist moved to January 22")
+
+    assert [item["title"] for item in capture["proposals"]] == ["Mia dentist", "Theo dentist"]
+
+
+def test_shared_move_without_a_match_is_not_added_unseen(dana):
+    dana.calendars["Family"].add_event("Dentist", "2027-01-15T15:00")
+
+    assert dana.share_text("Dentist moved to January 22 at 3pm")["status"] == "review"
+
+
+def test_move_that_the_partner_has_added_leaves_one_event(dana, sam, partner_link):
+    dana.add_text("Dentist Friday 3pm")
+    sam.add_text("Dentist moved to January 22 at 3pm")
+
+    answer_only_proposal(dana, dana.share_text("Dentist moved to January 22 at 3pm"), accept=True)
+
+    assert dana.calendars["Family"].list_starts() == ["2027-01-22T15:00"]
+    assert sam.calendars["Home"].list_starts() == ["2027-01-22T15:00"]
+
+
+def test_proposal_for_a_deleted_event_becomes_a_draft(dana):
+    event_path = dana.add_event(SERIES_TEXT)
+    capture = dana.share_text(MOVE_TEXT)
+
+    dana.run_action("DELETE", event_path)
+
+    capture = dana.reload_capture(capture)
+    assert (capture["proposals"][0]["state"], capture["draftCount"]) == ("dismissed", 1)
+
+
+@pytest.mark.parametrize("text", [MOVE_TEXT, "No swim this week"])
+def test_accepting_a_change_completes_its_second_capture(dana, text):
+    dana.add_text(SERIES_TEXT)
+    first_capture, second_capture = dana.share_text(text), dana.share_text(text)
+
+    answer_only_proposal(dana, first_capture, accept=True)
+
+    assert dana.reload_capture(second_capture)["status"] == "added"
+
+
+def test_proposal_shows_the_current_time_of_an_edited_event(dana):
+    event_path = dana.add_event("Dentist Friday 3pm")
+    capture = dana.share_text("Dentist moved to January 22")
+
+    span = build_span("2027-01-16T09:00", "2027-01-16T10:00")
+    dana.run_action("PATCH", event_path, json={"span": span})
+
+    [proposal] = dana.reload_capture(capture)["proposals"]
+    assert proposal["previousSpan"]["start"] == "2027-01-16T14:00:00Z"
+
+
+def test_new_time_of_a_move_is_checked_against_other_events(dana, work_blocks):
+    dana.calendars["Work"].add_event("Budget review", "2027-01-15T16:00")
+    dana.add_text("Dentist Friday 3pm")
+
+    [proposal] = dana.share_text("Dentist moved to Friday at 3:30pm")["proposals"]
+
+    assert [item["title"] for item in proposal["check"]["conflicts"]] == ["Budget review"]
+
+
+@pytest.mark.parametrize("text", [MOVE_TEXT, "No swim this week"])
+def test_accepted_change_is_pending_until_the_calendar_confirms(dana, text):
+    dana.add_text(SERIES_TEXT)
+
+    capture = answer_only_proposal(dana, dana.share_text(text), accept=True)
+
+    proposals = capture["proposals"] + dana.reload_capture(capture)["proposals"]
+    assert [item["writes"]["primary"]["status"] for item in proposals] == ["pending", "confirmed"]
+
+
+def test_dated_move_matches_an_event_with_a_common_word(dana):
+    dana.add_text("Match Saturday 9am", title="U8 Hawks vs Tigers")
+
+    capture = dana.share_text("Saturday's game vs Tigers (1/16) is pushed back to 11am")
+
+    assert [item["title"] for item in capture["proposals"]] == ["U8 Hawks vs Tigers"]
+
+
+def test_cancellation_of_the_partners_event_says_so(dana, sam, partner_link):
+    sam.add_text("Noah's party Saturday 2pm")
+
+    assert dana.share_text("Noah's party is cancelled")["error"] == "partner_event"
+
+
+@pytest.mark.parametrize("new_start", ["20270116T100000", "20270123T110000"])
+def test_updated_calendar_file_changes_the_location(dana, new_start):
+    share_calendar_file(dana, "DTSTART:20270116T100000", "LOCATION:Town Hall")
+
+    capture = share_calendar_file(dana, f"DTSTART:{new_start}", "LOCATION:High School")
+    answer_only_proposal(dana, capture, accept=True)
+
+    assert [event.location for event in dana.calendars["Family"].list_events()] == ["High School"]
+
+
+def test_push_for_a_proposal_names_the_change(dana):
+    dana.add_text(SERIES_TEXT)
+
+    dana.share_text(MOVE_TEXT)
+
+    assert dana.list_pushes()[0]["body"] == "Move Swim practice to Wed, Jan 13 at 6 PM?"

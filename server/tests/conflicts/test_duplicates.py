@@ -1,6 +1,7 @@
 import pytest
 
 from daycatch.conflicts.titles import are_titles_similar
+from tests.support.parent import build_span
 
 
 @pytest.mark.parametrize(
@@ -80,3 +81,35 @@ def test_series_with_new_dates_is_no_duplicate(dana, existing):
     [draft] = dana.submit_capture("Swim every Tuesday at 5pm until June 1")["drafts"]
 
     assert draft["duplicate"] is None
+
+
+def test_event_of_several_days_is_no_duplicate_of_its_first_day(dana):
+    dana.calendars["Family"].add_event("Book fair", "2027-01-18")
+
+    assert dana.submit_capture("Book fair January 18-22")["duplicateCount"] == 0
+
+
+def test_day_within_an_event_of_several_days_is_a_duplicate(dana):
+    dana.calendars["Family"].add_event(
+        "Book fair", "2027-01-18", end="2027-01-23", availability="free"
+    )
+
+    assert dana.submit_capture("Book fair January 20")["duplicateCount"] == 1
+
+
+def test_event_that_was_moved_is_not_added_unseen_at_its_former_time(dana):
+    capture = dana.share_text("Dentist Friday 3pm")
+    span = build_span("2027-01-16T09:00", "2027-01-16T10:00")
+    dana.run_action(
+        "PATCH", f"/events/{capture['drafts'][0]['managedEventId']}", json={"span": span}
+    )
+
+    assert dana.share_text("Dentist Friday 3pm")["status"] == "review"
+
+
+def test_event_that_was_deleted_is_not_added_unseen_again(dana):
+    dana.share_text("Dentist Friday 3pm")
+    dana.calendars["Family"].delete_only_event()
+    dana.refresh_upcoming()
+
+    assert dana.share_text("Dentist Friday 3pm")["status"] == "review"

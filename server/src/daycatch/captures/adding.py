@@ -14,7 +14,6 @@ from daycatch.core.errors import NotFoundError
 from daycatch.core.models import generate_id
 from daycatch.events.changes import undo_batch
 from daycatch.events.service import EventOrigin, create_event, retry_pending_writes
-from daycatch.extraction.result import AUTO_ADD_MIN_CONFIDENCE
 from daycatch.users.service import find_partner
 
 
@@ -41,21 +40,11 @@ def add_drafts(
     for draft in addable_drafts:
         if set(draft.conflict_ids) - {*seen_conflict_ids, *draft.accepted_conflict_ids}:
             raise errors.UnseenConflictError(f"draft_id={draft.id} has an unseen conflict")
-    _create_events(db, review, addable_drafts)
+    create_events(db, review, addable_drafts)
     for draft in capture.open_drafts:
         if not draft.selected:
             draft.skip()
     update_status(db, capture)
-
-
-def auto_add_drafts(db: UnitOfWork, review: Review) -> None:
-    """Add every new event of shared content, or none."""
-    capture = review.capture
-    drafts = [draft for draft in capture.open_drafts if not draft.is_duplicate]
-    is_allowed = capture.source.is_shared and capture.user.auto_add_shared
-    is_complete = not capture.dropped_count and not capture.pending_proposals
-    if drafts and is_allowed and is_complete and all(_is_safe(review, draft) for draft in drafts):
-        _create_events(db, review, drafts)
 
 
 def undo_add(db: UnitOfWork, capture: Capture, batch_id: str) -> None:
@@ -80,17 +69,7 @@ def _has_usable_target(review: Review, draft: Draft) -> bool:
     return calendar is not None and not calendar.needs_reauth
 
 
-def _is_safe(review: Review, draft: Draft) -> bool:
-    check = review.checks[draft.id]
-    return (
-        draft.confidence >= AUTO_ADD_MIN_CONFIDENCE
-        and not check.conflicts
-        and not check.unverified_calendars
-        and _has_usable_target(review, draft)
-    )
-
-
-def _create_events(db: UnitOfWork, review: Review, drafts: list[Draft]) -> None:
+def create_events(db: UnitOfWork, review: Review, drafts: list[Draft]) -> None:
     capture, calendars = review.capture, review.calendars
     partner = find_partner(db, capture.user)
     partner_calendars = load_calendars(db, partner) if partner else None

@@ -1,12 +1,13 @@
 """Matches the moves and cancellations of a capture to managed events. It does no I/O."""
 
-from dataclasses import dataclass
+from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from daycatch.conflicts.titles import are_titles_similar
+from daycatch.conflicts.titles import are_titles_similar, have_common_keyword
 from daycatch.core.models import compute_hash
-from daycatch.core.schedule import Schedule, Span
+from daycatch.core.recurrence import Frequency, Recurrence
+from daycatch.core.schedule import Schedule, Span, compute_weekday_shift
 from daycatch.events.models import ManagedEvent
 from daycatch.extraction.document import ExtractionContext, TextRange
 from daycatch.extraction.result import ChangeKind, ExtractedChange, ExtractedEvent, ExtractionResult
@@ -46,6 +47,9 @@ def match_changes(
         if change.uid:
             targets = _find_uid_targets(events, change.uid, change.first_date)
             matches += [ChangeMatch(target, None, change.source_range) for target in targets]
+        elif change.event_index is not None and result.events[change.event_index].schedule.rrule:
+            new_schedule = result.events[change.event_index].schedule
+            matches += _match_series_move(change, new_schedule, events, context)
         else:
             matches += _match_stated_change(change, events, context)
     for index, event in enumerate(result.events):
@@ -62,8 +66,9 @@ def _match_stated_change(
         if are_titles_similar(change.title, event.title)
         for target in _find_dated_targets(change, event, context)
     ]
-    if targets and change.first_date is None:
-        targets = [min(targets, key=lambda target: _measure_distance(change, target, context))]
+    if change.first_date is None:
+        targets = _select_nearest_targets(change, targets, context)
+    targets = targets or _find_same_day_targets(change, events, context)
     if change.kind is ChangeKind.CANCEL:
         return [ChangeMatch(target, None, change.source_range) for target in targets]
 
@@ -76,6 +81,72 @@ def _match_stated_change(
                 ChangeMatch(target, new_schedule, change.source_range, change.event_index)
             )
     return matches
+
+
+def _match_series_move(
+    change: ExtractedChange,
+    new_schedule: Schedule,
+    events: list[ManagedEvent],
+    context: ExtractionContext,
+) -> list[ChangeMatch]:
+    """Match "swim moves to Wednesdays" to each series whose remaining dates it can replace."""
+    window = Span(context.captured_at, context.captured_at + SEARCH_DURATION)
+    change = replace(change, new_date=new_schedule.local_start.date())
+    matches = []
+    for event in events:
+        if not are_titles_similar(change.title, event.title):
+            continue
+        next_span = next(iter(event.schedule.list_occurrences(window)), None)
+        if next_span and abs(new_schedule.span.start - next_span.start) < timedelta(weeks=1):
+            new_span = _move_span(change, next_span, context.time_zone)
+            schedule = _continue_series(event.schedule, replace(new_schedule, span=new_span))
+            if schedule and schedule.span != next_span:
+                target = Target(event, next_span)
+                matches.append(
+                    ChangeMatch(target, schedule, change.source_range, change.event_index)
+                )
+    return matches
+
+
+def _continue_series(previous: Schedule, schedule: Schedule) -> Schedule | None:
+    """Give `schedule` the end of `previous`, or return `None` if it repeats at another rate."""
+    previous_rule, rule = previous.recurrence, schedule.recurrence
+    if previous_rule is None or rule is None or _get_rate(previous_rule) != _get_rate(rule):
+        return None
+    if rule.until or rule.count or not (previous_rule.until or previous_rule.count):
+        return schedule
+    first_date = schedule.local_start.date()
+    last_date = max(map(previous.get_occurrence_date, previous.iterate_occurrences()))
+    until = max(first_date, last_date, last_date + compute_weekday_shift(last_date, first_date))
+    return replace(schedule, recurrence=replace(rule, until=until))
+
+
+def _get_rate(rule: Recurrence) -> tuple[Frequency, int, int]:
+    return rule.frequency, rule.interval, len(rule.weekdays)
+
+
+def _select_nearest_targets(
+    change: ExtractedChange, targets: list[Target], context: ExtractionContext
+) -> list[Target]:
+    """Keep one target for each title, since "dentist" may be either child's."""
+    targets_by_title: dict[str, Target] = {}
+    for target in sorted(targets, key=lambda target: _measure_distance(change, target, context)):
+        targets_by_title.setdefault(target.event.title, target)
+    return list(targets_by_title.values())
+
+
+def _find_same_day_targets(
+    change: ExtractedChange, events: list[ManagedEvent], context: ExtractionContext
+) -> list[Target]:
+    """On a stated day one common word is enough: "game vs Tigers" is "Hawks vs Tigers"."""
+    if change.first_date is None or change.last_date not in (None, change.first_date):
+        return []
+    return [
+        target
+        for event in events
+        if have_common_keyword(change.title, event.title)
+        for target in _find_dated_targets(change, event, context)
+    ]
 
 
 def _find_dated_targets(
@@ -149,7 +220,7 @@ def _match_updated_event(
     else:
         first_date = schedule.get_occurrence_date(schedule.span)
         is_unchanged = existing.find_occurrence(first_date) == schedule.span
-    if not is_unchanged:
+    if not is_unchanged or updated.location not in (None, target.event.location):
         return [ChangeMatch(target, schedule, updated.source_range, index)]
 
     moved_dates = {event.occurrence_date for event in related}

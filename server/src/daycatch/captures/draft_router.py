@@ -10,6 +10,7 @@ from daycatch.captures.router import get_capture
 from daycatch.core.event_details import EventDetails
 from daycatch.core.schedule import Schedule
 from daycatch.dependencies import AppRuntime, DbSession
+from daycatch.events.refresh import refresh_series
 from daycatch.events.schemas import AnswerRequest
 from daycatch.users.service import lock_user_and_partner
 
@@ -113,6 +114,8 @@ def answer_proposal(
     user: AuthenticatedUser,
 ) -> schemas.CaptureResponse:
     """Declining a move shows its new time as an ordinary draft."""
+    if body.accept:
+        refresh_series(runtime, db, queries.get_proposal(db, user.id, proposal_id).managed_event)
     lock_user_and_partner(db, user.id)
     proposal = queries.get_proposal(db, user.id, proposal_id)
     proposals.answer_proposal(db, proposal, is_accepted=body.accept)

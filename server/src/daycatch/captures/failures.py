@@ -9,6 +9,7 @@ from daycatch.readers.errors import ReaderErrorCode
 class ProcessingErrorCode(StrEnum):
     NO_EVENTS_FOUND = "no_events_found"
     NO_MATCHING_EVENT = "no_matching_event"
+    PARTNER_EVENT = "partner_event"
     PAYLOAD_EXPIRED = "payload_expired"
     PROCESSING_FAILED = "processing_failed"
 
@@ -26,7 +27,11 @@ FAILURE_TEXTS: dict[str, FailureText] = {
     ),
     ProcessingErrorCode.NO_MATCHING_EVENT: FailureText(
         "Nothing to change",
-        "This changes an event that Daycatch didn’t add. Update it in your calendar app.",
+        "We couldn’t match this to an event added with Daycatch. Update it in your calendar app.",
+    ),
+    ProcessingErrorCode.PARTNER_EVENT: FailureText(
+        "Your partner added this one",
+        "Ask them to remove it in Daycatch, and it goes from both your calendars.",
     ),
     ProcessingErrorCode.PAYLOAD_EXPIRED: FailureText(
         "The original is gone", "Files are deleted after 30 days. Capture it again."

@@ -10,6 +10,7 @@ from daycatch.core.event_details import EventDetailsColumns, ScheduleColumns
 from daycatch.core.leases import LeaseColumns
 from daycatch.core.limits import MAX_TITLE_LENGTH
 from daycatch.core.models import HASH_LENGTH, ID_LENGTH, Base, PrimaryId, UserId
+from daycatch.core.schedule import Span
 from daycatch.events.models import ManagedEvent, ManagedEventId
 from daycatch.extraction.document import Medium
 from daycatch.extraction.result import ChangeKind, QuestionKind
@@ -210,3 +211,19 @@ class ChangeProposal(ScheduleColumns, Base):
 
     capture: Mapped[Capture] = relationship(back_populates="proposals")
     managed_event: Mapped[ManagedEvent] = relationship()
+
+    @property
+    def previous_span(self) -> Span:
+        return Span(self.previous_start, self.previous_end, self.previous_all_day)
+
+    @previous_span.setter
+    def previous_span(self, span: Span) -> None:
+        self.previous_start = span.start
+        self.previous_end = span.end
+        self.previous_all_day = span.all_day
+
+    @property
+    def new_location(self) -> str | None:
+        """The location that a move states, if the event has another."""
+        draft = next((draft for draft in self.capture.drafts if draft.id == self.draft_id), None)
+        return draft.location if draft and draft.location != self.managed_event.location else None

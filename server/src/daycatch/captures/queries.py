@@ -14,7 +14,9 @@ _CHILD_LOADERS = (
         joinedload(Draft.question),
         joinedload(Draft.managed_event).selectinload(ManagedEvent.created_events),
     ),
-    selectinload(Capture.proposals).joinedload(ChangeProposal.managed_event),
+    selectinload(Capture.proposals)
+    .joinedload(ChangeProposal.managed_event)
+    .selectinload(ManagedEvent.created_events),
 )
 
 

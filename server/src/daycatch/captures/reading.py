@@ -10,6 +10,7 @@ from daycatch.readers.audio.reader import measure_duration_seconds
 from daycatch.readers.files import read_file
 from daycatch.readers.image.reader import read_images
 from daycatch.readers.image.storage import create_thumbnail, remove_metadata
+from daycatch.readers.media_types import detect_media_type
 from daycatch.readers.web.reader import read_url
 from daycatch.settings import Settings
 
@@ -20,12 +21,14 @@ class PayloadExpiredError(Exception):
 
 @dataclass(frozen=True)
 class PayloadProperties:
+    payload_media_types: list[str]
     has_thumbnail: bool
     duration_seconds: float | None
 
 
 def prepare_payload(settings: Settings, capture: Capture) -> PayloadProperties:
     """Once for each capture, remove its images' metadata or measure its recording."""
+    media_types = capture.payload_media_types
     has_thumbnail, duration_seconds = capture.has_thumbnail, capture.duration_seconds
     if _has_media_type(capture, "image/") and not has_thumbnail and not capture.is_text_given:
         paths = _list_file_paths(settings, capture)
@@ -34,11 +37,12 @@ def prepare_payload(settings: Settings, capture: Capture) -> PayloadProperties:
         replace_file(
             paths[0].with_name(THUMBNAIL_FILE_NAME), create_thumbnail(paths[0].read_bytes())
         )
+        media_types = [detect_media_type(path.read_bytes()) for path in paths]
         has_thumbnail = True
     if _has_media_type(capture, "audio/") and capture.processed_at is None:
         [path] = _list_file_paths(settings, capture)
         duration_seconds = measure_duration_seconds(path.read_bytes())
-    return PayloadProperties(has_thumbnail, duration_seconds)
+    return PayloadProperties(media_types, has_thumbnail, duration_seconds)
 
 
 def read_document(

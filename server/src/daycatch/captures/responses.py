@@ -4,12 +4,11 @@ from daycatch.calendars.models import Calendar
 from daycatch.captures import schemas
 from daycatch.captures.drafts import resolve_targets
 from daycatch.captures.failures import FAILURE_TEXTS
-from daycatch.captures.models import Capture, ChangeProposal, Draft, DraftState
+from daycatch.captures.models import Capture, ChangeProposal, Draft, DraftState, ProposalState
 from daycatch.captures.notifications import is_waiting_for_phone
 from daycatch.captures.review import Review
 from daycatch.captures.service import RETRY_LIMIT
 from daycatch.conflicts.responses import build_calendar_summary, build_check_response
-from daycatch.core.schedule import Span
 from daycatch.core.schemas import SpanResponse, serialize_schedule, serialize_span
 from daycatch.events.responses import build_writes_response, describe_write_error
 from daycatch.events.timeline import TimelineEntry
@@ -56,7 +55,7 @@ def build_capture_response(review: Review) -> schemas.CaptureResponse:
         date_ranges=[schemas.TextRangeResponse(**item) for item in capture.date_ranges],
         file_media_types=capture.payload_media_types,
         drafts=[_build_draft_response(review, draft) for draft in capture.visible_drafts],
-        proposals=[_build_proposal_response(proposal) for proposal in capture.proposals],
+        proposals=[_build_proposal_response(review, proposal) for proposal in capture.proposals],
         undo_batch_id=latest_event.batch_id if latest_event else None,
     )
 
@@ -124,9 +123,9 @@ def _describe_draft_error(draft: Draft) -> str | None:
     return f"{describe_write_error(event.error_code, event.primary.calendar)} Your draft is saved."
 
 
-def _build_proposal_response(proposal: ChangeProposal) -> schemas.ProposalResponse:
+def _build_proposal_response(review: Review, proposal: ChangeProposal) -> schemas.ProposalResponse:
+    check = review.checks.get(proposal.id)
     event = proposal.managed_event
-    previous_span = Span(proposal.previous_start, proposal.previous_end, proposal.previous_all_day)
     is_move = proposal.kind is ChangeKind.MOVE
     return schemas.ProposalResponse(
         id=proposal.id,
@@ -134,7 +133,10 @@ def _build_proposal_response(proposal: ChangeProposal) -> schemas.ProposalRespon
         state=proposal.state,
         title=event.title,
         is_series=event.rrule is not None and proposal.occurrence_date is None,
-        previous_span=SpanResponse(**serialize_span(previous_span)),
+        previous_span=SpanResponse(**serialize_span(proposal.previous_span)),
         new_span=SpanResponse(**serialize_span(proposal.schedule.span)) if is_move else None,
+        new_location=proposal.new_location,
         source_quote=proposal.source_quote,
+        check=build_check_response(check) if check else None,
+        writes=build_writes_response(event) if proposal.state is ProposalState.APPLIED else None,
     )

@@ -4,12 +4,12 @@ from dataclasses import asdict
 from datetime import timedelta
 from textwrap import shorten
 
-from daycatch.captures.adding import auto_add_drafts
+from daycatch.captures.auto_add import auto_add_drafts
 from daycatch.captures.change_matching import ChangeMatch, hash_uid
 from daycatch.captures.drafts import append_draft
 from daycatch.captures.failures import ProcessingErrorCode
 from daycatch.captures.models import Capture, CaptureStatus, Draft, DraftQuestion, ProposalState
-from daycatch.captures.proposals import build_proposal, find_change_matches
+from daycatch.captures.proposals import build_proposal, find_change_matches, matches_partner_copy
 from daycatch.captures.review import check_drafts
 from daycatch.captures.service import requeue_capture
 from daycatch.captures.status import set_status, update_status
@@ -44,9 +44,14 @@ def store_result(
     links = find_links(document.text) if capture.is_text_given else []
     if result.events or matches:
         _finish_processing(db, capture)
-        _store_drafts(capture, document, result, matches)
-        auto_add_drafts(db, check_drafts(db, capture))
+        drafts = _store_drafts(capture, document, result, matches)
+        moved_drafts = [
+            drafts[item.event_index] for item in result.changes if item.event_index is not None
+        ]
+        auto_add_drafts(db, check_drafts(db, capture), moved_drafts)
         update_status(db, capture)
+    elif matches_partner_copy(db, capture.user, result, context):
+        store_failure(db, capture, ProcessingErrorCode.PARTNER_EVENT)
     elif result.changes:
         store_failure(db, capture, ProcessingErrorCode.NO_MATCHING_EVENT)
     elif len(links) == 1:
@@ -75,7 +80,8 @@ def _finish_processing(db: UnitOfWork, capture: Capture) -> None:
 
 def _store_drafts(
     capture: Capture, document: SourceDocument, result: ExtractionResult, matches: list[ChangeMatch]
-) -> None:
+) -> list[Draft]:
+    """Return the draft of each of `result.events`."""
     drafts = [_append_extracted_draft(capture, document, event) for event in result.events]
     for match in matches:
         draft_id = None if match.event_index is None else drafts[match.event_index].id
@@ -86,6 +92,7 @@ def _store_drafts(
     first_title = matches[0].target.event.title if matches else drafts[0].title
     capture.title = (result.title or first_title)[:MAX_TITLE_LENGTH]
     capture.dropped_count = result.dropped_count
+    return drafts
 
 
 def _append_extracted_draft(

@@ -1,10 +1,11 @@
-"""Checks a capture's open drafts for duplicates and conflicts."""
+"""Checks a capture's open drafts and proposals for duplicates and conflicts."""
 
 from dataclasses import dataclass, field
 from datetime import datetime
 
 from daycatch.calendars.targets import UserCalendars, load_calendars
-from daycatch.captures.models import Capture
+from daycatch.captures.models import Capture, ChangeProposal
+from daycatch.captures.proposals import update_proposals
 from daycatch.captures.queries import get_capture
 from daycatch.captures.status import DERIVED_STATUSES, update_status
 from daycatch.conflicts.rule import list_checked_occurrences
@@ -16,6 +17,7 @@ from daycatch.conflicts.service import (
 )
 from daycatch.core.database import UnitOfWork
 from daycatch.events.timeline import TimelineEntry
+from daycatch.extraction.result import ChangeKind
 from daycatch.runtime import Runtime
 from daycatch.users.models import User
 from daycatch.users.service import lock_user_and_partner
@@ -23,7 +25,10 @@ from daycatch.users.service import lock_user_and_partner
 
 @dataclass(frozen=True)
 class Review:
-    """Each open draft's id is a key of either `checks` or `duplicates`."""
+    """Each open draft's id is a key of either `checks` or `duplicates`.
+
+    `checks` also has the id of each pending proposal to move an event.
+    """
 
     capture: Capture
     calendars: UserCalendars
@@ -32,16 +37,21 @@ class Review:
 
 
 def load_review(runtime: Runtime, db: UnitOfWork, user: User, capture_id: str) -> Review:
-    """Refresh the calendars, then check the open drafts, if any, under the user lock."""
+    """Refresh the calendars, then check what is still open, if anything, under the user lock."""
     capture = get_capture(db, user.id, capture_id)
-    if not capture.open_drafts or capture.status not in DERIVED_STATUSES:
+    has_open_items = capture.open_drafts or capture.pending_proposals
+    if not has_open_items or capture.status not in DERIVED_STATUSES:
         return Review(capture, load_calendars(db, user))
-    refresh_checked_calendars(runtime, db, user, [draft.schedule for draft in capture.open_drafts])
+    schedules = [draft.schedule for draft in capture.drafts if draft.is_open]
+    schedules += [move.schedule for move in _list_pending_moves(capture)]
+    refresh_checked_calendars(runtime, db, user, schedules)
     lock_user_and_partner(db, user.id)
     capture = get_capture(db, user.id, capture_id)
     if capture.status not in DERIVED_STATUSES:
         return Review(capture, load_calendars(db, user))
+    update_proposals(db, capture)
     review = check_drafts(db, capture)
+    _check_moves(db, review)
     update_status(db, capture)
     return review
 
@@ -87,3 +97,21 @@ def list_other_draft_occurrences(
         draft.id: [occurrence for draft_id, occurrence in occurrences if draft_id != draft.id]
         for draft in open_drafts
     }
+
+
+def _list_pending_moves(capture: Capture) -> list[ChangeProposal]:
+    return [item for item in capture.pending_proposals if item.kind is ChangeKind.MOVE]
+
+
+def _check_moves(db: UnitOfWork, review: Review) -> None:
+    moves = _list_pending_moves(review.capture)
+    if not moves:
+        return
+    checker = ConflictChecker(
+        db,
+        review.calendars,
+        [move.schedule for move in moves],
+        ignored_event_ids={move.managed_event_id for move in moves},
+    )
+    for move in moves:
+        review.checks[move.id] = checker.check_schedule(move.schedule)

@@ -166,7 +166,12 @@ class ProposalResponse(ApiModel):
     is_series: bool = Field(description="It applies to every occurrence.")
     previous_span: SpanResponse
     new_span: SpanResponse | None
+    new_location: str | None = Field(description="Set if accepting also changes the location.")
     source_quote: str | None
+    check: ConflictCheckResponse | None = Field(description="Of `newSpan`, while it is pending.")
+    writes: EventWritesResponse | None = Field(
+        description="Null until it is accepted. A confirmed deletion has a null write."
+    )
 
 
 class FailureResponse(ApiModel):

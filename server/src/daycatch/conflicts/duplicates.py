@@ -19,7 +19,7 @@ _RECENT_ADD_DURATION = timedelta(minutes=5)
 def find_duplicate(
     index: TimelineIndex, title: str, schedule: Schedule, spans: list[Span]
 ) -> TimelineEntry | None:
-    """Return an entry with the start of `spans` and a similar title, if nothing would be new."""
+    """Return an entry at the times of `spans` with a similar title, if nothing would be new."""
     matches = {span: _find_match(index, title, span) for span in spans}
     entries = [entry for entry in matches.values() if entry]
     if not entries:
@@ -58,11 +58,17 @@ def _find_match(index: TimelineIndex, title: str, span: Span) -> TimelineEntry |
         is_event = entry.kind is not CreatedEventKind.WORK_BLOCK
         if (
             is_event
-            and entry.span.start == span.start
+            and _is_same_time(entry.span, span)
             and are_titles_similar(title, entry.title or "")
         ):
             return entry
     return None
+
+
+def _is_same_time(existing: Span, span: Span) -> bool:
+    """End times are often guessed, so they may differ by less than a day."""
+    has_start = existing.start <= span.start if span.all_day else existing.start == span.start
+    return has_start and span.end - existing.end < timedelta(days=1)
 
 
 def _extends_series(schedule: Schedule, series_rows: set[CreatedEvent]) -> bool:

@@ -132,12 +132,12 @@ class ConflictChecker:
         self, schedule: Schedule, spans: list[Span], other_drafts: Sequence[DraftOccurrence]
     ) -> list[Span]:
         """Return the nearest times of the same day at which every checked occurrence is free."""
-        reach = MAX_FREE_TIME_STEP_COUNT * FREE_TIME_STEP
+        max_offset = MAX_FREE_TIME_STEP_COUNT * FREE_TIME_STEP
         busy_spans = {
             conflict.span
             for span in spans
             for conflict in self._list_conflicts(
-                Span(span.start - reach, span.end + reach), other_drafts
+                Span(span.start - max_offset, span.end + max_offset), other_drafts
             )
         }
         offsets = (

@@ -35,6 +35,10 @@ def are_titles_similar(first: str, second: str) -> bool:
     )
 
 
+def have_common_keyword(first: str, second: str) -> bool:
+    return not _list_keywords(first).isdisjoint(_list_keywords(second))
+
+
 def _list_keywords(title: str) -> set[str]:
     decomposed = unicodedata.normalize("NFKD", title.casefold())
     plain_text = "".join(char for char in decomposed if not unicodedata.combining(char))
