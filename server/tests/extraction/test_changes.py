@@ -17,6 +17,7 @@ def format_fields(*values):
         ("swim is off tomorrow", "Swim 2027-03-02 2027-03-02"),
         ("We're not having scouts on Wednesday", "Scouts 2027-03-03 2027-03-03"),
         ("Fields are soaked so no t-ball tonight", "T-ball 2027-03-01 2027-03-01"),
+        ("Hi Maya, no piano on March 10, I'm out of town", "Piano 2027-03-10 2027-03-10"),
         ("skip piano on tuesday", "Piano 2027-03-02 2027-03-02"),
         ("soccer has been postponed", "Soccer - -"),
     ],
@@ -33,6 +34,10 @@ def test_cancellation_gives_title_and_dates(text, expected):
     [
         ("Tuesday's practice is moved to Wednesday at 6", "2027-03-02 2027-03-03 18:00:00"),
         ("dentist now at 4", "- - 16:00:00"),
+        (
+            "The PTA meets Friday at 6pm. The fair has moved to March 18, same time.",
+            "- 2027-03-18 -",
+        ),
         ("move swim to friday", "- 2027-03-05 -"),
         ("the game has been moved from Friday to Saturday", "2027-03-05 2027-03-06 -"),
         ("can we push tomorrow's tutoring from 4 to 4:45?", "2027-03-02 - 16:45:00"),

@@ -3,6 +3,15 @@ import pytest
 from tests.extraction.helpers import list_events
 
 
+def test_weekday_after_date_in_one_message_keeps_date():
+    text = """
+        [8:02 AM] Jen: party is March 18 at 1pm
+        [8:03 AM] Jen: sorry March 19!! Friday
+    """
+
+    assert list_events(text) == ["Party: Mar 19 13:00-14:00"]
+
+
 @pytest.mark.parametrize(
     "prefix",
     [

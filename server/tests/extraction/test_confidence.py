@@ -25,6 +25,9 @@ def test_clear_text_is_safe_to_add(text):
         ("Dentist Friday at 8", "meridiem_guessed"),
         ("Dentist next Tuesday 3pm", "week_guessed"),
         ("Dentist Tuesday March 10", "weekday_mismatch"),
+        ("The fair has moved to March 18, same time", "time_possibly_missed"),
+        ("Snack sign up:\nMarch 13 - Garcia\nMarch 20 - Ortiz", "roster_row"),
+        ("Starting March 15, swim is at 6pm instead of 5:30", "recurrence_unsupported"),
         ("Dentist Feb 20", "distant_year"),
         ("Dentist 10/4", "date_order_guessed"),
         ("Dentist 3pm", "date_missing"),
@@ -63,6 +66,14 @@ def test_question_offers_other_reading(text, expected_kind, expected_schedule):
 
     assert question.kind == expected_kind
     assert format_schedule(question.alternative) == expected_schedule
+
+
+def test_weekday_after_date_range_offers_day_in_range():
+    text = "Book Fair is March 22-26. Our class visits on Wednesday at 10am."
+
+    question = extract_text(text).events[-1].question
+
+    assert format_schedule(question.alternative) == "Mar 24 10:00-11:00"
 
 
 def test_ordinary_newsletter_is_safe_to_add():

@@ -6,6 +6,9 @@ from tests.extraction.helpers import extract_event, extract_text
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("New: Family Math Night, March 18 at 6pm", "Family Math Night"),
+        ("Want to take the girls skating Sunday?", "Take the girls skating"),
+        ("Would Tuesday after school work for a playdate?", "Playdate"),
         ("Our spring concert will be held on March 18", "Spring concert"),
         ("Please join us for Family Math Night on March 18", "Family Math Night"),
         ("please add dentist on march fourth to my calendar", "Dentist"),
@@ -22,6 +25,7 @@ def test_title_omits_surrounding_sentence(text, expected):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("DL 1422 Friday 7:05am", "DL 1422"),
         ("dinner w nana fri at 7", "Dinner with nana"),
         ("weds 3p vet - biscuit shots", "Vet - biscuit shots"),
         ("put in our beach trip July tenth", "Beach trip"),
@@ -38,6 +42,12 @@ def test_title_keeps_words_of_note(text, expected):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("Order forms are due March 12", "Order forms due"),
+        ("The PTA will meet on March 18 at 6:30pm", "PTA meeting"),
+        (
+            "Oak Pediatrics: Ava has an appt on 3/18 at 10:15 AM",
+            "Ava appointment at Oak Pediatrics",
+        ),
         ("Permission slips are due March 12", "Permission slips due"),
         ("The office will be closed on March 12", "Office closed"),
         ("There is no school on May 31 for Memorial Day", "No school (Memorial Day)"),
@@ -52,6 +62,7 @@ def test_title_says_kind_of_event(text, expected):
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        ("Swim Friday 4pm at the Y", "the Y"),
         ("Swim Friday 4pm at Eastside Pool", "Eastside Pool"),
         ("The fair is on Friday in the school gym", "school gym"),
         ("Clinic Friday 9am, Wattle Reserve", "Wattle Reserve"),
@@ -97,6 +108,7 @@ def test_venue_stated_once_covers_rows():
         ("Swim Friday 4pm, bring goggles", "Bring goggles"),
         ("Eye exam Friday 4pm. Please arrive 15 minutes early.", "Please arrive 15 minutes early."),
         ("Movie Friday 7:30pm, gates open 6:45pm", "Gates open 6:45pm"),
+        ("Webinar Friday 4pm. Meeting ID 812 3345 9021", "Meeting ID 812 3345 9021"),
         ("Webinar Friday 4pm https://meet.example/abc", "https://meet.example/abc"),
     ],
 )
@@ -118,6 +130,18 @@ def test_date_ranges_cover_date_and_time():
     date_ranges = extract_event(text).date_ranges
 
     assert [text[item.start : item.end] for item in date_ranges] == ["May 20", "6pm"]
+
+
+@pytest.mark.parametrize(
+    ("heading", "expected"),
+    [
+        ("Maple Weekly - February 26, 2027", "Maple Weekly"),
+        ("Spring dates:", "Spring dates"),
+        ("Program: Art Camp", "Art Camp"),
+    ],
+)
+def test_result_title_omits_label_and_separator(heading, expected):
+    assert extract_text(f"{heading}\n\nOpen house March 18").title == expected
 
 
 def test_decomposed_accent_is_composed():

@@ -6,6 +6,31 @@ from tests.extraction.helpers import extract_event, format_schedule, list_events
 @pytest.mark.parametrize(
     ("text", "expected"),
     [
+        (
+            "Spirit Week is March 22-26!\nMonday: Pajama Day\nTuesday: Hat Day",
+            ["Mar 22 - Mar 26", "Mar 22", "Mar 23"],
+        ),
+        (
+            "Spirit Week is March 22-26. Monday is pajama day. Tuesday is hat day.",
+            ["Mar 22 - Mar 26", "Mar 22", "Mar 23"],
+        ),
+    ],
+)
+def test_weekday_after_named_week_is_in_that_week(text, expected):
+    assert list_schedules(text) == expected
+
+
+def test_pickup_ends_sleepover():
+    text = """
+        Sleepover Fri March 19 6pm, pickup Sat 10am
+    """
+
+    assert list_events(text) == ["Sleepover: Mar 19 18:00 - Mar 20 10:00"]
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
         ("Dinner Friday at 7", ["Mar 5 19:00-20:00"]),
         ("Call tonight at 9", ["Mar 1 21:00-22:00"]),
         ("Breakfast Friday at 6:30", ["Mar 5 06:30-07:30"]),

@@ -3,6 +3,60 @@ import pytest
 from tests.extraction.helpers import extract_text, list_events, list_schedules
 
 
+def test_flight_row_lasts_until_arrival():
+    text = """
+        Fri, Mar 26  DL 1422  Depart BOS 7:05 AM  Arrive MCO 10:20 AM
+    """
+
+    assert list_schedules(text) == ["Mar 26 07:05-10:20"]
+
+
+def test_activity_heading_prefixes_title():
+    text = """
+        Soccer U8
+        Practice March 9 at 5pm
+        First game March 13 at 10am
+    """
+
+    assert list_events(text) == [
+        "Soccer U8 practice: Mar 9 17:00-18:00",
+        "Soccer U8 first game: Mar 13 10:00-11:00",
+    ]
+
+
+def test_competition_is_not_opponent():
+    text = """
+        Date | Opponent
+        Sat 3/6 | Dolphins
+        Sun 3/14 | Championships
+    """
+
+    assert list_events(text) == ["Vs Dolphins: Mar 6", "Championships: Mar 14"]
+
+
+def test_booking_code_is_not_time():
+    text = """
+        Museum tour March 26, code HX7Q2P
+    """
+
+    assert list_schedules(text) == ["Mar 26"]
+
+
+def test_roster_heading_prefixes_title():
+    text = """
+        Snack sign up:
+        March 13 - Garcia
+        March 20 - Ortiz
+        March 27 - Chen
+    """
+
+    assert list_events(text) == [
+        "Snack sign up: Garcia: Mar 13",
+        "Snack sign up: Ortiz: Mar 20",
+        "Snack sign up: Chen: Mar 27",
+    ]
+
+
 @pytest.mark.parametrize(
     "separator",
     [

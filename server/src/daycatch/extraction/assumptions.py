@@ -26,6 +26,7 @@ class Assumption(StrEnum):
     RECURRENCE_GUESSED = auto()
     RECURRENCE_UNSUPPORTED = auto()
     PASSING_MENTION = auto()
+    ROSTER_ROW = auto()
     UNAPPLIED_CHANGE = auto()
     UNPARSED_DATE_TEXT = auto()
     NOT_ENGLISH = auto()

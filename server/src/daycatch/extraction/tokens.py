@@ -94,3 +94,11 @@ def merge_tokens(tokens: Tokens, node: object) -> Token:
 def is_inside_word(tokens: Tokens, index: int) -> bool:
     """Whether the mark at `index` has no space on either side, as the hyphen in "pick-up"."""
     return not tokens[index].space_count and not get_token(tokens, index + 1).space_count
+
+
+def trim_punctuation(tokens: Tokens) -> Tokens:
+    """Remove the separators at the end of `tokens`."""
+    end = len(tokens)
+    while end and tokens[end - 1].word in (":", "-", ",", CELL_BREAK):
+        end -= 1
+    return tokens[:end]

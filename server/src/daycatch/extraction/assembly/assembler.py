@@ -25,8 +25,10 @@ from daycatch.extraction.assembly.linking.non_events import find_empty_days
 from daycatch.extraction.assembly.linking.opening_hours import find_opening_hours
 from daycatch.extraction.assembly.linking.periods import apply_periods
 from daycatch.extraction.assembly.linking.plausibility import split_by_plausibility
+from daycatch.extraction.assembly.metadata.timestamps import read_prefix
+from daycatch.extraction.lexicon.labels import FIELD_LABELS
 from daycatch.extraction.segmentation.line import Line
-from daycatch.extraction.tokens import join_text
+from daycatch.extraction.tokens import join_text, join_words, trim_punctuation
 
 MAX_CONTEXT_MENTION_COUNT = 3
 MAX_CONTEXT_TOKEN_COUNT = 40
@@ -63,7 +65,7 @@ def assemble_candidates(lines: list[Line]) -> Assembly:
     headings = list_document_headings(mentions, candidates[0].first.index if candidates else 0)
     _describe_candidates(blocks, headings, defaults)
     return Assembly(
-        mentions, candidates, rejected, join_text(headings[0].tokens) if headings else None
+        mentions, candidates, rejected, _format_document_title(headings[0]) if headings else None
     )
 
 
@@ -85,3 +87,10 @@ def _describe_candidates(
             or locations.find_letterhead(block, headings)
         )
     locations.share_locations([block.candidate for block in blocks])
+
+
+def _format_document_title(heading: Mention) -> str | None:
+    tokens = trim_punctuation(heading.tokens)
+    prefix = read_prefix(tokens)
+    has_label = join_words(prefix) in FIELD_LABELS
+    return join_text(tokens[len(prefix) + 1 :] if has_label else tokens) or None

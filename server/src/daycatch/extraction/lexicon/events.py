@@ -54,7 +54,7 @@ EVENT_NOUNS = (
         vigil procession carol caroling trick tailgate outreach readathon walkathon qualifier
         regional sectional doubleheader opener shootout adjustment extraction injection referral
         intake photoshoot tasting sledding viewing talk lecture demo awards sing singalong mot
-        iep"""
+        iep delay"""
     )
 )
 
@@ -115,3 +115,15 @@ LOGISTICS_WORDS = STAGE_WORDS | split_words("drop dropoff pick pickup collect co
 COURSE_NOUNS = PERIOD_NOUNS | split_words(
     "course class lesson program programme camp clinic league workshop club"
 )
+
+
+# An event with one of these nouns lasts until its pickup.
+STAY_NOUNS = split_words("dropoff sleepover campout")
+
+
+# A sentence with one of these says how to join a call.
+ACCESS_WORDS = split_words("id passcode")
+
+
+# In a column of opponents, a cell that ends with one of these names the event instead.
+COMPETITION_NOUNS = split_words("championship tournament invitational playoff final jamboree")

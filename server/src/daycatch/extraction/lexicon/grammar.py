@@ -83,7 +83,7 @@ UNFINISHED_LINE_ENDINGS = split_words(
 
 # Words of a request to the app: "please add ... to my calendar".
 COMMAND_WORDS = split_words(
-    "add put schedule remind calendar calendars diary mark save got join coming"
+    """add put schedule remind calendar calendars diary mark save got join coming want wanna"""
 )
 
 GREETINGS = split_words("hi hey hiya hello dear thanks cheers")
@@ -102,3 +102,6 @@ INTRODUCTORY_WORDS = split_words("as because since if for to in with due after a
 
 
 REASON_WORDS = split_words("due because bc as for , - (")
+
+
+ARRIVAL_WORDS = split_words("arrive arrives arriving arrival arr lands")

@@ -46,3 +46,21 @@ LETTERHEAD_NOUNS = PRACTICE_NOUNS | split_words("form slip letter notice")
 STATUS_HEADING_WORDS = split_words(
     "registration enrollment enrolment order complete successful receipt"
 )
+
+
+ROSTER_ENDINGS = (
+    "sign up",
+    "sign - up",
+    "signup",
+    "sign ups",
+    "sign - ups",
+    "signups",
+    "roster",
+    "duty",
+)
+
+# Before a colon, these flag an item without naming it: "New: Math Night".
+TAG_WORDS = split_words("new update updated important correction change")
+
+
+GROUP_NOUNS = split_words("pta pto ptsa board committee council boosters troop")

@@ -23,7 +23,8 @@ class DateContext(NamedTuple):
     """The evidence around a date. `today` is the day on which its message was written.
 
     `previous_date` is the date that the text mentions before it. `is_in_sequence` says that
-    both are rows of one list, and `is_today_over` that the event's time has passed today.
+    both are rows of one list, `follows_range` that a date range precedes this weekday, and
+    `is_today_over` that the event's time has passed today.
     """
 
     today: date
@@ -32,6 +33,7 @@ class DateContext(NamedTuple):
     heading_month: int | None = None
     heading_years: tuple[int, ...] = ()
     is_in_sequence: bool = False
+    follows_range: bool = False
     is_past_tense: bool = False
     is_today_over: bool = False
     has_other_dates: bool = False
@@ -219,6 +221,15 @@ def _resolve_weekday(stated: PartialDate, day_index: int, context: DateContext) 
         return ResolvedDate(previous + relativedelta(weekday=day_index))
     if context.is_past_tense:
         return ResolvedDate(in_this_week if in_this_week < today else in_this_week - WEEK)
+    upcoming = _resolve_upcoming_weekday(in_this_week, context)
+    if previous and context.follows_range and upcoming.value < previous:
+        in_range = previous + relativedelta(weekday=day_index)
+        return ResolvedDate(upcoming.value, Assumption.WEEK_GUESSED, in_range)
+    return upcoming
+
+
+def _resolve_upcoming_weekday(in_this_week: date, context: DateContext) -> ResolvedDate:
+    today = context.today
     if in_this_week != today:
         return ResolvedDate(in_this_week if in_this_week > today else in_this_week + WEEK)
     if context.is_today_over:

@@ -6,6 +6,7 @@ from datetime import UTC, datetime, timedelta
 from daycatch.core.schedule import Schedule, Span
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.timing import Timing
+from daycatch.extraction.assembly.linking.proximity import is_near
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.resolution import evidence
 from daycatch.extraction.resolution.dates import DateContext, ResolvedDate
@@ -21,6 +22,7 @@ from daycatch.extraction.resolution.readings import (
 from daycatch.extraction.resolution.records import is_record
 from daycatch.extraction.resolution.spans import DAY, DEFAULT_DURATION, Hours
 from daycatch.extraction.resolution.times import resolve_times
+from daycatch.extraction.tokens import has_word
 
 
 @dataclass(frozen=True)
@@ -63,8 +65,25 @@ def _build_context(
     return context._replace(
         previous_date=previous.ranges[-1].first.value if previous.ranges else None,
         heading_years=context.heading_years or previous.context.heading_years,
-        is_in_sequence=_is_next_row(candidate, previous),
+        is_in_sequence=_is_next_row(candidate, previous)
+        or _is_day_of_named_week(candidate, previous),
+        follows_range=_follows_range(candidate, previous),
     )
+
+
+def _follows_range(candidate: Candidate, previous: Resolution) -> bool:
+    """Whether only bare weekdays lie between a nearby date range and `candidate`."""
+    if not candidate.timing.has_only_weekdays or not is_near(candidate.first, previous.candidate):
+        return False
+    is_range = previous.timing.has_calendar_range and not previous.timing.repeat
+    return is_range or previous.context.follows_range
+
+
+def _is_day_of_named_week(candidate: Candidate, previous: Resolution) -> bool:
+    """Accept "Monday: pajama day" after "Spirit Week is Jan 25-29", and each day after it."""
+    is_after_day = previous.context.follows_range and previous.context.is_in_sequence
+    is_after_name = has_word(previous.candidate.first.tokens, {"week"})
+    return (is_after_name or is_after_day) and _follows_range(candidate, previous)
 
 
 def _is_next_row(candidate: Candidate, previous: Resolution) -> bool:

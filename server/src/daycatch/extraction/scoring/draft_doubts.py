@@ -4,6 +4,8 @@ from datetime import date, timedelta
 
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.clauses.timing import Timing
+from daycatch.extraction.assembly.details.surroundings import is_roster_heading
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.document import Medium, SourceDocument
 from daycatch.extraction.lexicon.cues import Cue
@@ -25,6 +27,10 @@ def find_draft_doubts(draft: Draft, document: SourceDocument, today: date) -> se
         Assumption.BARE_NUMBER_AS_TIME: timing.has_bare_time and not timing.has_time_range,
         Assumption.BARE_RANGE_AS_TIME: timing.has_bare_time and timing.has_time_range,
         Assumption.UNUSUAL_TIME: _has_unusual_time(draft),
+        Assumption.TIME_POSSIBLY_MISSED: Cue.SAME_TIME in candidate.cues and not timing.has_time,
+        Assumption.RECURRENCE_UNSUPPORTED: _changes_unstated_series(timing),
+        Assumption.ROSTER_ROW: not candidate.event_nouns
+        and any(map(is_roster_heading, candidate.context)),
         Assumption.TENTATIVE: not TENTATIVE_CUES.isdisjoint(candidate.cues),
         Assumption.POSSIBLY_PAST: _may_be_past(draft, today),
         Assumption.TITLE_UNCERTAIN: _is_unnamed(candidate),
@@ -38,6 +44,11 @@ def _has_unusual_time(draft: Draft) -> bool:
     span = draft.schedule.span
     is_unusual = span.duration > MAX_USUAL_DURATION or "noschool" in draft.candidate.event_nouns
     return is_unusual and not span.all_day
+
+
+def _changes_unstated_series(timing: Timing) -> bool:
+    """Accept "starting Feb 8, at 6 instead of 5:30", whose draft holds only the first date."""
+    return bool(timing.first_date and timing.former_time and not timing.repeat)
 
 
 def _may_be_past(draft: Draft, today: date) -> bool:

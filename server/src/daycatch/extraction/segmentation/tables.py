@@ -5,7 +5,7 @@ from dataclasses import dataclass, replace
 from functools import partial
 
 from daycatch.extraction.lexicon.dates import DAY_NAMES
-from daycatch.extraction.lexicon.events import VERSUS_WORDS
+from daycatch.extraction.lexicon.events import COMPETITION_NOUNS, VERSUS_WORDS
 from daycatch.extraction.lexicon.labels import COLUMN_LABELS, STATUS_WORDS, Label
 from daycatch.extraction.lexicon.venues import NON_VENUES
 from daycatch.extraction.nodes import ClockTime, Number, PartialDate
@@ -20,6 +20,7 @@ from daycatch.extraction.tokens import (
     join_text,
     join_words,
 )
+from daycatch.extraction.words import to_singular
 
 MAX_HEADER_TOKEN_COUNT = 40
 MIN_GRID_DAY_COUNT = 4
@@ -143,7 +144,9 @@ def _choose_prefix(
     if label is Label.TEAM and previous_label is Label.TEAM:
         return ("vs",)
     if label is Label.OPPONENT and cell[0].word not in VERSUS_WORDS | {"@", "at"}:
-        return (CELL_BREAK, "vs")
+        return (
+            (CELL_BREAK,) if to_singular(cell[-1].word) in COMPETITION_NOUNS else (CELL_BREAK, "vs")
+        )
     if cell[0].key in (Number, ClockTime) and name and name[-1].word == "time":
         return (CELL_BREAK, "at")
     return (CELL_BREAK,)

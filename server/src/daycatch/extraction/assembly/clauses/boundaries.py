@@ -7,7 +7,7 @@ from daycatch.extraction.assembly.clauses.cues import CueMatch
 from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, START_NOUNS
-from daycatch.extraction.lexicon.grammar import LINKING_WORDS
+from daycatch.extraction.lexicon.grammar import ARRIVAL_WORDS, LINKING_WORDS
 from daycatch.extraction.nodes import DateList, Delay, Repeat, TimeSpan
 from daycatch.extraction.tokens import (
     CELL_BREAK,
@@ -169,7 +169,7 @@ def _choose_split(
         if indexes:
             return _choose_separator(tokens, indexes, gap.stop, is_title_first)
     if not is_title_first:
-        return gap.stop
+        return gap.start if tokens[gap.start].word in ARRIVAL_WORDS else gap.stop
     nouns = find_event_nouns(tokens[gap.start : gap.stop])
     has_location = bool(gap) and tokens[gap.start].word in ("at", "in", "@", "with")
     return gap.start + (min(nouns, default=len(gap)) if has_location else 0)

@@ -29,7 +29,7 @@ def is_anchor(tokens: Tokens, index: int) -> bool:
         return year >= FIRST_EVENT_YEAR
     if isinstance(node, Repeat) and _is_adjective(tokens, index):
         return False
-    return not _is_in_quoted_name(tokens, index)
+    return not (_is_in_quoted_name(tokens, index) or _is_in_code(tokens, index))
 
 
 def _is_length(tokens: Tokens, index: int) -> bool:
@@ -75,3 +75,11 @@ def _is_in_quoted_name(tokens: Tokens, index: int) -> bool:
     if opening is None or closing is None or not tokens[index].word.isalpha():
         return False
     return opening.space_count > 0 and closing.space_count == 0
+
+
+def _is_in_code(tokens: Tokens, index: int) -> bool:
+    """Whether the token at `index` is the "2P" of a booking code such as "HX7Q2P"."""
+    token, previous = tokens[index], get_token(tokens, index - 1)
+    is_short_time = token.text[:-1].isdigit() and token.word.endswith(("a", "p"))
+    follows_letters = previous.word.isalpha() and previous.node is None and not token.space_count
+    return is_short_time and follows_letters and previous.word != "at"

@@ -3,7 +3,7 @@
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.details.surroundings import Surroundings
 from daycatch.extraction.assembly.details.title_format import capitalize_first
-from daycatch.extraction.lexicon.events import NOTE_WORDS
+from daycatch.extraction.lexicon.events import ACCESS_WORDS, NOTE_WORDS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.nodes import Link
 from daycatch.extraction.tokens import has_word, join_text
@@ -27,5 +27,5 @@ def _list_links(mention: Mention) -> list[str]:
 
 
 def _is_instruction(mention: Mention) -> bool:
-    has_note_word = has_word(mention.tokens, NOTE_WORDS)
+    has_note_word = has_word(mention.tokens, NOTE_WORDS | ACCESS_WORDS)
     return has_note_word or mention.line.label is Label.NOTES or bool(_list_links(mention))

@@ -8,9 +8,14 @@ from daycatch.extraction.assembly.details.title_format import capitalize_first
 from daycatch.extraction.assembly.wording.venues import is_venue_noun
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, PERIOD_NOUNS, VERSUS_WORDS
-from daycatch.extraction.lexicon.titles import DEADLINE_TITLE_WORDS, MILESTONE_VERBS, TASK_VERBS
+from daycatch.extraction.lexicon.titles import (
+    DEADLINE_TITLE_WORDS,
+    GROUP_NOUNS,
+    MILESTONE_VERBS,
+    TASK_VERBS,
+)
 from daycatch.extraction.lexicon.venues import OWN_VENUES
-from daycatch.extraction.tokens import list_words
+from daycatch.extraction.tokens import has_word, list_words
 
 MAX_QUALIFIER_WORD_COUNT = 6
 
@@ -33,8 +38,10 @@ def qualify_titles(blocks: list[Surroundings], headings: list[Mention]) -> None:
                 subjects.name_away_match(candidate)
             subjects.add_subject(block, headings, is_in_list=len(blocks) > 2)
             subjects.add_person(candidate)
+            subjects.add_practice(candidate)
             subjects.add_birthday_child(block)
             _add_milestone_verb(candidate)
+            _add_meeting_noun(candidate)
         previous = candidate
 
 
@@ -53,7 +60,8 @@ def _format_deadline(title: str, previous: Candidate | None) -> str:
     if words[0] in ("rsvp", "reply"):
         has_event = previous and len(previous.title.split()) <= MAX_QUALIFIER_WORD_COUNT
         return f"RSVP for {previous.title}" if previous and has_event else title
-    is_complete = words[0] in TASK_VERBS or not DEADLINE_TITLE_WORDS.isdisjoint(words)
+    is_task = words[0] in TASK_VERBS and not title.lower().startswith("order form")
+    is_complete = is_task or not DEADLINE_TITLE_WORDS.isdisjoint(words)
     return title if is_complete else f"{title} due"
 
 
@@ -93,3 +101,11 @@ def _add_milestone_verb(candidate: Candidate) -> None:
     verbs = [token.word for token in candidate.first.tokens if token.word in MILESTONE_VERBS]
     if verbs and verbs[0] not in candidate.title.lower():
         candidate.title = f"{candidate.title} {verbs[0]}"
+
+
+def _add_meeting_noun(candidate: Candidate) -> None:
+    """The event of "The PTA will meet" is "PTA meeting"."""
+    mention = candidate.first
+    is_group = candidate.title.lower() in GROUP_NOUNS
+    if is_group and has_word(mention.tokens, {"meet", "meets"}):
+        candidate.title = f"{candidate.title} meeting"

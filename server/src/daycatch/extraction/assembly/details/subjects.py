@@ -2,9 +2,18 @@
 
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
-from daycatch.extraction.assembly.details.surroundings import Surroundings, is_heading
-from daycatch.extraction.assembly.details.title_format import capitalize_first, format_subject
+from daycatch.extraction.assembly.details.surroundings import (
+    Surroundings,
+    is_heading,
+    is_roster_heading,
+)
+from daycatch.extraction.assembly.details.title_format import (
+    capitalize_first,
+    format_subject,
+    format_title,
+)
 from daycatch.extraction.assembly.metadata.timestamps import read_prefix
+from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon.events import (
     ACTIVITY_NOUNS,
     GENERIC_EVENT_NOUNS,
@@ -14,7 +23,8 @@ from daycatch.extraction.lexicon.events import (
 from daycatch.extraction.lexicon.grammar import HONORIFICS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.lexicon.titles import SCHEDULE_NOUNS
-from daycatch.extraction.tokens import Tokens, join_text, list_words
+from daycatch.extraction.lexicon.venues import PRACTICE_NOUNS
+from daycatch.extraction.tokens import Tokens, has_word, join_text, list_words
 from daycatch.extraction.words import is_topic_word, to_singular
 
 MAX_QUALIFIED_WORD_COUNT = 8
@@ -27,7 +37,11 @@ def name_away_match(candidate: Candidate) -> None:
     host = candidate.first.description.host
     if host and candidate.event_nouns <= MATCH_NOUNS - VERSUS_WORDS and len(candidate.topic) <= 1:
         candidate.title = f"{candidate.title} at {host}" if candidate.event_nouns else f"at {host}"
-        candidate.location = None if candidate.location == host else candidate.location
+        if candidate.location == host:
+            own = candidate.first.description.title
+            candidate.location = (
+                join_text(own.tokens) if own and is_venue_name(own.tokens) else None
+            )
 
 
 def add_subject(block: Surroundings, headings: list[Mention], *, is_in_list: bool) -> None:
@@ -36,7 +50,9 @@ def add_subject(block: Surroundings, headings: list[Mention], *, is_in_list: boo
     nouns = {word for word in words if not word.isdigit()}
     nearby = [*headings, *filter(is_heading, reversed(block.section))]
     is_row = is_in_list and not candidate.first.is_prose
-    if words[0] in VERSUS_WORDS | {"at", "@"} or (is_row and nouns <= TEAM_EVENT_NOUNS):
+    is_team_event = nouns - {"first", "last"} <= TEAM_EVENT_NOUNS
+    has_team = is_row or any(map(_is_team_heading, headings))
+    if words[0] in VERSUS_WORDS | {"at", "@"} or (is_team_event and has_team):
         _prefix_title(candidate, _list_names(nearby))
         candidate.title = capitalize_first(candidate.title)
     elif nouns <= GENERIC_EVENT_NOUNS:
@@ -62,6 +78,15 @@ def add_person(candidate: Candidate) -> None:
             candidate.title = f"{candidate.title} with {name}"
 
 
+def add_practice(candidate: Candidate) -> None:
+    """Keep the sender of "Riverside Pediatrics: Ava has an appointment"."""
+    sender = read_prefix(candidate.first.line.tokens)
+    is_practice = len(sender) > 1 and sender[-1].word in PRACTICE_NOUNS
+    title = candidate.title.lower()
+    if is_practice and title.endswith("appointment") and sender[-1].word not in title:
+        candidate.title = f"{candidate.title} at {format_title(sender)}"
+
+
 def add_birthday_child(block: Surroundings) -> None:
     """Under "Oliver is turning 5!", the "pool party" is Oliver's."""
     candidate, title = block.candidate, block.candidate.title.lower()
@@ -82,11 +107,17 @@ def _find_birthday_child(tokens: Tokens) -> str | None:
     return None
 
 
+def _is_team_heading(mention: Mention) -> bool:
+    """Accept "Spring Soccer U8" and "Hawks Winter Schedule"."""
+    names_activity = bool(mention.description.event_nouns & ACTIVITY_NOUNS)
+    return names_activity or has_word(mention.tokens, {"schedule", "fixtures"})
+
+
 def _is_list_heading(mention: Mention) -> bool:
     """Whether `mention` says what every row is: "Snack schedule", "Games:"."""
     words = list_words(mention.tokens)
     has_plural = any(word in SCHEDULE_NOUNS or to_singular(word) != word for word in words)
-    return has_plural and bool(mention.description.specific_nouns)
+    return is_roster_heading(mention) or (has_plural and bool(mention.description.specific_nouns))
 
 
 def _list_names(headings: list[Mention]) -> list[Tokens]:

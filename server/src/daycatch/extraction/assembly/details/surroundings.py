@@ -6,6 +6,8 @@ from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.grammar import GREETINGS
 from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.lexicon.titles import ROSTER_ENDINGS
+from daycatch.extraction.tokens import join_words, trim_punctuation
 from daycatch.extraction.words import is_sentence
 
 MAX_ABOVE_COUNT = 10
@@ -74,3 +76,10 @@ def _find_end(following: list[Candidate], max_index: int) -> int:
     """An event's fields may go on after one aside, such as "No class March 27"."""
     events = following[1:] if following and following[0].is_aside else following
     return min([max_index, *(candidate.first.index for candidate in events)])
+
+
+def is_roster_heading(mention: Mention) -> bool:
+    """Accept "Snack sign up", whose rows each concern another family."""
+    return is_heading(mention) and join_words(trim_punctuation(mention.tokens)).endswith(
+        ROSTER_ENDINGS
+    )

@@ -18,7 +18,7 @@ MAX_ACRONYM_LENGTH = 4
 
 def format_title(tokens: Tokens) -> str:
     text = join_text(tokens)
-    is_shouted = text.isupper() and len(text) > MAX_ACRONYM_LENGTH
+    is_shouted = text.isupper() and sum(map(str.isalpha, text)) > MAX_ACRONYM_LENGTH
     words = [token._replace(text=_format_word(token, is_shouted=is_shouted)) for token in tokens]
     # The "'s" of "sports day's been moved" is a verb.
     if tokens[-1].word.endswith("'s") and tokens[-1].word[:-2] in EVENT_NOUNS:

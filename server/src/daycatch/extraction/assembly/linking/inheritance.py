@@ -19,7 +19,8 @@ HALF_DAY_MINUTES = 12 * Unit.HOUR
 
 def inherit_fields(candidate: Candidate, previous: Candidate) -> None:
     mention, source = candidate.first, previous.timing
-    if Cue.SAME_TIME in mention.cues:
+    # The "same time" of a move is the event's own former time.
+    if Cue.SAME_TIME in mention.cues and Cue.MOVE not in mention.cues:
         candidate.fill_timing(Timing(time=source.time, duration=source.duration))
     if _is_under_week_heading(mention, previous):
         candidate.fill_timing(Timing(week=source.week))

@@ -5,6 +5,7 @@ from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.clauses.timing import to_end_timing
 from daycatch.extraction.assembly.linking.proximity import is_near, list_new_words
 from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.events import STAY_NOUNS
 
 
 def apply_arrival(mention: Mention, candidate: Candidate) -> bool:
@@ -31,6 +32,6 @@ def _is_arrival(mention: Mention, candidate: Candidate) -> bool:
 
 
 def _is_pickup(mention: Mention, candidate: Candidate) -> bool:
-    has_left = "dropoff" in candidate.event_nouns or Cue.DEPARTURE in candidate.cues
+    has_left = bool(candidate.event_nouns & STAY_NOUNS) or Cue.DEPARTURE in candidate.cues
     max_new_word_count = 0 if mention.timing.has_day else 1
     return has_left and len(list_new_words(mention, candidate)) <= max_new_word_count

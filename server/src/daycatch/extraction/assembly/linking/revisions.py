@@ -110,6 +110,9 @@ def _is_counterproposal(mention: Mention, candidate: Candidate) -> bool:
 def _is_reply(mention: Mention, candidate: Candidate) -> bool:
     if is_in_same_sentence(mention, candidate) or has_word(mention.tokens[:2], ADDITION_WORDS):
         return False
+    # "Feb 12! Friday"
+    if is_in_same_line(mention, candidate) and len(mention.tokens) == 1:
+        return False
     is_asked = candidate.first.is_question or candidate.last.is_question
     return mention.line.is_message or (is_asked and not is_in_same_line(mention, candidate))
 

@@ -49,7 +49,8 @@ def score_names(clause: Tokens, names: list[Phrase], anchor_index: int) -> list[
     scores: list[float] = []
     for position, name in enumerate(names):
         score = _score_words(clause, name) + POSITION_SCORE * min(position, MAX_SCORED_POSITION)
-        if position > 0 and _is_remark(name.tokens):
+        follows_event = name.start > anchor_index or max(scores, default=0) >= GENERIC_NOUN_SCORE
+        if position > 0 and follows_event and _is_remark(name.tokens):
             score = STAGE_SCORE
         if name is subject and not _is_label(name.tokens):
             score += SUBJECT_SCORE

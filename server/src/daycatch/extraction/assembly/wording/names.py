@@ -23,7 +23,7 @@ _INNER_WORDS = (grammar.ARTICLES | grammar.PREPOSITIONS | grammar.AUDIENCE_WORDS
     "that"
 }
 _BREAK_WORDS = grammar.NON_TOPIC_WORDS - _INNER_WORDS
-_VERBS = SCHEDULING_VERBS | {"got", "wants", "hosts", "present"}
+_VERBS = SCHEDULING_VERBS | {"got", "wants", "hosts", "present", "work"}
 _NAME_WORDS = SENTENCE_VERBS | grammar.NAME_MODIFIERS
 
 

@@ -13,8 +13,9 @@ from daycatch.extraction.assembly.wording.phrases import (
 from daycatch.extraction.assembly.wording.venues import is_venue_name
 from daycatch.extraction.lexicon.events import VERSUS_WORDS
 from daycatch.extraction.lexicon.grammar import HONORIFICS
+from daycatch.extraction.lexicon.titles import TAG_WORDS
 from daycatch.extraction.nodes import Literal
-from daycatch.extraction.tokens import Tokens, add_leading_space, get_word, list_words
+from daycatch.extraction.tokens import Tokens, add_leading_space, get_word, join_words, list_words
 from daycatch.extraction.words import find_event_nouns, is_sentence
 
 MAX_OWNER_TOKEN_COUNT = 2
@@ -57,7 +58,7 @@ def _join_prefix(clause: Tokens, prefix: Phrase, name: Phrase) -> Tokens | None:
     if not _can_join(name, prefix) or prefix.tokens[-1].key is Literal:
         return None
     between = list_words(clause[prefix.end : name.start])
-    if _is_joining_mark(between, clause):
+    if _is_joining_mark(between, clause) and join_words(prefix.tokens) not in TAG_WORDS:
         return clause[prefix.start : name.end]
     is_owner = (
         between[:-1] in ([], ["has"])
@@ -77,6 +78,8 @@ def _join_suffix(clause: Tokens, name: Phrase, suffix: Phrase) -> Tokens | None:
         return clause[name.start : suffix.end + 1]
     if _is_joining_mark(between, clause) and not _may_be_venue(suffix):
         return clause[name.start : suffix.end]
+    if between[-1:] == ["with"] and suffix.tokens[0].word in HONORIFICS:
+        return [*name.tokens, *clause[suffix.start - 1 : suffix.end]]
     is_attendee = len(suffix.tokens) == 1 and between[-1:] == [":"]
     return _concatenate_names(name, suffix) if is_attendee or _is_opponent(suffix) else None
 

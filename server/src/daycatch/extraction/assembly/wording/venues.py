@@ -104,7 +104,8 @@ def find_venue_span(tokens: Tokens, start: int, end: int) -> range | None:
 
 def format_venue(tokens: Tokens, *, is_in_sentence: bool) -> str | None:
     """Return the location in a phrase from `find_venue_span`, or None if it names no venue."""
-    name = tokens[1:] if tokens[1].text == "The" else _strip_article(tokens[1:])
+    keeps_article = tokens[1].text == "The" or join_words(tokens[1:]) == "the y"
+    name = tokens[1:] if keeps_article else _strip_article(tokens[1:])
     if join_words(name) in OWN_VENUES:
         return None
     if is_address(name) or any(map(is_venue_noun, name)):
