@@ -11,7 +11,7 @@ import { startQueryPersistence } from "./api/query-persistence";
 import type { DeviceServices } from "./device/device-services";
 import { DeviceServicesContext } from "./device/DeviceServicesContext";
 import { startSessionPersistence } from "./stores/session-store";
-import { registerBackgroundSync } from "./sync/background-sync";
+import { scheduleBackgroundWork } from "./sync/background-work";
 import { loadCaptureQueue } from "./sync/capture-queue-store";
 import { fontAssets } from "./theme/fonts";
 
@@ -29,7 +29,7 @@ export function createApp(services: DeviceServices) {
     loadFonts(fontAssets),
     loadCaptureQueue(),
   ]);
-  registerBackgroundSync(services, startup);
+  scheduleBackgroundWork(services, startup);
 
   // The router mounts once the session is known, so its guards never discard the launch URL.
   function Router() {

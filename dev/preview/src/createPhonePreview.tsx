@@ -7,8 +7,9 @@ import { browserServices } from "./services/browser-services";
 import { SystemDialogHost } from "./system/SystemDialogHost";
 
 export function createPhonePreview(): ComponentType {
-  // BottomSheetTextInput calls currentlyFocusedInput on blur, and react-native-web lacks it.
-  Object.assign(TextInput.State, { currentlyFocusedInput: () => document.activeElement });
+  // Sheets call currentlyFocusedInput, which react-native-web has under its previous name.
+  const inputState = TextInput.State as { currentlyFocusedField: () => unknown };
+  Object.assign(inputState, { currentlyFocusedInput: () => inputState.currentlyFocusedField() });
   window.daycatchPreview = previewApi;
   const App = createApp(browserServices);
 

@@ -3,7 +3,7 @@ import { fakeApi } from "~/testing/fake-api";
 import { getMe, updateMe } from "./generated";
 import { REQUEST_TIMEOUT_MS } from "./timeout-fetch";
 
-const UNAUTHORIZED_ERROR = { status: 401, code: "unauthorized", message: "Sign in again." };
+const UNAUTHORIZED_ERROR = { status: 401, code: "unauthenticated", message: "Sign in again." };
 
 beforeEach(() => startSession({ token: "first-token", userId: "user-1" }));
 afterEach(() => jest.useRealTimers());
@@ -12,6 +12,12 @@ test("sends the session token as a bearer header", async () => {
   const { request } = await getMe({ throwOnError: false });
 
   expect(request.headers.get("Authorization")).toBe("Bearer first-token");
+});
+
+test("sends the token of the `auth` option instead of the session's", async () => {
+  const { request } = await getMe({ auth: "previous-token", throwOnError: false });
+
+  expect(request.headers.get("Authorization")).toBe("Bearer previous-token");
 });
 
 test("a 401 ends the session", async () => {

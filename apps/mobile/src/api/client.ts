@@ -13,7 +13,10 @@ export function getAuthorizationHeaders(): { Authorization?: string } {
 
 client.interceptors.request.use((request) => {
   const { Authorization } = getAuthorizationHeaders();
-  if (Authorization) request.headers.set("Authorization", Authorization);
+  // A request with an `auth` option already has the header, and keeps its token.
+  if (Authorization && !request.headers.has("Authorization")) {
+    request.headers.set("Authorization", Authorization);
+  }
   return request;
 });
 

@@ -4,6 +4,10 @@ import { endSession, startSession } from "~/stores/session-store";
 import { queryClient } from "./query-client";
 import { startQueryPersistence } from "./query-persistence";
 
+const mockClearDiskCache = jest.fn<void, []>();
+
+jest.mock("expo-image", () => ({ Image: { clearDiskCache: () => mockClearDiskCache() } }));
+
 const STORAGE_KEY = "query-cache";
 
 function flushWrites() {
@@ -62,4 +66,12 @@ test("signing out erases data whose write was still pending", async () => {
   await flushWrites();
 
   expect((await AsyncStorage.getItem(STORAGE_KEY)) ?? "").not.toContain("Dentist");
+});
+
+test("signing out erases cached photos", () => {
+  mockClearDiskCache.mockClear();
+
+  endSession();
+
+  expect(mockClearDiskCache).toHaveBeenCalledTimes(1);
 });

@@ -3,6 +3,7 @@ import { createAsyncStoragePersister } from "@tanstack/query-async-storage-persi
 import type { Query } from "@tanstack/react-query";
 import { persistQueryClient } from "@tanstack/react-query-persist-client";
 import Constants from "expo-constants";
+import { Image } from "expo-image";
 
 import { useSessionStore } from "~/stores/session-store";
 import { queryClient } from "./query-client";
@@ -59,6 +60,8 @@ export async function startQueryPersistence(): Promise<void> {
       queryClient.clear();
       persistence.unsubscribe();
       void persister.removeClient();
+      // expo-image keeps the thumbnails and photos of captures on disk.
+      void Image.clearDiskCache();
     }
     persistence = session && persistUserCache(session.userId);
   });

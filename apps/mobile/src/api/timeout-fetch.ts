@@ -1,7 +1,7 @@
 import { ApiError } from "./api-error";
 
 export const REQUEST_TIMEOUT_MS = 10_000;
-export const UPLOAD_TIMEOUT_MS = 120_000;
+const UPLOAD_TIMEOUT_MS = 120_000;
 
 const TIMEOUT_ERROR = { code: "timeout", message: "This is taking longer than usual. Try again." };
 const NETWORK_ERROR = {

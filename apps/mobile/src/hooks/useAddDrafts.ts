@@ -1,5 +1,6 @@
 import { useIsMutating, useQueryClient, type Mutation } from "@tanstack/react-query";
 
+import { hasErrorCode } from "~/api/api-error";
 import { addDrafts, type DraftResponse } from "~/api/generated";
 import { useCaptureAction } from "./useCaptureAction";
 import { getPendingEditFilters } from "./useDraftEdits";
@@ -13,12 +14,16 @@ interface AddRequest {
 
 class UnsavedEditError extends Error {}
 
+function listConflictIds(drafts: readonly DraftResponse[]): string[] {
+  return drafts.flatMap(({ conflictIds }) => conflictIds);
+}
+
 export function useAddDrafts(captureId: string) {
   const queryClient = useQueryClient();
   const mutationKey = ["addDrafts", captureId];
   const isPending = useIsMutating({ mutationKey }) > 0;
 
-  const { mutate, error, reset } = useCaptureAction(captureId, {
+  const { mutate, error, variables, reset } = useCaptureAction(captureId, {
     mutationKey,
     mutationFn: async ({ drafts, precedingEdits }: AddRequest) => {
       if (precedingEdits.some(({ state }) => state.status === "error")) {
@@ -26,7 +31,7 @@ export function useAddDrafts(captureId: string) {
       }
       const body = {
         draftIds: drafts.map(({ id }) => id),
-        seenConflictIds: drafts.flatMap(({ conflictIds }) => conflictIds),
+        seenConflictIds: listConflictIds(drafts),
       };
       return addDrafts({ path: { capture_id: captureId }, body });
     },
@@ -39,9 +44,17 @@ export function useAddDrafts(captureId: string) {
     mutate({ drafts, precedingEdits });
   }
 
+  /** True when a conflict of `draft` that the user had not seen stopped the last add. */
+  function hasUnseenConflict(draft: DraftResponse): boolean {
+    if (!variables || !hasErrorCode(error, "unseen_conflict") || !draft.selected) return false;
+    const seenConflictIds = listConflictIds(variables.drafts);
+    return draft.conflictIds.some((conflictId) => !seenConflictIds.includes(conflictId));
+  }
+
   // A failed edit reports its own error.
   return {
     submitDrafts,
+    hasUnseenConflict,
     isPending,
     error: error instanceof UnsavedEditError ? null : error,
     clearError: reset,

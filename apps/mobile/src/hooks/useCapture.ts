@@ -1,11 +1,16 @@
 import { useQuery } from "@tanstack/react-query";
 
-import type { CaptureStatus } from "~/api/generated";
+import type { CaptureResponse, CaptureStatus } from "~/api/generated";
 import { getCaptureOptions } from "~/api/generated/@tanstack/react-query.gen";
 import { useQueuedCapture } from "~/sync/useQueuedCaptures";
+import { listChangeStatuses } from "~/utils/proposals";
 
 const TRANSIENT_STATUSES: readonly CaptureStatus[] = ["queued", "processing", "adding"];
 const POLL_INTERVAL_MS = 5000;
+
+function isInProgress({ status, proposals }: CaptureResponse): boolean {
+  return TRANSIENT_STATUSES.includes(status) || listChangeStatuses(proposals).includes("pending");
+}
 
 /** Stays pending while `captureId` is undefined or the capture is in the upload queue. */
 export function useCapture(captureId = "") {
@@ -18,6 +23,6 @@ export function useCapture(captureId = "") {
     staleTime: 0,
     // A network that blocks the WebSocket would otherwise leave a spinner on screen.
     refetchInterval: ({ state: { data, error } }) =>
-      data && !error && TRANSIENT_STATUSES.includes(data.status) ? POLL_INTERVAL_MS : false,
+      data && !error && isInProgress(data) ? POLL_INTERVAL_MS : false,
   });
 }

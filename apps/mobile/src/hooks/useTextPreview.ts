@@ -3,7 +3,8 @@ import { useDebounce } from "use-debounce";
 
 import { previewText } from "~/api/generated";
 import { useDeviceServices } from "~/device/DeviceServicesContext";
-import { countCharacters, MAX_TYPED_TEXT_LENGTH } from "~/utils/typed-text";
+import { countCharacters } from "~/utils/text";
+import { MAX_TYPED_TEXT_LENGTH } from "~/utils/typed-text";
 import { useIsOnline } from "./useIsOnline";
 
 const DEBOUNCE_MS = 300;

@@ -7,7 +7,7 @@ import { playHaptic } from "~/theme/haptics";
 
 const MUTATION_ID = "updateMe";
 
-export type UserSettings = Pick<UserResponse, keyof UserChanges>;
+type UserSettings = Pick<UserResponse, keyof UserChanges>;
 
 /** Applies the changes at once, and reverts them if the request fails. */
 export function useUpdateMe() {

@@ -7,7 +7,7 @@ const STORAGE_KEY = "session";
 
 const sessionSchema = z.object({ token: z.string(), userId: z.string() });
 
-export type Session = z.infer<typeof sessionSchema>;
+type Session = z.infer<typeof sessionSchema>;
 type SecureStorage = DeviceServices["secureStorage"];
 
 interface SessionState {
@@ -17,6 +17,14 @@ interface SessionState {
 }
 
 export const useSessionStore = create<SessionState>(() => ({ session: null, hasExpired: false }));
+
+export function getUserId(): string | undefined {
+  return useSessionStore.getState().session?.userId;
+}
+
+export function useUserId(): string | undefined {
+  return useSessionStore((state) => state.session?.userId);
+}
 
 export function startSession(session: Session): void {
   useSessionStore.setState({ session, hasExpired: false });

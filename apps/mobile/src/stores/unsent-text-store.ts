@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import { useSessionStore } from "./session-store";
+import { getUserId, useUserId } from "./session-store";
 
 interface UnsentText {
   userId?: string;
@@ -19,10 +19,10 @@ const useUnsentTextStore = create<UnsentText>()(
 
 /** Returns what the current user has typed in Text capture, and neither submitted nor discarded. */
 export function useUnsentText(): string {
-  const currentUserId = useSessionStore((state) => state.session?.userId);
+  const currentUserId = useUserId();
   return useUnsentTextStore(({ userId, text }) => (userId === currentUserId ? text : ""));
 }
 
 export function setUnsentText(text: string): void {
-  useUnsentTextStore.setState({ userId: useSessionStore.getState().session?.userId, text });
+  useUnsentTextStore.setState({ userId: getUserId(), text });
 }

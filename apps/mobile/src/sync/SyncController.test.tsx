@@ -8,12 +8,12 @@ import { usePendingLinkStore } from "~/stores/pending-link-store";
 import { startSession } from "~/stores/session-store";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
+import { createCaptureSummary } from "~/testing/inbox-factories";
 import { renderWithProviders } from "~/testing/render-with-providers";
 import { useCaptureQueueStore } from "./capture-queue-store";
 import { SyncController } from "./SyncController";
 import { sendTopic } from "./testing/fake-web-socket";
 import { createQueuedCapture, setQueuedCaptures } from "./testing/queue-factories";
-import { UPLOAD_RESPONSE } from "./testing/sync-factories";
 
 const CAPTURE_ID = "0b9f6c1e-52a4-4c59-9d0e-3f1f4b6a7c88";
 const SHARED_CONTENT = { text: "Book fair Friday 8:30am", title: null, files: [] };
@@ -36,7 +36,7 @@ function listQueuedCaptures() {
 beforeEach(() => {
   fakeApi.setResponse(listAccounts, []);
   fakeApi.setResponse(registerDevice);
-  fakeApi.setResponse(createCapture, UPLOAD_RESPONSE);
+  fakeApi.setResponse(createCapture, createCaptureSummary());
 });
 
 test("sends a share that arrived while signed out after sign-in", async () => {
@@ -80,7 +80,7 @@ test("repeats a failed upload by itself", async () => {
   renderWithProviders(<SyncController />);
   await waitFor(() => expect(listQueuedCaptures()).toMatchObject([{ uploadState: "retrying" }]));
 
-  fakeApi.setResponse(createCapture, UPLOAD_RESPONSE);
+  fakeApi.setResponse(createCapture, createCaptureSummary());
 
   await waitFor(() => expect(listQueuedCaptures()).toEqual([]));
 });

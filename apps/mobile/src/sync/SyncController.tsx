@@ -1,16 +1,24 @@
+import { Fragment } from "react";
+
 import { useIsOnline } from "~/hooks/useIsOnline";
 import { useSessionStore } from "~/stores/session-store";
+import { executeDeviceWork, syncDeviceCalendars } from "./device-calendars/calendar-sync";
+import { revokeQueuedSessions } from "./session-revocations";
 import { useCaptureUploads } from "./useCaptureUploads";
-import { useDeviceCalendarSync } from "./useDeviceCalendarSync";
 import { useLiveUpdates } from "./useLiveUpdates";
 import { useNotificationTaps } from "./useNotificationTaps";
 import { usePushRegistration } from "./usePushRegistration";
 import { useShareIntake } from "./useShareIntake";
+import { useSyncTask } from "./useSyncTask";
 
-/** Mounts again after each sign-in and reconnection, which restarts all of its hooks. */
+function SessionRevocations() {
+  useSyncTask(revokeQueuedSessions);
+  return null;
+}
+
 function ServerSync({ token }: { token: string }) {
-  const executeDeviceWork = useDeviceCalendarSync();
-  useLiveUpdates(token, executeDeviceWork);
+  const runCalendarSubtask = useSyncTask(syncDeviceCalendars);
+  useLiveUpdates(token, () => runCalendarSubtask(executeDeviceWork));
   useCaptureUploads();
   usePushRegistration();
   return null;
@@ -23,5 +31,12 @@ export function SyncController() {
   useShareIntake();
   useNotificationTaps();
 
-  return token && isOnline ? <ServerSync key={token} token={token} /> : null;
+  // Each sign-in, sign-out and reconnection mounts the children again, which restarts their work.
+  if (!isOnline) return null;
+  return (
+    <Fragment key={token}>
+      <SessionRevocations />
+      {token !== undefined && <ServerSync token={token} />}
+    </Fragment>
+  );
 }

@@ -5,11 +5,12 @@ import type { DeviceServices } from "~/device/device-services";
 import { createFakeDeviceServices } from "~/device/testing/fake-device-services";
 import { endSession, startSession } from "~/stores/session-store";
 import { fakeApi } from "~/testing/fake-api";
+import { createCaptureSummary } from "~/testing/inbox-factories";
 import { discardCapture, saveCapture } from "./capture-queue";
 import { findQueuedCapture, getPayloadKey, loadCaptureQueue } from "./capture-queue-store";
 import { uploadQueuedCaptures } from "./capture-uploads";
 import { setQueuedCaptures } from "./testing/queue-factories";
-import { PHOTO, UPLOAD_RESPONSE } from "./testing/sync-factories";
+import { PHOTO } from "./testing/sync-factories";
 
 const DANA_SESSION = { token: "dana-token", userId: "dana" };
 const SAM_SESSION = { token: "sam-token", userId: "sam" };
@@ -19,7 +20,7 @@ let services: DeviceServices;
 beforeEach(() => {
   services = createFakeDeviceServices();
   startSession(DANA_SESSION);
-  fakeApi.setResponse(createCapture, UPLOAD_RESPONSE);
+  fakeApi.setResponse(createCapture, createCaptureSummary());
 });
 afterEach(() => jest.useRealTimers());
 
@@ -125,7 +126,7 @@ test("deletes a capture from the server if it was discarded during its upload", 
   fakeApi.setResponse(deleteCapture);
   fakeApi.setHandler(createCapture, async () => {
     await discardCapture(services, id);
-    return UPLOAD_RESPONSE;
+    return createCaptureSummary();
   });
 
   await uploadQueuedCaptures(services);

@@ -5,7 +5,7 @@ import { createCapture, deleteCapture } from "~/api/generated";
 import { invalidateTags } from "~/api/query-client";
 import { fetchWithRequestTimeout, fetchWithUploadTimeout } from "~/api/timeout-fetch";
 import type { DeviceServices } from "~/device/device-services";
-import { useSessionStore } from "~/stores/session-store";
+import { getUserId } from "~/stores/session-store";
 import { getBackoffDelayMs } from "./backoff";
 import { discardCapture } from "./capture-queue";
 import {
@@ -30,10 +30,6 @@ const TOO_LARGE_ERROR = {
   code: "payload_too_large",
   message: "This is too large to send. Try a smaller file or a screenshot.",
 };
-
-function getSignedInUserId(): string | undefined {
-  return useSessionStore.getState().session?.userId;
-}
 
 /** Returns null if the same upload could succeed later. */
 function getRejection(error: unknown): QueuedCapture["error"] {
@@ -63,7 +59,7 @@ async function sendCapture(services: DeviceServices, capture: QueuedCapture, use
     await syncDeviceCalendars(services).catch(() => undefined);
   }
   const body = await buildCaptureBody(services, capture);
-  if (getSignedInUserId() !== userId) throw new Error(`userId=${userId} is no longer signed in`);
+  if (getUserId() !== userId) throw new Error(`userId=${userId} is no longer signed in`);
 
   const wasDiscarded = () => findQueuedCapture(capture.id) === undefined;
   if (wasDiscarded()) return;
@@ -78,7 +74,7 @@ async function sendCapture(services: DeviceServices, capture: QueuedCapture, use
 /** Does nothing while offline, signed out or already uploading. Records a failure on the capture. */
 export async function uploadCapture(services: DeviceServices, captureId: string): Promise<void> {
   const capture = findQueuedCapture(captureId);
-  const userId = getSignedInUserId();
+  const userId = getUserId();
   if (!capture || capture.uploadState === "uploading") return;
   if (!userId || !belongsToUser(capture, userId) || !onlineManager.isOnline()) return;
 

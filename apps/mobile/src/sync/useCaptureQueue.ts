@@ -5,7 +5,7 @@ import { useDeviceServices } from "~/device/DeviceServicesContext";
 import { discardCapture, saveCapture, type CaptureContent } from "./capture-queue";
 import { uploadCapture } from "./capture-uploads";
 
-export type CaptureInput =
+type CaptureInput =
   | { source: "text"; text: string }
   | { source: "photo" | "file"; file: LocalFile }
   | { source: "voice"; recording: Recording };

@@ -21,8 +21,10 @@ export function useNotificationTaps(): void {
   const openNotification = useEffectEvent((data: unknown) => {
     const path = notificationPathSchema.safeParse(data).data;
     if (path === undefined) return;
-    if (authStatus === "ready") router.navigate(path);
-    else setPendingLink(path);
+    if (authStatus !== "ready") return setPendingLink(path);
+    // From a screen above the tabs, `navigate` would push a second tab navigator.
+    if (path === "/" && router.canDismiss()) router.dismissTo(path);
+    else router.navigate(path);
   });
 
   useEffect(() => notifications.addTapListener((data) => openNotification(data)), [notifications]);

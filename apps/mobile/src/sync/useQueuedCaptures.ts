@@ -2,7 +2,7 @@ import { useQuery } from "@tanstack/react-query";
 import { useShallow } from "zustand/react/shallow";
 
 import { useDeviceServices } from "~/device/DeviceServicesContext";
-import { useSessionStore } from "~/stores/session-store";
+import { useUserId } from "~/stores/session-store";
 import {
   belongsToUser,
   getPayloadKey,
@@ -12,7 +12,7 @@ import {
 
 /** Returns the current user's unsent captures, newest first. */
 export function useQueuedCaptures(): QueuedCapture[] {
-  const userId = useSessionStore((state) => state.session?.userId);
+  const userId = useUserId();
   return useCaptureQueueStore(
     useShallow(({ captures }) => captures.filter((capture) => belongsToUser(capture, userId))),
   );

@@ -7,12 +7,12 @@ type Operation = (options: never) => Promise<{ data: unknown }>;
 type ResponseOf<Op extends Operation> = Exclude<Awaited<ReturnType<Op>>["data"], undefined>;
 type RequestOf<Op extends Operation> = Pick<
   NonNullable<Parameters<Op>[0]>,
-  "body" | "path" | "query"
+  "auth" | "body" | "path" | "query"
 >;
 
 interface RecordedRequest {
   route: string;
-  parameters: { body?: unknown; path?: unknown; query?: unknown };
+  parameters: { auth?: unknown; body?: unknown; path?: unknown; query?: unknown };
 }
 
 const handlers = new Map<
@@ -93,10 +93,10 @@ export const fakeApi = {
 };
 
 configureApiClient("http://api.test");
-client.interceptors.request.use((request, { url, body, path, query }) => {
+client.interceptors.request.use((request, { url, auth, body, path, query }) => {
   recordedRequests.set(request, {
     route: `${request.method} ${url}`,
-    parameters: { body, path, query },
+    parameters: { auth, body, path, query },
   });
   return request;
 });

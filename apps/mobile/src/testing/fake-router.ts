@@ -7,13 +7,11 @@ export const fakeRouter = {
   replace: jest.fn(),
   back: jest.fn(),
   dismissTo: jest.fn(),
-  dismissAll: jest.fn(),
-  setParams: jest.fn(),
+  canDismiss: jest.fn(() => false),
   canGoBack: jest.fn(() => true),
 };
 
 export const fakeRouterModule = {
-  router: fakeRouter,
   useRouter: () => fakeRouter,
   usePathname: jest.fn(() => "/"),
   useIsFocused: () => true,

@@ -137,7 +137,10 @@ export function createProposal(overrides: Partial<ProposalResponse> = {}): Propo
     isSeries: false,
     previousSpan: createSpan(),
     newSpan: createSpan("18:00", "19:00"),
+    newLocation: null,
     sourceQuote: null,
+    check: null,
+    writes: null,
     ...overrides,
   };
 }

@@ -1,7 +1,8 @@
-import type { CaptureResponse, DraftResponse } from "~/api/generated";
+import type { CaptureResponse, DraftResponse, WriteStatus } from "~/api/generated";
+import { listChangeStatuses } from "./proposals";
 import { formatCount, formatList } from "./text";
 
-export interface OutcomeText {
+interface OutcomeText {
   title: string;
   message: string;
 }
@@ -25,18 +26,34 @@ export function describeOutcome(capture: CaptureResponse, names: OutcomeNames): 
     };
   }
 
-  const appliedCount = proposals.filter(({ state }) => state === "applied").length;
-  if (appliedCount > 0) {
-    return {
-      title: `${formatCount(appliedCount, "event")} changed`,
-      message: "Any work block or shared copy changes too.",
-    };
-  }
+  const changeStatuses = listChangeStatuses(proposals);
+  if (changeStatuses.length > 0) return describeChanges(changeStatuses);
   if (drafts.length > 0 && drafts.every(({ duplicate }) => duplicate !== null)) {
     const subject = drafts.length === 1 ? "This event is" : `These ${drafts.length} events are`;
     return { title: "Nothing new to add", message: `${subject} already on your calendar.` };
   }
   return { title: "Nothing added", message: "Your calendars are just as they were." };
+}
+
+function describeChanges(statuses: readonly WriteStatus[]): OutcomeText {
+  const events = formatCount(statuses.length, "event");
+  const failedCount = statuses.filter((status) => status === "failed").length;
+  if (failedCount > 0) {
+    return {
+      title: `${formatCount(failedCount, "change")} not saved`,
+      message: "Your calendar still has the old plan.",
+    };
+  }
+  if (statuses.includes("waiting_for_phone")) {
+    return {
+      title: `Changing ${events}`,
+      message: "This finishes once Daycatch is open on the phone with that calendar.",
+    };
+  }
+  if (statuses.includes("pending")) {
+    return { title: `Changing ${events}`, message: "No need to wait. This finishes by itself." };
+  }
+  return { title: `${events} changed`, message: "Any work block or shared copy changes too." };
 }
 
 function describeWrites(

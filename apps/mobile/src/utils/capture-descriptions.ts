@@ -22,15 +22,19 @@ export function formatCaptureTime(capturedAt: string, formatter: DateFormatter):
   return `${formatter.formatRelativeDate(date)}, ${formatter.formatTime(date)}`;
 }
 
+/** `8:05 AM` for today, and otherwise `7 Jan`. */
+export function formatShortCaptureTime(capturedAt: string, formatter: DateFormatter): string {
+  const date = parseApiDate(capturedAt);
+  return isToday(date) ? formatter.formatTime(date) : formatter.formatDayMonth(date);
+}
+
 function getDefaultTitle(
   { source, capturedAt }: { source: CaptureSource; capturedAt: string },
   durationMs: number | null,
   formatter: DateFormatter,
 ): string {
   if (durationMs) return `${getSourceLabel(source)}, ${formatTimer(durationMs)}`;
-  const date = parseApiDate(capturedAt);
-  const dateText = isToday(date) ? formatter.formatTime(date) : formatter.formatDayMonth(date);
-  return `${getSourceLabel(source)}, ${dateText}`;
+  return `${getSourceLabel(source)}, ${formatShortCaptureTime(capturedAt, formatter)}`;
 }
 
 export function getCaptureTitle(capture: CaptureSummaryResponse, formatter: DateFormatter): string {
@@ -59,7 +63,7 @@ function listReviewDetails({
     .map(([noun, count]) => formatCount(count, noun));
 }
 
-function describeOutcome({
+function summarizeOutcome({
   addedCount,
   proposalCount,
   duplicateCount,
@@ -85,7 +89,7 @@ function listStatusDetails(capture: CaptureSummaryResponse, formatter: DateForma
       return [`${capture.addedCount} of ${formatCount(capture.draftCount, "event")} added`];
     case "added":
       return [
-        describeOutcome(capture),
+        summarizeOutcome(capture),
         formatter.formatRelativeDate(parseApiDate(capture.capturedAt)),
       ];
     case "failed":

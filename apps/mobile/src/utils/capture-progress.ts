@@ -12,7 +12,7 @@ interface StageLabels {
   done: string;
 }
 
-export interface ProgressStep {
+interface ProgressStep {
   label: string;
   state: "done" | "active" | "pending";
 }

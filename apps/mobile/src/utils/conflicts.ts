@@ -47,3 +47,7 @@ export function describeUnverifiedCalendars({
   if (names.length === 0) return undefined;
   return `Couldn’t check ${formatList([...new Set(names)])} for conflicts`;
 }
+
+export function hasCheckWarning({ conflicts, calendars }: ConflictCheckResponse): boolean {
+  return conflicts.length > 0 || calendars.some(({ status }) => status === "unverified");
+}

@@ -1,14 +1,11 @@
 import { createDateFormatter, splitDayPeriod } from "./date-formatter";
+import { createTimedSpan } from "./spans";
 
 const usFormatter = createDateFormatter({ locale: "en-US", uses24HourClock: false });
 const ukFormatter = createDateFormatter({ locale: "en-GB", uses24HourClock: true });
 
 function createJanuaryDate(day: number, hour = 0, minute = 0) {
   return new Date(2027, 0, day, hour, minute);
-}
-
-function createTimedEvent(start: Date, end: Date) {
-  return { start: start.toISOString(), end: end.toISOString(), allDay: false };
 }
 
 beforeAll(() => jest.useFakeTimers({ now: createJanuaryDate(11, 9, 41) }));
@@ -49,13 +46,13 @@ test("a multi-day event ends on the day before its exclusive end", () => {
 });
 
 test("an event that ends at midnight has one date", () => {
-  const event = createTimedEvent(createJanuaryDate(15, 22), createJanuaryDate(16));
+  const event = createTimedSpan(createJanuaryDate(15, 22), createJanuaryDate(16));
 
   expect(usFormatter.formatEventDateTime(event)).toBe("Fri, Jan 15, 10:00 PM – 12:00 AM");
 });
 
 test("an overnight event has both dates", () => {
-  const event = createTimedEvent(createJanuaryDate(15, 18), createJanuaryDate(16, 10));
+  const event = createTimedSpan(createJanuaryDate(15, 18), createJanuaryDate(16, 10));
 
   expect(usFormatter.formatEventDateTime(event)).toBe(
     "Fri, Jan 15, 6:00 PM – Sat, Jan 16, 10:00 AM",

@@ -12,7 +12,7 @@ const QUESTION_TEXTS: Record<Exclude<QuestionKind, "meridiem">, string> = {
   year: "which year?",
 };
 
-export interface AnswerOption {
+interface AnswerOption {
   answer: "current" | "alternative";
   start: Date;
 }

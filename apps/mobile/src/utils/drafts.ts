@@ -71,7 +71,9 @@ function applyChanges(
   { span, answer, ...fields }: DraftEditChanges,
 ): DraftResponse {
   const newSpan = answer === "alternative" ? draft.question?.alternative : span;
-  const isRescheduled = newSpan !== undefined || fields.recurrence !== undefined;
+  const isRescheduled = [newSpan, fields.recurrence, fields.excludedDates].some(
+    (value) => value !== undefined,
+  );
   return {
     ...draft,
     ...fields,

@@ -1,11 +1,9 @@
-import { isToday } from "date-fns/isToday";
-
 import type { CaptureResponse } from "~/api/generated";
+import { formatShortCaptureTime } from "./capture-descriptions";
 import { getSourceLabel } from "./capture-sources";
 import type { DateFormatter } from "./date-formatter";
 import { isOpenDraft } from "./drafts";
 import { formatTimer } from "./durations";
-import { parseApiDate } from "./event-times";
 import { formatCount } from "./text";
 import { splitTextByRanges, type TextSegment } from "./text-ranges";
 
@@ -29,10 +27,7 @@ export function describeSource(capture: CaptureResponse, formatter: DateFormatte
   const label = getSourceLabel(source);
   if (durationSeconds !== null) return `${label} · ${formatTimer(durationSeconds * 1000)}`;
 
-  const capturedAt = parseApiDate(capture.capturedAt);
-  const time = isToday(capturedAt)
-    ? formatter.formatTime(capturedAt)
-    : formatter.formatDayMonth(capturedAt);
+  const time = formatShortCaptureTime(capture.capturedAt, formatter);
   // Content without a heading of its own is named after its first event.
   const hasOwnTitle = title !== null && drafts.length > 1 && title !== drafts[0]?.title;
   return hasOwnTitle ? `${title} · ${label}, ${time}` : `${label}, ${time}`;

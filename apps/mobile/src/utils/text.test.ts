@@ -1,4 +1,4 @@
-import { formatCount, formatList, getInitials } from "./text";
+import { extractInitials, formatCount, formatList } from "./text";
 
 test.each([
   [0, "0 events"],
@@ -22,5 +22,5 @@ test.each([
   ["Sam", "S"],
   ["", ""],
 ])("the initials of %j are %j", (name, expectedInitials) => {
-  expect(getInitials(name)).toBe(expectedInitials);
+  expect(extractInitials(name)).toBe(expectedInitials);
 });

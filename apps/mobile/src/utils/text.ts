@@ -1,6 +1,19 @@
+// `toLocaleString` constructs a format on each call, which is slow on Hermes.
+const NUMBER_FORMAT = new Intl.NumberFormat("en");
+
+/** `20,000` */
+export function formatNumber(value: number): string {
+  return NUMBER_FORMAT.format(value);
+}
+
+/** Counts code points, as the server does. */
+export function countCharacters(text: string): number {
+  return Array.from(text).length;
+}
+
 /** `formatCount(2, "event")` is `2 events`. */
 export function formatCount(count: number, singular: string, plural = `${singular}s`): string {
-  return `${count.toLocaleString("en")} ${count === 1 ? singular : plural}`;
+  return `${formatNumber(count)} ${count === 1 ? singular : plural}`;
 }
 
 /** `A, B and C`. Hermes has no `Intl.ListFormat`. */
@@ -10,7 +23,7 @@ export function formatList(items: readonly string[]): string {
 }
 
 /** Returns the first letters of the first and last word of `name`. */
-export function getInitials(name: string): string {
+export function extractInitials(name: string): string {
   const letters = name
     .trim()
     .split(/\s+/)

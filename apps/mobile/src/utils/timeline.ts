@@ -15,7 +15,7 @@ export interface TimelineRange {
   end: number;
 }
 
-export interface TimelineAxis {
+interface TimelineAxis {
   ticks: Date[];
   /** Clips `span` to the axis. */
   getRange: (span: EventTimes) => TimelineRange;

@@ -1,7 +1,7 @@
 import type { Weekday } from "~/api/generated";
 
 /** By day index, where Sunday is 0. */
-export const WEEKDAY_CODES: readonly Weekday[] = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
+const WEEKDAY_CODES: readonly Weekday[] = ["SU", "MO", "TU", "WE", "TH", "FR", "SA"];
 
 export function convertToDayIndexes(codes: readonly Weekday[]): number[] {
   return codes.map((code) => WEEKDAY_CODES.indexOf(code));

@@ -1,4 +1,5 @@
 import type { UserResponse } from "~/api/generated";
+import { countCharacters } from "./text";
 
 export const MAX_GENERIC_TITLE_LENGTH = 40;
 
@@ -15,7 +16,7 @@ export type WorkBlockValues = Pick<
 
 /** Returns the message for the user, or undefined when `title` is valid. */
 export function validateGenericTitle(title: string): string | undefined {
-  const characterCount = Array.from(title.trim()).length;
+  const characterCount = countCharacters(title.trim());
   if (characterCount === 0) return "Enter a title, such as Busy.";
   if (characterCount > MAX_GENERIC_TITLE_LENGTH)
     return `Keep it to ${MAX_GENERIC_TITLE_LENGTH} characters.`;

@@ -65,6 +65,9 @@ function AccountOptionRow({
   const state = connector.states[optionId];
   const isConnected = canAddAnother ? state?.status === "completed" : connectedAccounts.length > 0;
   const calendarCountText = `${formatCount(listCalendars(connectedAccounts).length, "calendar")} found`;
+  // The two Outlook rows differ only in their descriptions.
+  const connectedText =
+    provider === "microsoft" ? `${description}\n${calendarCountText}` : calendarCountText;
   const actionLabel = state?.status === "failed" ? "Retry" : "Connect";
 
   function renderAction() {
@@ -86,7 +89,7 @@ function AccountOptionRow({
     <View className="py-[5px]">
       <ListRow
         title={name}
-        subtitle={isConnected && !canAddAnother ? calendarCountText : description}
+        subtitle={isConnected && !canAddAnother ? connectedText : description}
         leading={
           <Tile>
             <ProviderIcon provider={provider} />

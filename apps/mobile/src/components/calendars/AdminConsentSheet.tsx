@@ -1,11 +1,10 @@
-import Check from "lucide-react-native/icons/check";
-import Copy from "lucide-react-native/icons/copy";
 import Share from "lucide-react-native/icons/share";
 import { useState } from "react";
 
 import { ActionButton } from "~/components/ui/ActionButton";
 import { AppText } from "~/components/ui/AppText";
 import { ButtonRow } from "~/components/ui/ButtonRow";
+import { CopyButton } from "~/components/ui/CopyButton";
 import { Card } from "~/components/ui/ListGroup";
 import { ModalSheet } from "~/components/ui/ModalSheet";
 import { useDeviceServices } from "~/device/DeviceServicesContext";
@@ -23,8 +22,7 @@ export function AdminConsentSheet({
   adminConsentUrl,
   onClose,
 }: AdminConsentProps & { onClose: () => void }) {
-  const { clipboard, openShareSheet } = useDeviceServices();
-  const [isCopied, setIsCopied] = useState(false);
+  const { openShareSheet } = useDeviceServices();
   const message = [REQUEST_TEXT, adminConsentUrl].filter(Boolean).join("\n\n");
 
   return (
@@ -34,12 +32,7 @@ export function AdminConsentSheet({
       onClose={onClose}
       footer={
         <ButtonRow>
-          <ActionButton
-            label={isCopied ? "Copied" : "Copy"}
-            variant="secondary"
-            icon={isCopied ? Check : Copy}
-            onPress={() => void clipboard.setText(message).then(() => setIsCopied(true))}
-          />
+          <CopyButton text={message} />
           <ActionButton label="Share" icon={Share} onPress={() => void openShareSheet(message)} />
         </ButtonRow>
       }

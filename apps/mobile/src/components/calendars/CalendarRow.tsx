@@ -52,7 +52,7 @@ export function CalendarRow({ calendar }: { calendar: CalendarResponse }) {
       />
       {setConflictCheck.isError && (
         <View className="px-3 pb-3">
-          <ErrorText>That wasn’t saved. {getErrorMessage(setConflictCheck.error)}</ErrorText>
+          <ErrorText>{`That wasn’t saved. ${getErrorMessage(setConflictCheck.error)}`}</ErrorText>
         </View>
       )}
       {isMenuOpen && <CalendarMenuSheet calendar={calendar} onClose={() => setIsMenuOpen(false)} />}

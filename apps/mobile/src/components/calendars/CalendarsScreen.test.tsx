@@ -9,6 +9,7 @@ import {
   updateCalendar,
   updateMe,
 } from "~/api/generated";
+import { DENIED_PERMISSIONS } from "~/device/testing/fake-device-services";
 import { createAccount, createCalendar, createUser, createWorkAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { ADMIN_CONSENT_URL, createFakeOAuth } from "~/testing/fake-oauth";
@@ -141,13 +142,15 @@ test("the message for IT holds the approval link", async () => {
   expect(services.openShareSheet).toHaveBeenCalledWith(expect.stringContaining(ADMIN_CONSENT_URL));
 });
 
-test("a denied calendar permission replaces the device row with a notice", async () => {
-  const denyPermission = () => Promise.resolve("denied" as const);
-  renderWithProviders(<CalendarsScreen />, {
-    services: { permissions: { getStatus: denyPermission, request: denyPermission } },
-  });
+test("a denied calendar permission is explained above the accounts", async () => {
+  renderWithProviders(<CalendarsScreen />, { services: { permissions: DENIED_PERMISSIONS } });
 
-  await pressButton("Add an account");
+  expect(await screen.findByText("Calendar access is off")).toBeVisible();
+});
+
+test("a denied calendar permission replaces the device row with a notice", async () => {
+  fakeApi.setResponse(listAccounts, []);
+  renderWithProviders(<CalendarsScreen />, { services: { permissions: DENIED_PERMISSIONS } });
 
   expect(await screen.findByText("Calendar access is off")).toBeVisible();
   expect(screen.queryByText("On this device")).toBeNull();

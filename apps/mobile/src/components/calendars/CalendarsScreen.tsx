@@ -19,6 +19,7 @@ import { useConnectAccount } from "~/hooks/useConnectAccount";
 import { formatCount } from "~/utils/text";
 import { AccountGroup } from "./AccountGroup";
 import { AccountOptionList } from "./AccountOptionList";
+import { DeviceCalendarNotice } from "./DeviceCalendarNotice";
 import { ReconnectBanners } from "./ReconnectBanners";
 
 export function CalendarsScreen() {
@@ -56,6 +57,7 @@ export function CalendarsScreen() {
     >
       <QueryStatusBanner query={accountsQuery} subject="your calendars" />
       <ReconnectBanners />
+      {hasAccounts && <DeviceCalendarNotice />}
       <View className="gap-2 pt-3">
         {accountsQuery.isLoading && (
           <>

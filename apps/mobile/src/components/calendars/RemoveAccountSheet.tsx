@@ -1,11 +1,8 @@
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Unplug from "lucide-react-native/icons/unplug";
 
 import type { AccountResponse } from "~/api/generated";
 import { ConfirmationSheet } from "~/components/ui/ConfirmationSheet";
-import { IconTile } from "~/components/ui/IconTile";
-import { ListGroup } from "~/components/ui/ListGroup";
-import { ListRow } from "~/components/ui/ListRow";
+import { ConsequenceList } from "~/components/ui/ConsequenceList";
 import { useAccountDescription } from "~/hooks/useAccountDescription";
 import { useIsOnline } from "~/hooks/useIsOnline";
 import { useMe } from "~/hooks/useMe";
@@ -43,18 +40,12 @@ export function RemoveAccountSheet({
       onConfirm={() => removeAccount.mutate(undefined, { onSuccess: onClose })}
       onClose={onClose}
     >
-      <ListGroup>
-        <ListRow
-          title="What changes"
-          subtitle={consequences.filter(Boolean).join(" ")}
-          leading={<IconTile icon={Unplug} tone="danger" />}
-        />
-        <ListRow
-          title="What stays"
-          subtitle="Every event already on those calendars"
-          leading={<IconTile icon={CalendarCheck} tone="brand" />}
-        />
-      </ListGroup>
+      <ConsequenceList
+        icon={Unplug}
+        removedTitle="What changes"
+        removedText={consequences.filter(Boolean).join(" ")}
+        retainedText="Every event already on those calendars"
+      />
     </ConfirmationSheet>
   );
 }

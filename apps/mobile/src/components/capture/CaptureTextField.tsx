@@ -10,9 +10,9 @@ import { ErrorText, InlineMessage } from "~/components/ui/InlineMessage";
 import { getFieldBorderColor } from "~/components/ui/TextField";
 import { useDeviceServices } from "~/device/DeviceServicesContext";
 import { sizes, typography } from "~/theme/tokens";
-import { formatCount } from "~/utils/text";
+import { countCharacters, formatCount, formatNumber } from "~/utils/text";
 import { splitTextByRanges } from "~/utils/text-ranges";
-import { appendPastedText, countCharacters, MAX_TYPED_TEXT_LENGTH } from "~/utils/typed-text";
+import { appendPastedText, MAX_TYPED_TEXT_LENGTH } from "~/utils/typed-text";
 
 const MIN_INPUT_HEIGHT = 4 * typography.body.lineHeight;
 // Longer text scrolls inside the input, so that Paste and the counter stay above the keyboard.
@@ -75,7 +75,7 @@ export function CaptureTextField({ text, dateRanges, onChangeText }: CaptureText
             tabular
             className="shrink text-right"
           >
-            {characterCount.toLocaleString("en")} / {MAX_TYPED_TEXT_LENGTH.toLocaleString("en")}
+            {formatNumber(characterCount)} / {formatNumber(MAX_TYPED_TEXT_LENGTH)}
           </AppText>
         </View>
       </View>

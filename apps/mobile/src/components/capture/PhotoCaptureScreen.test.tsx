@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 
 import { createCapture, deleteCapture, getCapture } from "~/api/generated";
 import { setQueuedCaptures } from "~/sync/testing/queue-factories";
+import { PHOTO } from "~/sync/testing/sync-factories";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
 import { createCaptureSummary, createUnreadablePhoto } from "~/testing/inbox-factories";
@@ -10,7 +11,6 @@ import { renderWithProviders } from "~/testing/render-with-providers";
 import { createCaptureResponse } from "~/testing/review-factories";
 import { PhotoCaptureScreen } from "./PhotoCaptureScreen";
 
-const PHOTO = { uri: "file:///photo.jpg", name: "photo.jpg", mimeType: "image/jpeg" };
 const PDF = { uri: "file:///letter.pdf", name: "letter.pdf", mimeType: "application/pdf" };
 
 function renderWithCamera() {

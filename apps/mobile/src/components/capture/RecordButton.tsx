@@ -1,24 +1,11 @@
 import Mic from "lucide-react-native/icons/mic";
 import { View } from "react-native";
-import Svg, { Circle } from "react-native-svg";
 
 import { AppPressable } from "~/components/ui/AppPressable";
 import { AppText } from "~/components/ui/AppText";
 import { Icon } from "~/components/ui/Icon";
+import { ProgressRing } from "~/components/ui/ProgressRing";
 import { colors, shadows } from "~/theme/tokens";
-
-const RING_SIZE = 116;
-const RING_WIDTH = 4;
-const RING_CENTER = RING_SIZE / 2;
-const RING_RADIUS = RING_CENTER - RING_WIDTH / 2;
-const RING_LENGTH = 2 * Math.PI * RING_RADIUS;
-const RING_PROPS = {
-  cx: RING_CENTER,
-  cy: RING_CENTER,
-  r: RING_RADIUS,
-  strokeWidth: RING_WIDTH,
-  fill: "none",
-};
 
 interface RecordButtonProps {
   isRecording: boolean;
@@ -37,18 +24,12 @@ export function RecordButton({ isRecording, progress, disabled, onPress }: Recor
       className="items-center gap-3"
     >
       <View aria-hidden className="items-center justify-center">
-        <Svg width={RING_SIZE} height={RING_SIZE}>
-          <Circle {...RING_PROPS} stroke={colors.border.subtle} />
-          {progress > 0 && (
-            <Circle
-              {...RING_PROPS}
-              stroke={colors.brand.solid}
-              strokeLinecap="round"
-              strokeDasharray={[progress * RING_LENGTH, RING_LENGTH]}
-              transform={`rotate(-90 ${RING_CENTER} ${RING_CENTER})`}
-            />
-          )}
-        </Svg>
+        <ProgressRing
+          size={116}
+          strokeWidth={4}
+          progress={progress}
+          trackColor={colors.border.subtle}
+        />
         <View
           className="absolute size-[88px] items-center justify-center rounded-pill bg-brand-solid"
           style={{ boxShadow: shadows.fabGlow }}

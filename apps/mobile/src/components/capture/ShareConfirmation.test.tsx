@@ -1,5 +1,6 @@
 import { act, screen } from "@testing-library/react-native";
 
+import { DENIED_PERMISSIONS } from "~/device/testing/fake-device-services";
 import type { QueuedCapture } from "~/sync/capture-queue-store";
 import { createQueuedCapture, setQueuedCaptures } from "~/sync/testing/queue-factories";
 import { createUser } from "~/testing/factories";
@@ -78,9 +79,8 @@ test("stays open when part of the share is unsupported", async () => {
 });
 
 test("points to the Inbox when notifications are off", async () => {
-  const getStatus = () => Promise.resolve("denied" as const);
   renderWithProviders(<ShareConfirmation share={SHARE} />, {
-    services: { permissions: { getStatus, request: getStatus } },
+    services: { permissions: DENIED_PERMISSIONS },
   });
 
   expect(await screen.findByText(/Notifications are off, so check your Inbox/)).toBeVisible();

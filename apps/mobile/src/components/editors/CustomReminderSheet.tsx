@@ -5,7 +5,8 @@ import { z } from "zod";
 import { ActionButton } from "~/components/ui/ActionButton";
 import { ModalSheet } from "~/components/ui/ModalSheet";
 import { SegmentedControl } from "~/components/ui/SegmentedControl";
-import { MAX_REMINDER_MINUTES, MINUTES_PER_UNIT } from "~/utils/reminders";
+import { MINUTES_PER_UNIT } from "~/utils/durations";
+import { MAX_REMINDER_MINUTES } from "~/utils/reminders";
 import { FormTextField } from "./FormTextField";
 
 const UNIT_OPTIONS = [

@@ -43,3 +43,13 @@ test("closing asks before it discards typed text", async () => {
   expect(screen.getByText("Discard your changes?")).toBeVisible();
   expect(onClose).not.toHaveBeenCalled();
 });
+
+test("Keep editing returns to the typed text", async () => {
+  renderSheet();
+  await userEvent.type(screen.getByLabelText("Notes"), "Bring the form");
+  await pressButton("Close");
+
+  await pressButton("Keep editing");
+
+  expect(screen.getByDisplayValue("Bring the form")).toBeVisible();
+});

@@ -13,6 +13,8 @@ export function FormSheet({ isDirty, onClose, ...sheetProps }: FormSheetProps) {
   return (
     <>
       <ModalSheet
+        // A share or a notification dismisses every sheet, so Keep editing must present it again.
+        isOpen={!isConfirming}
         isDismissible={!isDirty}
         onClose={isDirty ? () => setIsConfirming(true) : onClose}
         {...sheetProps}

@@ -23,7 +23,7 @@ const FREQUENCY_OPTIONS: { value: Frequency | "never"; label: string }[] = [
   ...zFrequency.options.map((value) => ({ value, label: FREQUENCY_TEXTS[value].label })),
 ];
 
-export interface RecurrenceValues {
+interface RecurrenceValues {
   recurrence: RecurrenceRule | null;
   excludedDates: string[];
 }

@@ -5,12 +5,12 @@ import { renderWithProviders } from "~/testing/render-with-providers";
 import { createSpan } from "~/testing/review-factories";
 import { RemindersSheet } from "./RemindersSheet";
 
-function renderSheet(reminderMinutes: number[]) {
+function renderSheet(reminderMinutes: number[], span = createSpan()) {
   const onSave = jest.fn();
   renderWithProviders(
     <RemindersSheet
       eventTitle="Dentist"
-      span={createSpan()}
+      span={span}
       reminderMinutes={reminderMinutes}
       onSave={onSave}
       onClose={jest.fn()}
@@ -51,4 +51,13 @@ test.each([
   await addCustomReminder(amount, "Weeks");
 
   expect(await screen.findByText(expectedMessage)).toBeVisible();
+});
+
+test("an all-day event offers a reminder on the evening before", async () => {
+  const onSave = renderSheet([], { start: "2027-01-15", end: "2027-01-16", allDay: true });
+
+  await userEvent.press(screen.getByText("Thu 6:00 PM"));
+  await pressButton("Done");
+
+  expect(onSave).toHaveBeenCalledWith([360]);
 });

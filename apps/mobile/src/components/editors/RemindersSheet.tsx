@@ -20,7 +20,9 @@ import type { EditorSheetProps } from "./editor-sheet-props";
 import { EditorFooter } from "./EditorFooter";
 import { SingleReminderNotice } from "./SingleReminderNotice";
 
-const PRESET_OFFSETS = [0, 10, 30, 60, 1440, 2880];
+const TIMED_PRESET_OFFSETS = [0, 10, 30, 60, 1440, 2880];
+/** Counted from midnight: 18:00 the day before, and 9:00 one, two and seven days before. */
+const ALL_DAY_PRESET_OFFSETS = [360, 900, 2340, 9540];
 const MAX_WEEKDAY_LABEL_DAY_COUNT = 6;
 
 interface RemindersSheetProps extends EditorSheetProps<number[]> {
@@ -43,9 +45,10 @@ export function RemindersSheet({
   children,
 }: RemindersSheetProps) {
   const formatter = useDateFormatter();
+  const presetOffsets = span.allDay ? ALL_DAY_PRESET_OFFSETS : TIMED_PRESET_OFFSETS;
   const [offsets, setOffsets] = useState(() => sortOffsets(reminderMinutes));
   const [listedOffsets, setListedOffsets] = useState(() =>
-    sortOffsets([...PRESET_OFFSETS, ...reminderMinutes]),
+    sortOffsets([...presetOffsets, ...reminderMinutes]),
   );
   const [isCustomSheetOpen, setIsCustomSheetOpen] = useState(false);
   const isFull = offsets.length >= MAX_REMINDER_COUNT;

@@ -7,9 +7,9 @@ import { AppText } from "~/components/ui/AppText";
 import { ErrorText, InlineMessage } from "~/components/ui/InlineMessage";
 import { Spinner } from "~/components/ui/Spinner";
 import type { ScheduleCheck } from "~/hooks/useScheduleCheck";
-import { describeUnverifiedCalendars } from "~/utils/conflicts";
+import { hasCheckWarning } from "~/utils/conflicts";
 import { formatCount } from "~/utils/text";
-import { ConflictSummary } from "./ConflictSummary";
+import { CheckWarnings } from "./CheckWarnings";
 
 export function ScheduleCheckStatus({ result, isChecking, validationMessage }: ScheduleCheck) {
   if (isChecking) {
@@ -26,22 +26,11 @@ export function ScheduleCheckStatus({ result, isChecking, validationMessage }: S
   if (!result)
     return <InlineMessage icon={CloudOff}>Can’t check for conflicts right now</InlineMessage>;
 
-  const { conflicts, calendars } = result.check;
-  const unverifiedMessage = describeUnverifiedCalendars(result.check);
-  if (conflicts.length > 0 || unverifiedMessage) {
-    return (
-      <>
-        {conflicts.length > 0 && (
-          <ConflictSummary conflicts={conflicts} isSeries={result.recurrence !== null} />
-        )}
-        {unverifiedMessage && (
-          <InlineMessage icon={CloudOff} tone="warning">
-            {unverifiedMessage}
-          </InlineMessage>
-        )}
-      </>
-    );
+  if (hasCheckWarning(result.check)) {
+    return <CheckWarnings check={result.check} isSeries={result.recurrence !== null} />;
   }
+
+  const { calendars } = result.check;
   if (calendars.length === 0) {
     return (
       <InlineMessage icon={Info}>Conflict checks are off for all your calendars</InlineMessage>

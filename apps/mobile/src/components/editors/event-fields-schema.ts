@@ -1,10 +1,12 @@
 import { z } from "zod";
 
+import { formatNumber } from "~/utils/text";
+
 const createOptionalTextSchema = (maxLength: number) =>
   z
     .string()
     .trim()
-    .max(maxLength, `Use up to ${maxLength.toLocaleString("en")} characters.`)
+    .max(maxLength, `Use up to ${formatNumber(maxLength)} characters.`)
     .transform((text) => text || null);
 
 export const eventFieldsSchema = z.object({

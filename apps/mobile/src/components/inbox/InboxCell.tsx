@@ -1,8 +1,6 @@
-import { clsx } from "clsx";
 import { memo } from "react";
-import { View } from "react-native";
 
-import { ListDivider } from "~/components/ui/ListGroup";
+import { ListCell } from "~/components/ui/ListGroup";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { getInboxItemTitle, isQueuedCapture, type InboxItem } from "~/utils/inbox-sections";
 import { CaptureRow } from "./CaptureRow";
@@ -22,7 +20,6 @@ interface InboxCellProps extends InboxItemHandlers {
   onSwipeChange: (itemId: string, isSwiped: boolean) => void;
 }
 
-/** A virtualized list has no element per section, so each cell draws its part of the card. */
 export const InboxCell = memo(function InboxCell({
   item,
   isFirst,
@@ -44,14 +41,7 @@ export const InboxCell = memo(function InboxCell({
   };
 
   return (
-    <View
-      className={clsx(
-        "overflow-hidden border-x border-subtle bg-panel",
-        isFirst && "rounded-t-card border-t",
-        isLast && "mb-5 rounded-b-card border-b",
-      )}
-    >
-      {!isFirst && <ListDivider />}
+    <ListCell isFirst={isFirst} isLast={isLast} className={isLast ? "mb-5" : undefined}>
       <SwipeActionRow
         isOpen={isSwiped}
         onOpenChange={(isOpen) => onSwipeChange(item.id, isOpen)}
@@ -64,6 +54,6 @@ export const InboxCell = memo(function InboxCell({
           <CaptureRow capture={item} {...handlers} />
         )}
       </SwipeActionRow>
-    </View>
+    </ListCell>
   );
 });

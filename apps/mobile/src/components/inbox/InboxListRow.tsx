@@ -1,11 +1,10 @@
 import type { ReactNode } from "react";
-import { useWindowDimensions } from "react-native";
 
 import { ListRow, type ListRowProps } from "~/components/ui/ListRow";
 import { useIsLargeText } from "~/hooks/useIsLargeText";
+import { useIsNarrow } from "~/hooks/useIsNarrow";
 import { playHaptic } from "~/theme/haptics";
 
-const NARROW_SCREEN_WIDTH = 350;
 const ACCESSIBILITY_ACTIONS = [{ name: "delete", label: "Delete capture" }];
 
 export interface InboxRowHandlers {
@@ -22,7 +21,7 @@ interface InboxListRowProps
 /** A long press and a screen reader action are the alternatives to the swipe. */
 export function InboxListRow({ tile, isError, onDelete, ...rowProps }: InboxListRowProps) {
   const isLargeText = useIsLargeText();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <ListRow

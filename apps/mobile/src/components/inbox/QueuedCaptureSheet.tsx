@@ -1,6 +1,3 @@
-import Check from "lucide-react-native/icons/check";
-import Copy from "lucide-react-native/icons/copy";
-import { useState } from "react";
 import { View } from "react-native";
 
 import { MediaPreview } from "~/components/capture/MediaPreview";
@@ -8,8 +5,8 @@ import { TextExcerpt } from "~/components/capture/TextExcerpt";
 import { UploadNotice } from "~/components/capture/UploadNotice";
 import { ActionButton } from "~/components/ui/ActionButton";
 import { ButtonRow } from "~/components/ui/ButtonRow";
+import { CopyButton } from "~/components/ui/CopyButton";
 import { ModalSheet } from "~/components/ui/ModalSheet";
-import { useDeviceServices } from "~/device/DeviceServicesContext";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useIsOnline } from "~/hooks/useIsOnline";
 import type { QueuedCapture } from "~/sync/capture-queue-store";
@@ -37,19 +34,6 @@ function QueuedContent({ capture: { id, source, text, files } }: { capture: Queu
   );
 }
 
-function CopyTextButton({ text }: { text: string }) {
-  const { clipboard } = useDeviceServices();
-  const [isCopied, setIsCopied] = useState(false);
-  return (
-    <ActionButton
-      label={isCopied ? "Copied" : "Copy text"}
-      icon={isCopied ? Check : Copy}
-      variant="secondary"
-      onPress={() => void clipboard.setText(text).then(() => setIsCopied(true))}
-    />
-  );
-}
-
 export function QueuedCaptureSheet({ capture, onDelete, onClose }: QueuedCaptureSheetProps) {
   const formatter = useDateFormatter();
   const isOnline = useIsOnline();
@@ -63,7 +47,7 @@ export function QueuedCaptureSheet({ capture, onDelete, onClose }: QueuedCapture
       footer={
         <>
           <ButtonRow>
-            {capture.text !== null && <CopyTextButton text={capture.text} />}
+            {capture.text !== null && <CopyButton label="Copy text" text={capture.text} />}
             <ActionButton
               label="Try again"
               loading={capture.uploadState === "uploading"}

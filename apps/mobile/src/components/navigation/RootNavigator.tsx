@@ -26,8 +26,10 @@ export function RootNavigator() {
   return (
     <View className="flex-1">
       <View
-        aria-hidden={authStatus === "loading"}
-        // TalkBack ignores `aria-modal` on a sheet.
+        // A value of false would override `accessibilityElementsHidden`.
+        aria-hidden={authStatus === "loading" ? true : undefined}
+        // TalkBack ignores `aria-modal` on a sheet, and VoiceOver hides only that view's siblings.
+        accessibilityElementsHidden={hasOpenSheet}
         importantForAccessibility={hasOpenSheet ? "no-hide-descendants" : "auto"}
         collapsable={false}
         className="flex-1"

@@ -30,7 +30,7 @@ export function ConnectStep() {
   const remainingOptionIds = useAvailableOptionIds().filter(
     (optionId) => listConnectedAccounts(accounts, optionId).length === 0,
   );
-  // Once the user has been asked about every option, the main action is to continue.
+
   const offersConnectAll =
     accountCount === 0 || remainingOptionIds.some((optionId) => !connector.states[optionId]);
 
@@ -49,6 +49,7 @@ export function ConnectStep() {
           {offersConnectAll && (
             <ActionButton
               label="Connect all"
+              variant={accountCount === 0 ? "primary" : "secondary"}
               disabled={!isOnline || connector.isConnecting}
               onPress={() => void connectRemainingOptions()}
             />
@@ -59,7 +60,7 @@ export function ConnectStep() {
                 ? "Continue"
                 : `Continue with ${formatCount(accountCount, "account")}`
             }
-            variant={offersConnectAll ? "secondary" : "primary"}
+            variant={accountCount === 0 ? "secondary" : "primary"}
             disabled={accountCount === 0 || connector.isConnecting}
             onPress={() => router.push("/onboarding/default-calendar")}
           />

@@ -8,13 +8,17 @@ import { View } from "react-native";
 
 import { getErrorMessage } from "~/api/api-error";
 import type { DraftResponse, EventWritesResponse } from "~/api/generated";
+import { ReconnectButton } from "~/components/calendars/ReconnectButton";
 import { ActionButton } from "~/components/ui/ActionButton";
 import { Icon } from "~/components/ui/Icon";
 import { ErrorText, InlineMessage } from "~/components/ui/InlineMessage";
 import { Spinner } from "~/components/ui/Spinner";
+import { useCalendars } from "~/hooks/useCalendars";
 import { useIsOnline } from "~/hooks/useIsOnline";
+import { useMe } from "~/hooks/useMe";
 import { usePartnerName } from "~/hooks/usePartnerName";
 import { useRetryEvent } from "~/hooks/useRetryEvent";
+import { needsReconnect } from "~/utils/accounts";
 import { EventSummaryRow } from "./EventSummaryRow";
 
 export function AddedEventRow({ draft }: { draft: DraftResponse }) {
@@ -78,6 +82,7 @@ function WriteFailures({ eventId, title, writes }: WriteFailuresProps) {
   const partnerName = usePartnerName();
   const isOnline = useIsOnline();
   const { mutate, isPending, error } = useRetryEvent(eventId);
+  const workAccount = useCalendars().getCalendar(useMe().data?.workCalendarId)?.account;
   const failures = [
     { summary: "Your change isn’t saved.", write: writes.primary },
     { summary: "Not blocked at work.", write: writes.workBlock },
@@ -95,15 +100,19 @@ function WriteFailures({ eventId, title, writes }: WriteFailuresProps) {
         ))}
         <ErrorText>{error && getErrorMessage(error)}</ErrorText>
       </View>
-      <ActionButton
-        label="Retry"
-        accessibilityLabel={`Retry ${title}`}
-        variant="secondary"
-        size="compact"
-        loading={isPending}
-        disabled={!isOnline}
-        onPress={() => mutate()}
-      />
+      {writes.workBlock?.status === "failed" && workAccount && needsReconnect(workAccount) ? (
+        <ReconnectButton account={workAccount} />
+      ) : (
+        <ActionButton
+          label="Retry"
+          accessibilityLabel={`Retry ${title}`}
+          variant="secondary"
+          size="compact"
+          loading={isPending}
+          disabled={!isOnline}
+          onPress={() => mutate()}
+        />
+      )}
     </View>
   );
 }

@@ -1,4 +1,5 @@
 import CalendarCheck from "lucide-react-native/icons/calendar-check";
+import CalendarClock from "lucide-react-native/icons/calendar-clock";
 import Check from "lucide-react-native/icons/check";
 import Smartphone from "lucide-react-native/icons/smartphone";
 import { View } from "react-native";
@@ -13,6 +14,7 @@ import { useCalendars } from "~/hooks/useCalendars";
 import { useInstallationId } from "~/hooks/useInstallationId";
 import { usePartnerName } from "~/hooks/usePartnerName";
 import { describeOutcome } from "~/utils/added-summary";
+import { listChangeStatuses } from "~/utils/proposals";
 import { formatCount, formatList } from "~/utils/text";
 
 /** Returns the live drafts of `capture` in `state`, with the calendars that they target. */
@@ -64,8 +66,10 @@ export function AddedSummary({ capture }: { capture: CaptureResponse }) {
   const partnerName = usePartnerName();
   const calendarNames = useDraftTargets(capture, "added").calendars.map(({ name }) => name);
   const outcome = describeOutcome(capture, { calendarNames, partnerName });
-  const hasChanges =
-    capture.addedCount > 0 || capture.proposals.some(({ state }) => state === "applied");
+  const changeStatuses = listChangeStatuses(capture.proposals);
+  const hasUnconfirmedChange = changeStatuses.some((status) => status !== "confirmed");
+  const isConfirmed =
+    capture.addedCount > 0 || (changeStatuses.length > 0 && !hasUnconfirmedChange);
 
   const checkMark = (
     <EnterView>
@@ -76,8 +80,9 @@ export function AddedSummary({ capture }: { capture: CaptureResponse }) {
   );
   return (
     <StateMessage
-      icon={CalendarCheck}
-      graphic={hasChanges ? checkMark : undefined}
+      icon={hasUnconfirmedChange ? CalendarClock : CalendarCheck}
+      tone={changeStatuses.includes("failed") ? "warning" : "brand"}
+      graphic={isConfirmed ? checkMark : undefined}
       titleVariant="title"
       {...outcome}
     />

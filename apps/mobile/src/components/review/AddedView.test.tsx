@@ -9,6 +9,7 @@ import {
   CONFIRMED_WRITE,
   createAddedDraft,
   createCaptureResponse,
+  createProposal,
 } from "~/testing/review-factories";
 import { renderReview } from "~/testing/review-screen";
 
@@ -87,4 +88,20 @@ test("a failed work block can be retried", async () => {
   await pressButton("Retry Dentist");
 
   expect(fakeApi.getRequests(retryEvent)).toMatchObject([{ path: { event_id: "event-1" } }]);
+});
+
+test.each([
+  ["pending", "Changing 1 event"],
+  ["failed", "1 change not saved"],
+  ["confirmed", "1 event changed"],
+] as const)("an accepted move whose write is %s is titled %j", async (status, expectedTitle) => {
+  const writes = { primary: { status, errorMessage: null }, workBlock: null, partnerCopy: null };
+
+  renderReview({
+    status: "added",
+    drafts: [],
+    proposals: [createProposal({ state: "applied", writes })],
+  });
+
+  expect(await screen.findByText(expectedTitle)).toBeVisible();
 });

@@ -1,3 +1,4 @@
+import CalendarOff from "lucide-react-native/icons/calendar-off";
 import TriangleAlert from "lucide-react-native/icons/triangle-alert";
 import { View } from "react-native";
 
@@ -5,14 +6,18 @@ import { ConflictSummary } from "~/components/editors/ConflictSummary";
 import { ConflictTimeline } from "~/components/editors/ConflictTimeline";
 import { FreeTimeChips } from "~/components/editors/FreeTimeChips";
 import { ActionButton } from "~/components/ui/ActionButton";
+import { Chip } from "~/components/ui/Chip";
 import { InlineMessage } from "~/components/ui/InlineMessage";
 import { useCalendars } from "~/hooks/useCalendars";
+import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { hasUnacceptedConflict, listConflicts } from "~/utils/drafts";
+import { formatApiDate, parseApiDate } from "~/utils/event-times";
 import { isSameSpan } from "~/utils/spans";
 import { formatList } from "~/utils/text";
 import type { DraftControlProps } from "./DraftEditor";
 import { WarningPanel } from "./WarningPanel";
 
+const MAX_EXCLUDED_DATE_COUNT = 3;
 const ACTION_PROPS = { variant: "secondary", size: "compact", className: "grow !px-2" } as const;
 
 /** Renders nothing for a draft without conflicts, and one line once the user has accepted them. */
@@ -54,6 +59,7 @@ export function ConflictPanel({
           color={calendar?.color}
           otherEvents={conflicts.filter(({ ownSpan }) => isSameSpan(ownSpan, firstOccurrence))}
         />
+        {isSeries && <ExcludeDatesChip draft={draft} onChange={onChange} />}
         <FreeTimeChips
           freeTimes={draft.check?.freeTimes ?? []}
           isSeries={isSeries}
@@ -74,5 +80,22 @@ export function ConflictPanel({
         />
       </View>
     </>
+  );
+}
+
+/** Renders nothing for a series that overlaps on more than a few dates. */
+function ExcludeDatesChip({ draft, onChange }: DraftControlProps) {
+  const { formatDayMonth } = useDateFormatter();
+  const starts = listConflicts(draft).map(({ ownSpan }) => parseApiDate(ownSpan.start));
+  const dates = [...new Set(starts.map(formatApiDate))];
+  if (dates.length > MAX_EXCLUDED_DATE_COUNT) return null;
+
+  return (
+    <Chip
+      label={`Leave out ${formatList(dates.map(parseApiDate).map(formatDayMonth))}`}
+      icon={CalendarOff}
+      variant="brand"
+      onPress={() => onChange({ excludedDates: [...draft.excludedDates, ...dates] })}
+    />
   );
 }

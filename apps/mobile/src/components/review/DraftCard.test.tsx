@@ -6,6 +6,7 @@ import {
   type DraftChanges,
   type DraftResponse,
 } from "~/api/generated";
+import { DENIED_PERMISSIONS } from "~/device/testing/fake-device-services";
 import { createAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { pressButton } from "~/testing/press-button";
@@ -125,12 +126,11 @@ test("says which reminder Outlook keeps", async () => {
 });
 
 test("explains a denied permission on a draft for a device calendar", async () => {
-  const denyPermission = () => Promise.resolve("denied" as const);
   renderReview(
     {},
     {
       accounts: [createAccount({ provider: "device" })],
-      services: { permissions: { getStatus: denyPermission, request: denyPermission } },
+      services: { permissions: DENIED_PERMISSIONS },
     },
   );
 

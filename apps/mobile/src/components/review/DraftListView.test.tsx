@@ -9,6 +9,7 @@ import {
   type CaptureResponse,
 } from "~/api/generated";
 import { queryClient } from "~/api/query-client";
+import { createAccount, createWorkAccount } from "~/testing/factories";
 import { fakeApi } from "~/testing/fake-api";
 import { fakeRouter } from "~/testing/fake-router";
 import { pressButton } from "~/testing/press-button";
@@ -175,6 +176,12 @@ test("an unverified calendar is named once for all drafts", async () => {
   expect(await screen.findByText("Couldn’t check Work (Outlook) for conflicts")).toBeVisible();
 });
 
+test("a signed-out account that cannot be checked offers Reconnect", async () => {
+  renderReview({}, { accounts: [createAccount(), createWorkAccount({ status: "needs_reauth" })] });
+
+  expect(await screen.findByRole("button", { name: /^Reconnect/ })).toBeVisible();
+});
+
 test("events beyond the limit are counted", async () => {
   renderReview({ droppedCount: 3 });
 
@@ -191,4 +198,12 @@ test.each([
   await pressButton(buttonName);
 
   expect(fakeApi.getRequests(answerProposal)).toMatchObject([{ body: { accept } }]);
+});
+
+test("a proposed move shows the conflict of its new time", async () => {
+  const check = createCheck({ conflicts: [createConflict()] });
+
+  renderReview({ drafts: [], proposals: [createProposal({ check })] });
+
+  expect(await screen.findByText("with Budget review · Work (Outlook)")).toBeVisible();
 });

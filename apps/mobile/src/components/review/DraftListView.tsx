@@ -1,16 +1,19 @@
-import { useCallback, useState } from "react";
+import { useCallback, useEffect, useEffectEvent, useState } from "react";
 import { FlatList, View } from "react-native";
 
+import type { DraftResponse } from "~/api/generated";
 import { EnterView } from "~/components/ui/EnterView";
 import { QueryStatusBanner } from "~/components/ui/QueryStatusBanner";
 import { useAddDrafts } from "~/hooks/useAddDrafts";
 import { useHapticWhen } from "~/hooks/useHapticWhen";
+import { useListScroll } from "~/hooks/useListScroll";
 import { useRefreshControl } from "~/hooks/useRefreshControl";
 import { sizes } from "~/theme/tokens";
 import { hasUnacceptedConflict, isOpenDraft, type DraftEditChanges } from "~/utils/drafts";
 import { AddedEventGroups } from "./AddedEventGroups";
 import { AddFooter } from "./AddFooter";
 import { AnsweredProposals } from "./AnsweredProposals";
+import { BulkEditChips } from "./BulkEditChips";
 import { DraftCard } from "./DraftCard";
 import { DraftEditor, type DraftEditorTarget } from "./DraftEditor";
 import { ProposalCard } from "./ProposalCard";
@@ -32,6 +35,13 @@ export function DraftListView({ capture, query, edits, onOpenSheet }: ReviewView
   const editedDraft = openDrafts.find(({ id }) => id === editorTarget?.draftId);
   const pendingProposals = capture.proposals.filter(({ state }) => state === "pending");
   useHapticWhen(selectedDrafts.some(hasUnacceptedConflict), "warning");
+
+  const { listRef, scrollToIndex, onScrollToIndexFailed } = useListScroll<DraftResponse>();
+  const scrollToDraft = useEffectEvent(scrollToIndex);
+  const unseenConflictIndex = openDrafts.findIndex(addition.hasUnseenConflict);
+  useEffect(() => {
+    if (unseenConflictIndex !== -1) scrollToDraft(unseenConflictIndex);
+  }, [unseenConflictIndex]);
 
   const { editDraft } = edits;
   const { clearError } = addition;
@@ -55,12 +65,14 @@ export function DraftListView({ capture, query, edits, onOpenSheet }: ReviewView
       }
     >
       <FlatList
+        ref={listRef}
         data={openDrafts}
         keyExtractor={({ id }) => id}
         initialNumToRender={INITIAL_CARD_COUNT}
         maxToRenderPerBatch={INITIAL_CARD_COUNT}
         indicatorStyle="white"
         refreshControl={refreshControl}
+        onScrollToIndexFailed={onScrollToIndexFailed}
         // The server refuses an edit that follows the add.
         contentContainerStyle={[CONTENT_STYLE, addition.isPending && { pointerEvents: "none" }]}
         ListHeaderComponent={
@@ -77,6 +89,7 @@ export function DraftListView({ capture, query, edits, onOpenSheet }: ReviewView
             {pendingProposals.map((proposal) => (
               <ProposalCard key={proposal.id} captureId={capture.id} proposal={proposal} />
             ))}
+            <BulkEditChips drafts={openDrafts} onChange={changeDraft} />
           </View>
         }
         renderItem={({ item, index }) => (

@@ -1,20 +1,17 @@
 import { clsx } from "clsx";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 
 import { AppPressable } from "~/components/ui/AppPressable";
 import { AppText } from "~/components/ui/AppText";
 import { SwitchIndicator } from "~/components/ui/ToggleSwitch";
-import { useIsLargeText } from "~/hooks/useIsLargeText";
+import { useIsNarrow } from "~/hooks/useIsNarrow";
 import { usePartnerName } from "~/hooks/usePartnerName";
 import type { DraftControlProps } from "./DraftEditor";
-
-const MIN_TWO_COLUMN_WIDTH = 360;
 
 /** Renders nothing for a user with neither a work calendar nor a partner. */
 export function DraftSwitches({ draft, onChange }: DraftControlProps) {
   const partnerName = usePartnerName();
-  const { width } = useWindowDimensions();
-  const isStacked = useIsLargeText() || width < MIN_TWO_COLUMN_WIDTH;
+  const isStacked = useIsNarrow();
   if (draft.blockAtWork === null && draft.shareWithPartner === null) return null;
 
   return (

@@ -3,6 +3,7 @@ import CalendarX from "lucide-react-native/icons/calendar-x";
 import { View } from "react-native";
 
 import type { ProposalResponse } from "~/api/generated";
+import { CheckWarnings } from "~/components/editors/CheckWarnings";
 import { ActionButton } from "~/components/ui/ActionButton";
 import { AppText } from "~/components/ui/AppText";
 import { ButtonRow } from "~/components/ui/ButtonRow";
@@ -13,8 +14,10 @@ import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useIsOnline } from "~/hooks/useIsOnline";
 import { useAnswerProposal } from "~/hooks/useReviewActions";
 import type { Tone } from "~/theme/tokens";
-import type { EventTimes } from "~/utils/event-times";
+import { hasCheckWarning } from "~/utils/conflicts";
+import { isSameSpan } from "~/utils/spans";
 import { SourceQuote } from "./SourceQuote";
+import { WarningPanel } from "./WarningPanel";
 
 const KINDS = {
   move: { verb: "Move", icon: CalendarClock, tone: "warning", buttonVariant: "warning" },
@@ -34,7 +37,8 @@ export function ProposalCard({ captureId, proposal }: ProposalCardProps) {
     error,
   } = useAnswerProposal(captureId, proposal.id);
   const isOnline = useIsOnline();
-  const { title, isSeries, previousSpan, newSpan, sourceQuote } = proposal;
+  const { title, isSeries, previousSpan, newSpan, newLocation, sourceQuote, check } = proposal;
+  const { formatEventDateTime } = useDateFormatter();
   const { verb, icon, tone, buttonVariant } = KINDS[proposal.kind];
   const heading = `${verb} ${title}?`;
 
@@ -54,22 +58,28 @@ export function ProposalCard({ captureId, proposal }: ProposalCardProps) {
               {heading}
             </AppText>
             <AppText variant="detail" tone="secondary">
-              {isSeries ? "Every time it repeats" : "Only this date"}
+              {isSeries ? "Every time it repeats" : "Just this event"}
             </AppText>
           </View>
         </View>
         {sourceQuote !== null && <SourceQuote quote={sourceQuote} />}
       </View>
       <View className="gap-1.5 rounded-field bg-canvas p-3">
-        {newSpan ? (
+        {newSpan && !isSameSpan(newSpan, previousSpan) ? (
           <>
-            <SpanLine label="From" span={previousSpan} tone="secondary" />
-            <SpanLine label="To" span={newSpan} tone="primary" />
+            <DetailLine label="From" text={formatEventDateTime(previousSpan)} tone="secondary" />
+            <DetailLine label="To" text={formatEventDateTime(newSpan)} />
           </>
         ) : (
-          <SpanLine label="Was" span={previousSpan} tone="primary" />
+          <DetailLine label={newSpan ? "Still" : "Was"} text={formatEventDateTime(previousSpan)} />
         )}
+        {newLocation !== null && <DetailLine label="Now at" text={newLocation} />}
       </View>
+      {check && hasCheckWarning(check) && (
+        <WarningPanel>
+          <CheckWarnings check={check} isSeries={isSeries} />
+        </WarningPanel>
+      )}
       <ErrorBanner error={error} />
       <ButtonRow>
         <ActionButton
@@ -89,15 +99,14 @@ export function ProposalCard({ captureId, proposal }: ProposalCardProps) {
   );
 }
 
-function SpanLine({ label, span, tone }: { label: string; span: EventTimes; tone: Tone }) {
-  const { formatEventDateTime } = useDateFormatter();
+function DetailLine({ label, text, tone }: { label: string; text: string; tone?: Tone }) {
   return (
     <View accessible className="flex-row items-baseline gap-2">
-      <AppText variant="detail" tone="tertiary" className="min-w-10">
+      <AppText variant="detail" tone="tertiary" className="min-w-12">
         {label}
       </AppText>
       <AppText variant="subtitle" weight="medium" tone={tone} className="flex-1">
-        {formatEventDateTime(span)}
+        {text}
       </AppText>
     </View>
   );

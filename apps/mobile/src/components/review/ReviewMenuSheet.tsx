@@ -13,6 +13,7 @@ import { ModalSheet } from "~/components/ui/ModalSheet";
 import { Spinner } from "~/components/ui/Spinner";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useUndoAdd } from "~/hooks/useReviewActions";
+import { isProcessed } from "~/utils/capture-progress";
 import { describeSource, getSourceTextTitle, listImageFileIndexes } from "~/utils/review-summary";
 import type { ReviewSheetProps } from "./review-view-props";
 
@@ -20,7 +21,7 @@ export function ReviewMenuSheet({ capture, onOpenSheet, onClose }: ReviewSheetPr
   const formatter = useDateFormatter();
   const undo = useUndoAdd(capture.id);
   const { status, undoBatchId } = capture;
-  const isProcessing = status === "queued" || status === "processing";
+  const isProcessing = !isProcessed(capture);
   // In the other statuses with something to undo, Undo is in the footer.
   const hasUndoRow = undoBatchId !== null && (status === "review" || status === "partial");
 

@@ -4,7 +4,11 @@ import ListEnd from "lucide-react-native/icons/list-end";
 
 import type { CaptureResponse, DraftResponse } from "~/api/generated";
 import { DeviceCalendarNotice } from "~/components/calendars/DeviceCalendarNotice";
+import { ReconnectBanner } from "~/components/calendars/ReconnectBanner";
 import { StatusBanner } from "~/components/ui/StatusBanner";
+import { useAccounts } from "~/hooks/useAccounts";
+import { useCalendars } from "~/hooks/useCalendars";
+import { needsReconnect } from "~/utils/accounts";
 import { describeUnverifiedCalendars } from "~/utils/conflicts";
 import { formatCount } from "~/utils/text";
 
@@ -38,15 +42,34 @@ export function NoCalendarNotice({ drafts }: { drafts: readonly DraftResponse[] 
 }
 
 export function UnverifiedCalendarsBanner({ drafts }: { drafts: readonly DraftResponse[] }) {
-  const calendars = drafts.flatMap(({ check }) => check?.calendars ?? []);
+  const { getCalendar } = useCalendars();
+  const { data: accounts = [] } = useAccounts();
+  // A draft that targets a signed-out account has Reconnect on its own card.
+  const signedOutAccounts = accounts.filter(
+    (account) =>
+      needsReconnect(account) &&
+      drafts.every(({ targetCalendarId }) => getCalendar(targetCalendarId)?.account !== account),
+  );
+  const calendars = drafts
+    .flatMap(({ check }) => check?.calendars ?? [])
+    .filter(({ calendar }) =>
+      signedOutAccounts.every((account) => account !== getCalendar(calendar.id)?.account),
+    );
   const title = describeUnverifiedCalendars({ calendars });
-  if (title === undefined) return null;
+
   return (
-    <StatusBanner
-      tone="warning"
-      icon={CloudOff}
-      title={title}
-      message="There may be an overlap that we can’t see."
-    />
+    <>
+      {signedOutAccounts.map((account) => (
+        <ReconnectBanner key={account.id} account={account} />
+      ))}
+      {title !== undefined && (
+        <StatusBanner
+          tone="warning"
+          icon={CloudOff}
+          title={title}
+          message="There may be an overlap that we can’t see."
+        />
+      )}
+    </>
   );
 }

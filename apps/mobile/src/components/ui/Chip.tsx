@@ -12,7 +12,6 @@ const VARIANTS = {
   filled: { fill: colors.background.control, line: "transparent", tone: "primary" },
   outlined: { fill: "transparent", line: colors.border.raised, tone: "secondary" },
   brand: { fill: colors.brand.tint, line: "transparent", tone: "brand" },
-  warning: { fill: colors.warning.tint, line: "transparent", tone: "warning" },
   selected: { fill: colors.brand.tint, line: colors.brand.solid, tone: "brand" },
 } satisfies Record<string, { fill: string; line: string; tone: Tone }>;
 

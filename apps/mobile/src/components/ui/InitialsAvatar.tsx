@@ -3,7 +3,7 @@ import { View } from "react-native";
 
 import { colors, sizes } from "~/theme/tokens";
 import { getTintColor, setOpacity } from "~/utils/colors";
-import { getInitials } from "~/utils/text";
+import { extractInitials } from "~/utils/text";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
@@ -15,7 +15,7 @@ interface InitialsAvatarProps {
 }
 
 export function InitialsAvatar({ name, size = sizes.target, color }: InitialsAvatarProps) {
-  const initials = getInitials(name);
+  const initials = extractInitials(name);
   return (
     <View
       aria-hidden

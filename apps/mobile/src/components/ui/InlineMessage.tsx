@@ -4,6 +4,7 @@ import CircleAlert from "lucide-react-native/icons/circle-alert";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "~/hooks/useAnnouncement";
 import type { Tone } from "~/theme/tokens";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
@@ -36,6 +37,7 @@ export function InlineMessage({
 
 /** The error of a field. Renders nothing without `children`. */
 export function ErrorText({ children }: { children: ReactNode }) {
+  useAnnouncement(typeof children === "string" ? children : undefined);
   if (!children) return null;
   return (
     <View accessible role="alert" aria-live="polite" className="px-1">

@@ -30,3 +30,25 @@ export function ListGroup({ children, ...viewProps }: ViewProps) {
     </Card>
   );
 }
+
+interface ListCellProps extends Pick<ViewProps, "className" | "children"> {
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** One row's part of the card, for a virtualized list, which has no element around its rows. */
+export function ListCell({ isFirst, isLast, className, children }: ListCellProps) {
+  return (
+    <View
+      className={clsx(
+        "overflow-hidden border-x border-subtle bg-panel",
+        isFirst && "rounded-t-card border-t",
+        isLast && "rounded-b-card border-b",
+        className,
+      )}
+    >
+      {!isFirst && <ListDivider />}
+      {children}
+    </View>
+  );
+}

@@ -1,35 +1,23 @@
-import { BottomSheetModal, BottomSheetScrollView } from "@gorhom/bottom-sheet";
-import X from "lucide-react-native/icons/x";
-import { useEffect, useLayoutEffect, useRef, useState, type ReactNode } from "react";
-import { Keyboard, useWindowDimensions, View } from "react-native";
+import { BottomSheetModal } from "@gorhom/bottom-sheet";
+import { useEffect, useLayoutEffect, useRef, useState } from "react";
+import { Keyboard, useWindowDimensions } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
-import { createStore, useStore, type StoreApi } from "zustand";
+import { createStore } from "zustand";
 
 import { useHardwareBack } from "~/hooks/useHardwareBack";
 import { registerOpenSheet } from "~/stores/open-sheet-store";
 import { motion } from "~/theme/tokens";
-import { AppText } from "./AppText";
-import { CalendarDot } from "./CalendarDot";
-import { IconButton } from "./IconButton";
 import { IsInSheetContext } from "./IsInSheetContext";
+import { SheetBody, type SheetBodyProps } from "./SheetBody";
 import { BlockingBackdrop, DismissingBackdrop, SheetBackground, SheetHandle } from "./SheetChrome";
-import { StickyFooter, useBottomPadding } from "./StickyFooter";
 
 const TOP_MARGIN = 12;
 
-export interface ModalSheetProps {
+export interface ModalSheetProps extends SheetBodyProps {
   /** Defaults to true, so a sheet can also be opened by mounting it. */
   isOpen?: boolean;
-  /** Called when the user closes the sheet, never when the parent does. */
-  onClose: () => void;
-  title: string;
-  subtitle?: string;
-  subtitleDotColor?: string;
-  /** Buttons that stay at the bottom while the content scrolls. */
-  footer?: ReactNode;
   /** Pass false while a swipe or a tap outside would discard input. */
   isDismissible?: boolean;
-  children?: ReactNode;
 }
 
 /** Fits its content, up to the height of the screen. The content is mounted only while open. */
@@ -81,78 +69,8 @@ function PresentedSheet({
       handleComponent={SheetHandle}
     >
       <IsInSheetContext value>
-        <SheetContent store={contentStore} />
+        <SheetBody store={contentStore} />
       </IsInSheetContext>
     </BottomSheetModal>
-  );
-}
-
-function SheetContent({
-  store,
-}: {
-  store: StoreApi<Omit<ModalSheetProps, "isOpen" | "isDismissible">>;
-}) {
-  const { footer, children, ...headerProps } = useStore(store);
-  const [footerHeight, setFooterHeight] = useState(0);
-  const bottomPadding = useBottomPadding();
-
-  return (
-    <View
-      role="dialog"
-      aria-modal
-      aria-label={headerProps.title}
-      onAccessibilityEscape={headerProps.onClose}
-      className="flex-1"
-    >
-      <BottomSheetScrollView
-        stickyHeaderIndices={[0]}
-        keyboardShouldPersistTaps="handled"
-        indicatorStyle="white"
-      >
-        <SheetHeader {...headerProps} />
-        <View
-          className="gap-4 px-4 pt-1"
-          style={{ paddingBottom: footer ? footerHeight + 4 : bottomPadding }}
-        >
-          {children}
-        </View>
-      </BottomSheetScrollView>
-      {Boolean(footer) && (
-        <StickyFooter
-          onLayout={(event) => setFooterHeight(event.nativeEvent.layout.height)}
-          className="absolute inset-x-0 bottom-0 bg-sheet"
-        >
-          {footer}
-        </StickyFooter>
-      )}
-    </View>
-  );
-}
-
-function SheetHeader({
-  title,
-  subtitle,
-  subtitleDotColor,
-  onClose,
-}: Pick<ModalSheetProps, "title" | "subtitle" | "subtitleDotColor" | "onClose">) {
-  return (
-    <View className="flex-row items-center gap-3 bg-sheet pb-3 pl-5 pr-4">
-      <View className="flex-1">
-        <AppText role="heading" variant="heading" numberOfLines={3}>
-          {title}
-        </AppText>
-        {subtitle !== undefined && (
-          <View className="flex-row items-center gap-1.5 pt-0.5">
-            {subtitleDotColor !== undefined && <CalendarDot color={subtitleDotColor} />}
-            <AppText variant="subtitle" tone="secondary" numberOfLines={3} className="shrink">
-              {subtitle}
-            </AppText>
-          </View>
-        )}
-      </View>
-      <View className="self-start">
-        <IconButton icon={X} label="Close" onPress={onClose} />
-      </View>
-    </View>
   );
 }

@@ -11,7 +11,7 @@ interface StackHeaderProps {
   title?: string;
   /** Replaces `title`. */
   center?: ReactNode;
-  leading?: "back" | "close" | "none";
+  leading?: "back" | "close";
   /** Defaults to going back. */
   onBack?: () => void;
   trailing?: ReactNode;

@@ -4,6 +4,7 @@ import ChevronRight from "lucide-react-native/icons/chevron-right";
 import type { ReactNode } from "react";
 import { View } from "react-native";
 
+import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useIsLargeText } from "~/hooks/useIsLargeText";
 import { ActionButton, type ActionButtonProps } from "./ActionButton";
 import { AppPressable } from "./AppPressable";
@@ -47,6 +48,7 @@ export function StatusBanner({
   children,
 }: StatusBannerProps) {
   const isLargeText = useIsLargeText();
+  useAnnouncement(tone === "danger" ? [title, message].filter(Boolean).join(". ") : undefined);
   const { container, accent, button } = TONES[tone];
   const containerClassName = clsx(
     "min-h-target gap-2.5 rounded-field border py-2.5 pl-3.5 pr-2.5",

@@ -1,9 +1,10 @@
 import { clsx } from "clsx";
 import { LinearGradient } from "expo-linear-gradient";
 import type { LucideIcon } from "lucide-react-native";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 
+import { useIsNarrow } from "~/hooks/useIsNarrow";
 import { colors, sizes } from "~/theme/tokens";
 import { setOpacity } from "~/utils/colors";
 import { formatCount } from "~/utils/text";
@@ -12,7 +13,6 @@ import { AppText } from "./AppText";
 import { CaptureButton } from "./CaptureButton";
 import { Icon } from "./Icon";
 
-const NARROW_SCREEN_WIDTH = 360;
 const FADE_HEIGHT = 28;
 const FADE_COLORS = [setOpacity(colors.background.canvas, 0), colors.background.canvas] as const;
 
@@ -27,7 +27,7 @@ interface TabItem {
 /** Takes its own space below the screen, whose last 28 pt it covers with a fade. */
 export function TabBar({ tabs, onCapture }: { tabs: TabItem[]; onCapture: () => void }) {
   const insets = useSafeAreaInsets();
-  const isNarrow = useWindowDimensions().width < NARROW_SCREEN_WIDTH;
+  const isNarrow = useIsNarrow();
 
   return (
     <View

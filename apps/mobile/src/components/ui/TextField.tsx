@@ -4,6 +4,7 @@ import { use, useState, type ComponentType, type ReactNode, type Ref } from "rea
 import { TextInput, View, type TextInputProps } from "react-native";
 
 import { colors, fontFamilies, sizes, typography } from "~/theme/tokens";
+import { countCharacters } from "~/utils/text";
 import { AppText } from "./AppText";
 import { ErrorText } from "./InlineMessage";
 import { IsInSheetContext } from "./IsInSheetContext";
@@ -72,7 +73,7 @@ export function TextField({
   ...inputProps
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
-  const characterCount = Array.from(inputProps.value ?? "").length;
+  const characterCount = countCharacters(inputProps.value ?? "");
   const singleLineHeight = size === "compact" ? sizes.target : sizes.button - 2;
 
   return (

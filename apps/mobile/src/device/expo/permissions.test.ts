@@ -1,6 +1,6 @@
 import { permissions } from "./permissions";
 
-let mockResponse = { granted: false, canAskAgain: true };
+let mockResponse: { status?: string; granted: boolean; canAskAgain: boolean };
 
 jest.mock("expo-audio", () => ({
   getRecordingPermissionsAsync: () => Promise.resolve(mockResponse),
@@ -18,6 +18,15 @@ test.each([
   mockResponse = response;
 
   expect(await permissions.getStatus("calendar")).toBe(expectedStatus);
+});
+
+test.each([
+  ["calendar", "denied"],
+  ["microphone", "undetermined"],
+] as const)("reads a withdrawn %s permission as %s", async (name, expectedStatus) => {
+  mockResponse = { status: "denied", granted: false, canAskAgain: true };
+
+  expect(await permissions.getStatus(name)).toBe(expectedStatus);
 });
 
 test("stays denied after a refusal, although Android would prompt again", async () => {

@@ -6,7 +6,7 @@ import * as Notifications from "expo-notifications";
 import type { DeviceServices, PermissionName } from "../device-services";
 import { createNotificationChannel } from "./notifications";
 
-type PermissionCall = () => Promise<{ granted: boolean; canAskAgain: boolean }>;
+type PermissionCall = () => Promise<{ status: string; granted: boolean; canAskAgain: boolean }>;
 
 const PERMISSION_CALLS: Record<PermissionName, { get: PermissionCall; request: PermissionCall }> = {
   calendar: {
@@ -36,8 +36,11 @@ const refusedPermissions = new Set<PermissionName>();
 
 export const permissions: DeviceServices["permissions"] = {
   getStatus: async (name) => {
-    const { granted, canAskAgain } = await PERMISSION_CALLS[name].get();
+    const { status, granted, canAskAgain } = await PERMISSION_CALLS[name].get();
     if (granted) return "granted";
+    // Android sets canAskAgain for a permission that was withdrawn in Settings. The camera and the
+    // microphone then prompt at their next use, but calendar sync would stop without a notice.
+    if (name === "calendar" && status === "denied") return "denied";
     return canAskAgain && !refusedPermissions.has(name) ? "undetermined" : "denied";
   },
   request: async (name) => {

@@ -13,6 +13,11 @@ function FakeDateTimePicker({ accessibilityLabel, valueText }: DateTimePickerPro
   );
 }
 
+export const DENIED_PERMISSIONS: DeviceServices["permissions"] = {
+  getStatus: () => Promise.resolve("denied"),
+  request: () => Promise.resolve("denied"),
+};
+
 /** In-memory services for component tests: every permission is granted, every picker is cancelled. */
 export function createFakeDeviceServices(overrides: Partial<DeviceServices> = {}): DeviceServices {
   const secureItems = new Map<string, string>();

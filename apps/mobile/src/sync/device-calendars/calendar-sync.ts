@@ -2,7 +2,8 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 
 import * as api from "~/api/generated";
 import type { DeviceServices } from "~/device/device-services";
-import { useSessionStore } from "~/stores/session-store";
+import { getUserId, useSessionStore } from "~/stores/session-store";
+import { DEVICE_CALENDAR_NAMES } from "~/utils/accounts";
 import { coalesceRuns } from "../coalesce-runs";
 import { buildEventRequest } from "./api-conversions";
 import { executeCheck } from "./calendar-checks";
@@ -13,11 +14,9 @@ import { buildWindow } from "./event-search";
 const UPLOAD_DAYS_BEFORE = 3;
 const UPLOAD_DAYS_AFTER = 369;
 
-const ACCOUNT_LABELS = { ios: "Apple Calendar", android: "Phone calendar" };
-
 /** The key is set from the user's request to connect until the server has the account. */
 function getConnectionRequestKey(): string {
-  return `device-calendars:connection-requested:${useSessionStore.getState().session?.userId}`;
+  return `device-calendars:connection-requested:${getUserId()}`;
 }
 
 async function executeServerWork({ calendars }: DeviceServices, installationId: string) {
@@ -37,7 +36,7 @@ async function uploadCalendarList(services: DeviceServices, installationId: stri
   const calendars = await services.calendars.listCalendars();
   const { data: account } = await api.uploadDeviceCalendars({
     path: { installation_id: installationId },
-    body: { accountLabel: ACCOUNT_LABELS[services.platform], calendars },
+    body: { accountLabel: DEVICE_CALENDAR_NAMES[services.platform], calendars },
   });
   return account.calendars;
 }

@@ -1,8 +1,4 @@
-import type {
-  CaptureSummaryResponse,
-  DeviceContentResponse,
-  DeviceWriteResponse,
-} from "~/api/generated";
+import type { DeviceContentResponse, DeviceWriteResponse } from "~/api/generated";
 import type { DeviceCalendarService, DeviceEvent } from "~/device/calendar-types";
 import type { LocalFile } from "~/device/device-services";
 import { HOME_CALENDAR } from "~/device/testing/fake-calendar-service";
@@ -11,30 +7,6 @@ export const PHOTO: LocalFile = {
   uri: "file:///flyer.jpg",
   name: "flyer.jpg",
   mimeType: "image/jpeg",
-};
-
-export const UPLOAD_RESPONSE: CaptureSummaryResponse = {
-  id: "capture-1",
-  source: "text",
-  status: "queued",
-  stage: null,
-  title: null,
-  linkUrl: null,
-  error: null,
-  failure: null,
-  remainingRetryCount: 3,
-  draftCount: 0,
-  addedCount: 0,
-  duplicateCount: 0,
-  conflictCount: 0,
-  proposalCount: 0,
-  droppedCount: 0,
-  isWaitingForPhone: false,
-  hasThumbnail: false,
-  durationSeconds: null,
-  capturedAt: "2027-01-11T14:00:00Z",
-  createdAt: "2027-01-11T14:00:00Z",
-  processedAt: null,
 };
 
 export function createContent(
