@@ -1,4 +1,5 @@
 import {
+  addEventsFromText,
   buildGoogleAccount,
   buildWorkAccount,
   createParent,
@@ -11,6 +12,7 @@ import {
   test,
   type NewFakeEvent,
 } from "./support";
+import { buildScheduleText, waitForOnlyCapture } from "./support/capture-steps";
 import {
   getButton,
   getCard,
@@ -107,6 +109,18 @@ test("a series names the later date on which it overlaps", async ({ page }) => {
   await expect(getCard(page, "Piano")).toContainText(`On ${formatDate(thirdFriday, "MMM d")}`);
 });
 
+test("the one overlapping date of a series can be left out", async ({ page }) => {
+  const thirdFriday = getNextWeekday("Friday", 2);
+  const dana = await createBusyParent({ start: `${thirdFriday}T15:00` });
+  await reviewText(page, dana, "Piano every Friday at 3:30pm");
+
+  await getButton(page, /^Leave out/).click();
+
+  await expect
+    .poll(() => waitForOnlyCapture(dana))
+    .toMatchObject({ drafts: [{ excludedDates: [thirdFriday], conflictIds: [] }] });
+});
+
 test("an unreachable calendar is named as unchecked", async ({ page }) => {
   const dana = await createBusyParent();
   await fakes.addFault(dana.getAccount("microsoft").id, { retryAfterSeconds: 30 });
@@ -115,4 +129,17 @@ test("an unreachable calendar is named as unchecked", async ({ page }) => {
   await reviewText(page, dana, `Dentist ${formatDate(getDate(200))} at 3pm`);
 
   await expect(page.getByText("Couldn’t check Work (Outlook) for conflicts")).toBeVisible();
+});
+
+test("a conflict that stops an add is scrolled into view", async ({ page }) => {
+  const dana = await createParent();
+  await reviewText(page, dana, buildScheduleText(12));
+  await page.route("**/captures/*/add", async (route) => {
+    await addEventsFromText(dana, `Dentist ${formatDate(getDate(11))} at 4:30pm`);
+    await route.continue();
+  });
+
+  await getButton(page, "Add 12 events").click();
+
+  await expect(page.getByText("with Dentist")).toBeInViewport();
 });

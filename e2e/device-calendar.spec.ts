@@ -182,3 +182,28 @@ test("withdrawing the permission hides the phone's events", async ({ page }) => 
 
   await expect(page.getByText("School play")).toBeHidden();
 });
+
+test("Calendars explains a withdrawn permission", async ({ page }) => {
+  await connectPhoneCalendars(page, await createParent());
+  await page.reload();
+  await page.getByRole("switch", { name: "Check School for conflicts" }).waitFor();
+
+  await page.evaluate(() => window.daycatchPreview.setPermission("calendar", "denied"));
+
+  await expect(page.getByText("Calendar access is off")).toBeVisible();
+});
+
+test("deleting an event in the phone's calendar offers to remove its work block", async ({
+  page,
+}) => {
+  const accounts = [buildGoogleAccount(), buildWorkAccount()];
+  const dana = await createParent({ accounts, workCalendar: "Work" });
+  await connectPhoneCalendars(page, dana);
+  await page.goto("/");
+  await waitForCapture(dana, await startAdding(dana, DENTIST_NOTE));
+  const [event] = await listPhoneEvents(page, "Dentist");
+
+  await page.evaluate((id) => window.daycatchPreview.deleteCalendarEvent(id), String(event?.id));
+
+  await expect(page.getByText("Remove the work block too?")).toBeVisible();
+});

@@ -1,20 +1,12 @@
-import {
-  addEventsFromText,
-  captureFile,
-  captureText,
-  createParent,
-  expect,
-  test,
-  type Parent,
-} from "./support";
+import { addEventsFromText, captureText, createParent, expect, test, type Parent } from "./support";
 import {
   buildScheduleText,
   DAMAGED_PDF,
   listCaptures,
   openInbox,
-  SCHEDULE_PHOTO_PATH,
   swipeLeft,
 } from "./support/capture-steps";
+import { captureSchedulePhoto } from "./support/schedule-photo";
 
 const PAGE_SIZE = 30;
 
@@ -35,7 +27,7 @@ test("a capture appears without a refresh", async ({ page }) => {
 
 test("a photo's row shows its thumbnail", async ({ page }) => {
   const dana = await createParent();
-  await captureFile(dana, SCHEDULE_PHOTO_PATH);
+  await captureSchedulePhoto(dana);
 
   await openInbox(page, dana);
 

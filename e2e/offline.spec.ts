@@ -1,5 +1,4 @@
 import type { Page } from "@playwright/test";
-import { subDays } from "date-fns/subDays";
 
 import { createParent, expect, getDate, test } from "./support";
 import {
@@ -8,9 +7,9 @@ import {
   listCaptures,
   openCapture,
   openInbox,
-  SCHEDULE_PHOTO_PATH,
   waitForOnlyCapture,
 } from "./support/capture-steps";
+import { SCHEDULE_PHOTO_PATH, SCHEDULE_PHOTO_TIME } from "./support/schedule-photo";
 
 async function saveTextOffline(page: Page, text: string): Promise<void> {
   await openCapture(page, "Text");
@@ -20,7 +19,7 @@ async function saveTextOffline(page: Page, text: string): Promise<void> {
   await expect(page.getByText("Queued on this phone")).toBeVisible();
 }
 
-test("a text captured offline is queued, then opens Review on reconnection without a tap", async ({
+test("acceptance check 8: a text captured offline is queued, then opens Review on reconnection without a tap", async ({
   page,
   context,
 }) => {
@@ -50,7 +49,7 @@ test("“tomorrow” counts from the day of capture, not the day of upload", asy
 }) => {
   const dana = await createParent();
   await openInbox(page, dana);
-  await page.clock.setSystemTime(subDays(new Date(), 1));
+  await page.clock.setSystemTime(`${getDate(-1)}T17:00:00Z`);
   await saveTextOffline(page, "Pajama day tomorrow");
 
   await page.clock.setSystemTime(new Date());
@@ -61,6 +60,7 @@ test("“tomorrow” counts from the day of capture, not the day of upload", asy
 
 test("a queued photo survives a restart", async ({ page }) => {
   const dana = await createParent();
+  await page.clock.setSystemTime(SCHEDULE_PHOTO_TIME);
   await openInbox(page, dana);
   await page.route(getCapturesUrl(), (route) => route.abort());
   await openCapture(page, "Photo");

@@ -2,18 +2,22 @@ import { createParent, expect, openApp, test } from "./support";
 import {
   chooseFile,
   createBlankPhoto,
-  expectScheduleDrafts,
   getCapturesUrl,
   listCaptures,
   openCapture,
-  SCHEDULE_PHOTO_PATH,
   waitForOnlyCapture,
 } from "./support/capture-steps";
+import {
+  expectScheduleDrafts,
+  SCHEDULE_PHOTO_PATH,
+  SCHEDULE_PHOTO_TIME,
+} from "./support/schedule-photo";
 
 test("a photo of a team schedule opens Review with two weekly drafts and one single draft", async ({
   page,
 }) => {
   const dana = await createParent();
+  await page.clock.setSystemTime(SCHEDULE_PHOTO_TIME);
   await openApp(page, dana);
   await openCapture(page, "Photo");
 
@@ -27,6 +31,7 @@ test("Review later lets the upload finish and leaves the capture in the Inbox", 
   page,
 }) => {
   const dana = await createParent();
+  await page.clock.setSystemTime(SCHEDULE_PHOTO_TIME);
   await openApp(page, dana, { path: "/inbox" });
   await openCapture(page, "Photo");
   await page.route(getCapturesUrl(), async (route) => {

@@ -16,7 +16,7 @@ async function createRevokedParent() {
   return parent;
 }
 
-test("opening Calendars finds a revoked Microsoft token", async ({ page }) => {
+test("acceptance check 10: opening Calendars finds a revoked Microsoft token", async ({ page }) => {
   const parent = await createRevokedParent();
 
   await openApp(page, parent, { path: "/calendars" });
@@ -36,7 +36,9 @@ test("reconnecting in Calendars removes the banner", async ({ page }) => {
   await expect(page.getByText("Outlook signed out")).toBeHidden();
 });
 
-test("a draft for a signed-out account can be added only after reconnecting", async ({ page }) => {
+test("acceptance check 10: a draft for a signed-out account can be added only after reconnecting", async ({
+  page,
+}) => {
   const parent = await createRevokedParent();
   await api.refreshAccounts({ client: parent.client });
   await reviewText(page, parent, "Dentist Friday 3pm");

@@ -16,13 +16,16 @@ import {
   type Parent,
 } from "./support";
 import {
-  expectScheduleDrafts,
   getCapturesUrl,
   listCaptures,
   openCapture,
-  shareSchedulePhoto,
   waitForOnlyCapture,
 } from "./support/capture-steps";
+import {
+  expectScheduleDrafts,
+  SCHEDULE_PHOTO_TIME,
+  shareSchedulePhoto,
+} from "./support/schedule-photo";
 
 const PUSH_TIMEOUT_MS = 60_000;
 const DATE_PATTERN = "EEEE, MMMM d";
@@ -56,7 +59,9 @@ async function expectPushTitle(pushToken: string, title: string): Promise<void> 
     .toMatchObject([{ title }]);
 }
 
-test("a shared newsletter is added and reported while the app is closed", async ({ page }) => {
+test("acceptance check 3: a shared newsletter is added and reported while the app is closed", async ({
+  page,
+}) => {
   const dana = await createParent();
   const pushToken = await openAppWithPush(page, dana);
 
@@ -75,10 +80,11 @@ test("a shared newsletter is added and reported while the app is closed", async 
   ]);
 });
 
-test("a shared photo gives two weekly drafts and one single draft while the app is closed", async ({
+test("acceptance check 4: a shared photo gives two weekly drafts and one single draft while the app is closed", async ({
   page,
 }) => {
   const dana = await createParent();
+  await page.clock.setSystemTime(SCHEDULE_PHOTO_TIME);
   await openAppWithPush(page, dana);
 
   await Promise.all([page.waitForResponse(getCapturesUrl()), shareSchedulePhoto(page)]);

@@ -100,3 +100,16 @@ test("the next user of a phone sees none of the previous user's calendars", asyn
 
   await expect(page.getByRole("switch")).toHaveAccessibleName("Check Work for conflicts");
 });
+
+test("a session that was ended offline is revoked on reconnection", async ({ page, context }) => {
+  const parent = await createParent();
+  await openApp(page, parent, { path: "/settings" });
+  await page.getByRole("button", { name: "Sign out" }).click();
+  await context.setOffline(true);
+  await page.getByRole("button", { name: "Sign out of this phone" }).click();
+  await page.getByRole("button", { name: "Continue with Google" }).waitFor();
+
+  await context.setOffline(false);
+
+  await expect(() => expect(api.getMe({ client: parent.client })).rejects.toThrow("401")).toPass();
+});

@@ -1,4 +1,15 @@
-import { createParent, expect, fakes, formatDate, getNextWeekday, openApp, test } from "./support";
+import {
+  createParent,
+  expect,
+  fakes,
+  formatDate,
+  getDate,
+  getNextWeekday,
+  openApp,
+  test,
+} from "./support";
+import { buildScheduleText } from "./support/capture-steps";
+import { getExampleDate } from "./support/example-agenda";
 import {
   getButton,
   getCard,
@@ -8,6 +19,7 @@ import {
   setPickerValue,
   typeCapture,
 } from "./support/review";
+import { setDeviceTime } from "./support/upcoming";
 
 const friday = getNextWeekday("Friday");
 const dentistNote = `Dentist ${formatDate(friday)} at 3pm`;
@@ -15,6 +27,9 @@ const dentistNote = `Dentist ${formatDate(friday)} at 3pm`;
 test("acceptance check 1: a typed note reaches Upcoming and the provider's calendar", async ({
   page,
 }) => {
+  // On a Friday morning the note would mean that day, so the phone's clock is set to a Monday.
+  const nextFriday = getExampleDate(4);
+  await setDeviceTime(page, `${getExampleDate(0)}T09:41`);
   const dana = await createParent();
   await openApp(page, dana);
 
@@ -22,14 +37,14 @@ test("acceptance check 1: a typed note reaches Upcoming and the provider's calen
 
   await expect(getHeading(page, "1 event found")).toBeVisible();
   await expect(getCard(page, "Dentist")).toContainText(
-    new RegExp(`${formatDate(friday, "EEE, MMM d")},.* 3 – 4 PM`),
+    new RegExp(`${formatDate(nextFriday, "EEE, MMM d")},.* 3 – 4 PM`),
   );
 
   await getButton(page, "Add 1 event").click();
 
   await expect(getHeading(page, "1 event added")).toBeVisible();
   expect(await dana.listProviderEvents("Family")).toMatchObject([
-    { title: "Dentist", start: `${friday}T15:00`, end: `${friday}T16:00` },
+    { title: "Dentist", start: `${nextFriday}T15:00`, end: `${nextFriday}T16:00` },
   ]);
 
   await getButton(page, "Done").click();
@@ -106,6 +121,18 @@ test("an edit made offline is part of the add after reconnecting", async ({ page
   await expect.poll(() => listEventTitles(dana, "Family")).toEqual(["Orthodontist"]);
 });
 
+test("one draft of many can be added after Uncheck all", async ({ page }) => {
+  const dana = await createParent();
+  await reviewText(page, dana, buildScheduleText(8));
+
+  await getButton(page, "Uncheck all").click();
+  await page.getByRole("checkbox").first().click();
+  await getButton(page, "Add 1 event").click();
+
+  await expect(getHeading(page, "1 event added")).toBeVisible();
+  expect(await dana.listProviderEvents("Family")).toMatchObject([{ start: `${getDate(2)}T16:00` }]);
+});
+
 test("correcting a text without a date gives a draft", async ({ page }) => {
   await reviewText(page, await createParent(), "Book the dentist");
 
@@ -130,4 +157,16 @@ test("an event can be added by hand when none was found", async ({ page }) => {
   await expect
     .poll(() => dana.listProviderEvents("Family"))
     .toMatchObject([{ title: "Dentist", start: `${friday}T15:00`, end: `${friday}T16:00` }]);
+});
+
+test("the focused field stays above the footer when its sheet shrinks", async ({ page }) => {
+  await reviewText(page, await createParent(), dentistNote);
+  await getButton(page, "Edit Dentist").click();
+  const notesField = page.getByRole("textbox", { name: "Notes" });
+  await notesField.click();
+
+  // The preview has no keyboard, so the window takes the height that one would leave.
+  await page.setViewportSize({ width: 390, height: 360 });
+
+  await expect(notesField).toBeInViewport({ ratio: 1 });
 });

@@ -1,6 +1,5 @@
-import { buildLaunchOptions, createParent, expect, openApp, test } from "./support";
+import { buildLaunchOptions, createParent, expect, formatWallTime, openApp, test } from "./support";
 import {
-  formatWallTime,
   listCaptures,
   openCapture,
   VOICE_NOTE_PATH,
@@ -27,7 +26,7 @@ test("a spoken note opens Review with its draft", async ({ page }) => {
   await expect(page.getByRole("button", { name: "Add 1 event" })).toBeVisible();
 });
 
-test("a denied microphone permission shows an explanation with a Settings link", async ({
+test("acceptance check 11: a denied microphone permission shows an explanation with a Settings link", async ({
   page,
 }) => {
   await openApp(page, await createParent(), { permissions: { microphone: "denied" } });

@@ -16,11 +16,11 @@ import {
   createBlankPhoto,
   DAMAGED_PDF,
   getCapturesUrl,
-  SCHEDULE_PHOTO_PATH,
   VOICE_NOTE_PATH,
   waitForOnlyCapture,
   waitForRecordedSeconds,
 } from "../support/capture-steps";
+import { SCHEDULE_PHOTO_PATH } from "../support/schedule-photo";
 
 test.use({ launchOptions: buildLaunchOptions(VOICE_NOTE_PATH) });
 test.afterEach(({ page }) => page.unrouteAll({ behavior: "ignoreErrors" }));

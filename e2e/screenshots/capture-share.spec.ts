@@ -7,7 +7,8 @@ import {
   SMALL_PHONE_VIEWPORT,
   test,
 } from "../support";
-import { getCapturesUrl, openInbox, shareSchedulePhoto } from "../support/capture-steps";
+import { getCapturesUrl, openInbox } from "../support/capture-steps";
+import { shareSchedulePhoto } from "../support/schedule-photo";
 
 const NOTE = { title: "Oakfield newsletter", text: "Book fair Friday 8:30am" };
 const VIDEO = { name: "recital.mp4", mimeType: "video/mp4", base64: "AAAA" };

@@ -2,7 +2,6 @@ import type { Page } from "@playwright/test";
 import { subDays } from "date-fns/subDays";
 
 import {
-  captureFile,
   captureText,
   createParent,
   expect,
@@ -14,13 +13,8 @@ import {
   test,
   type api,
 } from "../support";
-import {
-  getCapturesUrl,
-  openCapture,
-  openInbox,
-  SCHEDULE_PHOTO_PATH,
-  swipeLeft,
-} from "../support/capture-steps";
+import { getCapturesUrl, openCapture, openInbox, swipeLeft } from "../support/capture-steps";
+import { captureSchedulePhoto } from "../support/schedule-photo";
 
 type CaptureFields = Partial<api.CaptureSummaryResponse>;
 
@@ -74,7 +68,7 @@ async function stubCaptureList(
 
 test("every status", async ({ page, context }) => {
   const dana = await createParent();
-  const photo = await captureFile(dana, SCHEDULE_PHOTO_PATH);
+  const photo = { ...(await captureSchedulePhoto(dana)), capturedAt: new Date().toISOString() };
   await stubCaptureList(page, photo, [
     { ...photo, title: "Football schedule", conflictCount: 1 },
     { source: "share_text", status: "partial", title: "Swim meets", draftCount: 5, addedCount: 4 },

@@ -1,4 +1,3 @@
-import path from "node:path";
 import type { Locator } from "@playwright/test";
 
 import {
@@ -17,6 +16,7 @@ import {
   SMALL_PHONE_VIEWPORT,
   test,
 } from "../support";
+import { VOICE_NOTE_PATH } from "../support/capture-steps";
 import {
   createCouple,
   getButton,
@@ -26,7 +26,6 @@ import {
   reviewText,
 } from "../support/review";
 
-const FIXTURE_DIRECTORY = path.join(__dirname, "../fixtures");
 const friday = getNextWeekday("Friday");
 const budgetReview = {
   title: "Budget review",
@@ -71,9 +70,9 @@ test("drafts from a photo", async ({ page }, testInfo) => {
 
 test("a question in a voice note", async ({ page }) => {
   const { dana } = await createCouple();
-  const capture = await captureFile(dana, path.join(FIXTURE_DIRECTORY, "voice-note.wav"), {
+  const capture = await captureFile(dana, VOICE_NOTE_PATH, {
     source: "voice",
-    transcript: "Running club Thursday at 7 in Alder Park, and Theo's haircut is Sunday at 11am.",
+    transcript: `Running club ${formatDate(getDate(3), "EEEE")} at 7 in Alder Park, and Theo's haircut is ${formatDate(getDate(6), "EEEE")} at 11am.`,
   });
   await openReview(page, dana, capture);
   await expect(page.getByText("morning or evening?")).toBeVisible();
@@ -164,7 +163,7 @@ test("duplicates, and nothing checked", async ({ page }) => {
 });
 
 test("proposals", async ({ page }) => {
-  const dana = await createParent();
+  const { dana } = await createCouple([{ title: "Client dinner", start: `${getDate(5)}T18:30` }]);
   const [swimDay, pianoDay, newDay] = [4, 6, 5].map((offset) => formatDate(getDate(offset)));
   await addEventsFromText(dana, `Swim practice ${swimDay} at 5pm\nPiano lesson ${pianoDay} at 4pm`);
   await reviewText(

@@ -1,23 +1,16 @@
-import { readFile } from "node:fs/promises";
 import path from "node:path";
 import { expect, type FileChooser, type Locator, type Page } from "@playwright/test";
 
 import { api } from "./api";
-import { openApp, shareToApp } from "./app";
+import { openApp } from "./app";
 import { waitForCapture } from "./captures";
-import { formatDate, getDate, LOCALE, TIME_ZONE } from "./dates";
+import { formatDate, getDate } from "./dates";
 import type { Parent } from "./parents";
 import { getStackUrl } from "./stack";
 
-const REPOSITORY_DIRECTORY = path.join(__dirname, "../..");
 const SWIPE_DISTANCE = 120;
 
-/** Practices every Tuesday and Thursday at 17:00 until 1 June, and a game on 15 May. */
-export const SCHEDULE_PHOTO_PATH = path.join(
-  REPOSITORY_DIRECTORY,
-  "server/benchmarks/photos/cases/photos/photo-008.jpg",
-);
-export const VOICE_NOTE_PATH = path.join(REPOSITORY_DIRECTORY, "e2e/fixtures/voice-note.wav");
+export const VOICE_NOTE_PATH = path.join(__dirname, "../fixtures/voice-note.wav");
 
 export const DAMAGED_PDF = {
   name: "Spring term letter.pdf",
@@ -65,11 +58,6 @@ export async function createBlankPhoto(page: Page) {
   return { name: "blank.png", mimeType: "image/png", buffer };
 }
 
-export async function shareSchedulePhoto(page: Page): Promise<void> {
-  const base64 = await readFile(SCHEDULE_PHOTO_PATH, "base64");
-  await shareToApp(page, { files: [{ name: "schedule.jpg", mimeType: "image/jpeg", base64 }] });
-}
-
 export async function waitForRecordedSeconds(page: Page, seconds: number): Promise<void> {
   await expect
     .poll(async () => Number((await page.getByRole("timer").innerText()).slice(-2)))
@@ -95,36 +83,4 @@ export async function waitForOnlyCapture(parent: Parent): Promise<api.CaptureRes
   await expect.poll(() => listCaptures(parent)).toHaveLength(1);
   const [capture] = await listCaptures(parent);
   return waitForCapture(parent, String(capture?.id));
-}
-
-/** Asserts the drafts of `SCHEDULE_PHOTO_PATH`, which states no year. */
-export function expectScheduleDrafts({ drafts }: api.CaptureResponse): void {
-  const series = drafts.filter((draft) => draft.recurrence);
-  const rules = series.map(
-    ({ recurrence }) =>
-      `${recurrence?.frequency} ${recurrence?.weekdays.join()} ${recurrence?.until?.slice(5)}`,
-  );
-  expect(rules.sort()).toEqual(["weekly TH 06-01", "weekly TU 06-01"]);
-  for (const { rrule, recurrence, start } of series) {
-    expect(rrule?.split(";").sort()).toEqual([
-      `BYDAY=${recurrence?.weekdays.join()}`,
-      "FREQ=WEEKLY",
-      expect.stringMatching(/^UNTIL=/),
-    ]);
-    expect(formatWallTime(start)).toContain("17:00");
-  }
-  const singleStarts = drafts
-    .filter((draft) => !draft.recurrence)
-    .map(({ start }) => formatWallTime(start));
-  expect(singleStarts).toEqual([expect.stringMatching(/May 15.* 10:00$/)]);
-}
-
-/** `Saturday, May 15, 2027 at 10:00` */
-export function formatWallTime(instant: string): string {
-  return new Date(instant).toLocaleString(LOCALE, {
-    timeZone: TIME_ZONE,
-    dateStyle: "full",
-    timeStyle: "short",
-    hourCycle: "h23",
-  });
 }

@@ -47,7 +47,7 @@ export async function captureFile(
 }
 
 /** Adds the selected drafts despite their conflicts, and waits for the result. */
-export async function addSelectedDrafts(
+async function addSelectedDrafts(
   parent: Parent,
   capture: api.CaptureResponse,
 ): Promise<api.CaptureResponse> {

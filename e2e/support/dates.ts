@@ -20,11 +20,15 @@ const WEEKDAY_INDEXES = {
   Saturday: 6,
 } satisfies Record<string, Day>;
 
+/** Returns the ISO date in `TIME_ZONE` at `timestamp`. */
+export function getDateAt(timestamp: number): string {
+  // The en-CA locale writes dates in ISO order.
+  return new Date(timestamp).toLocaleDateString("en-CA", { timeZone: TIME_ZONE });
+}
+
 /** Returns the ISO date that lies `dayOffset` days after today in `TIME_ZONE`. */
 export function getDate(dayOffset = 0): string {
-  // The en-CA locale writes dates in ISO order.
-  const today = new Date().toLocaleDateString("en-CA", { timeZone: TIME_ZONE });
-  return format(addDays(parseISO(today), dayOffset), ISO_DATE_FORMAT);
+  return format(addDays(parseISO(getDateAt(Date.now())), dayOffset), ISO_DATE_FORMAT);
 }
 
 /** Returns the ISO date of the first `weekday` after today, plus `weekOffset` weeks. */
@@ -36,4 +40,14 @@ export function getNextWeekday(weekday: keyof typeof WEEKDAY_INDEXES, weekOffset
 /** Formats an ISO date with a date-fns pattern, by default as in "January 15". */
 export function formatDate(isoDate: string, pattern = "MMMM d"): string {
   return format(parseISO(isoDate), pattern);
+}
+
+/** `Saturday, May 15, 2027 at 10:00` */
+export function formatWallTime(instant: string): string {
+  return new Date(instant).toLocaleString(LOCALE, {
+    timeZone: TIME_ZONE,
+    dateStyle: "full",
+    timeStyle: "short",
+    hourCycle: "h23",
+  });
 }

@@ -1,6 +1,6 @@
 // The JSON of the fakes' control routes. dev/provider-fake/provider_fake/schemas.py documents it.
 
-export type AccessRole = "owner" | "writer" | "reader" | "freeBusyReader";
+type AccessRole = "owner" | "writer" | "reader" | "freeBusyReader";
 
 interface EventDetails {
   title: string | null;

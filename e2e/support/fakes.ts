@@ -1,6 +1,5 @@
 import { TIME_ZONE } from "./dates";
 import type {
-  AccessRole,
   FakeAccount,
   FakeEvent,
   FakeEventChange,
@@ -52,10 +51,6 @@ export const fakes = {
   revokeGrant: (accountId: string) =>
     sendRequest("POST", `/control/accounts/${accountId}/revoke`, {}),
 
-  /** Sets the role of any account, the owner included, on the calendar. */
-  shareCalendar: (calendarId: string, accountId: string, accessRole: AccessRole = "writer") =>
-    sendRequest("POST", buildCalendarPath(calendarId, "shares"), { accountId, accessRole }),
-
   addEvents: (calendarId: string, events: NewFakeEvent[]) =>
     sendRequest<string[]>("POST", buildCalendarPath(calendarId, "events"), events),
 
@@ -86,16 +81,8 @@ export const fakes = {
   clearFaults: (accountId: string) =>
     sendRequest("DELETE", `/control/faults?accountId=${accountId}`),
 
-  setLatency: (accountId: string, seconds: number) =>
-    sendRequest("PUT", "/control/latency", { accountId, seconds }),
-
   /** Lists the pushes for a device token, oldest first. */
   listPushes: (token: string) => sendRequest<FakePush[]>("GET", `/push/messages?token=${token}`),
-
-  triggerPush: (
-    outcome: "added" | "review",
-    push: { token: string; count: number; captureId: string },
-  ) => sendRequest("POST", `/push/triggers/${outcome}`, push),
 
   /** Makes a partner invite eight days old. */
   expireInvite: (inviteCode: string) => sendRequest("POST", `/invites/${inviteCode}/expire`),

@@ -1,13 +1,19 @@
+import { setTimeout } from "node:timers/promises";
 import { test as baseTest, expect, type BrowserContext, type Page } from "@playwright/test";
 
+import { getDate, getDateAt } from "./dates";
 import { collectPageErrors } from "./page-errors";
 import { getStackUrl } from "./stack";
+
+const CLOCK_POLL_INTERVAL_MS = 1000;
 
 interface Fixtures {
   /** Uncaught exceptions and console errors. The test fails unless it ends with none. */
   pageErrors: string[];
   /** Another phone, with its own storage. */
   secondPage: Page;
+  /** Delays a test that could otherwise start and end on different dates. */
+  midnightDelay: undefined;
 }
 
 async function prepareContext(context: BrowserContext, pageErrors: string[]): Promise<void> {
@@ -21,6 +27,16 @@ async function prepareContext(context: BrowserContext, pageErrors: string[]): Pr
 }
 
 export const test = baseTest.extend<Fixtures>({
+  midnightDelay: [
+    // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
+    async ({}, use, { timeout }) => {
+      while (getDateAt(Date.now() + timeout) !== getDate())
+        await setTimeout(CLOCK_POLL_INTERVAL_MS);
+      await use(undefined);
+    },
+    { auto: true, timeout: 0 },
+  ],
+
   // eslint-disable-next-line no-empty-pattern -- Playwright requires a destructuring pattern.
   pageErrors: async ({}, use) => {
     const errors: string[] = [];

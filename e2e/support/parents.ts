@@ -5,7 +5,7 @@ import { TIME_ZONE } from "./dates";
 import type { FakeAccount, FakeEvent, NewFakeAccount, NewFakeEvent } from "./fake-types";
 import { fakes } from "./fakes";
 
-export interface ParentOptions {
+interface ParentOptions {
   name?: string;
   /** The accounts to connect. Defaults to one empty `buildGoogleAccount()`. */
   accounts?: NewFakeAccount[];
