@@ -7,24 +7,6 @@ MOVE_TEXT = "Tuesday's practice is moved to Wednesday at 6"
 ORIGINAL_STARTS = ["2027-01-12T17:00", "2027-01-19T17:00"]
 
 
-def share_calendar_file(parent, *lines):
-    event_lines = [
-        "BEGIN:VEVENT",
-        "UID:match-7",
-        "SUMMARY:Cup match",
-        "DURATION:PT1H",
-        *lines,
-        "END:VEVENT",
-    ]
-    content = "\r\n".join(["BEGIN:VCALENDAR", "VERSION:2.0", *event_lines, "END:VCALENDAR"])
-    return parent.submit_capture(source="share_file", files=[content.encode()])
-
-
-def answer_only_proposal(parent, capture, *, accept):
-    [proposal] = capture["proposals"]
-    return parent.run_action("POST", f"/proposals/{proposal['id']}/answer", json={"accept": accept})
-
-
 def test_shared_move_is_proposed_and_not_applied(dana):
     dana.add_text(SERIES_TEXT)
 
@@ -38,14 +20,14 @@ def test_shared_move_is_proposed_and_not_applied(dana):
 def test_accepted_move_changes_that_occurrence(dana):
     dana.add_text(SERIES_TEXT)
 
-    answer_only_proposal(dana, dana.share_text(MOVE_TEXT), accept=True)
+    dana.answer_only_proposal(dana.share_text(MOVE_TEXT), accept=True)
 
     assert dana.calendars["Family"].list_starts() == ["2027-01-13T18:00", "2027-01-19T17:00"]
 
 
 def test_move_that_was_applied_is_nothing_new(dana):
     dana.add_text(SERIES_TEXT)
-    answer_only_proposal(dana, dana.share_text(MOVE_TEXT), accept=True)
+    dana.answer_only_proposal(dana.share_text(MOVE_TEXT), accept=True)
 
     capture = dana.share_text(MOVE_TEXT)
 
@@ -55,7 +37,7 @@ def test_move_that_was_applied_is_nothing_new(dana):
 def test_declined_move_becomes_a_draft(dana):
     dana.add_text(SERIES_TEXT)
 
-    capture = answer_only_proposal(dana, dana.share_text(MOVE_TEXT), accept=False)
+    capture = dana.answer_only_proposal(dana.share_text(MOVE_TEXT), accept=False)
 
     assert [draft["start"] for draft in capture["drafts"]] == ["2027-01-13T23:00:00Z"]
 
@@ -81,7 +63,7 @@ def test_move_to_a_date_keeps_the_time(dana):
 def test_accepted_cancellation_removes_that_week(dana):
     dana.add_text("Piano lesson every Tuesday at 5pm until Jan 19")
 
-    answer_only_proposal(dana, dana.share_text("No piano this week"), accept=True)
+    dana.answer_only_proposal(dana.share_text("No piano this week"), accept=True)
 
     assert dana.calendars["Family"].list_starts() == ["2027-01-19T17:00"]
 
@@ -90,59 +72,34 @@ def test_cancellation_without_a_match_says_so(dana):
     assert dana.submit_capture("Saturday's game is cancelled")["error"] == "no_matching_event"
 
 
-def test_updated_calendar_file_moves_its_event(dana):
-    share_calendar_file(dana, "DTSTART:20270116T100000")
-
-    answer_only_proposal(dana, share_calendar_file(dana, "DTSTART:20270123T110000"), accept=True)
-
-    assert dana.calendars["Family"].list_starts() == ["2027-01-23T11:00"]
-
-
-def test_cancelled_calendar_file_removes_its_event(dana):
-    share_calendar_file(dana, "DTSTART:20270116T100000")
-
-    capture = share_calendar_file(dana, "DTSTART:20270116T100000", "STATUS:CANCELLED")
-    answer_only_proposal(dana, capture, accept=True)
-
-    assert dana.calendars["Family"].list_starts() == []
-
-
-def test_new_exception_in_a_calendar_file_removes_its_occurrence(dana):
-    series_lines = ["DTSTART:20270116T100000", "RRULE:FREQ=WEEKLY;COUNT=3"]
-    share_calendar_file(dana, *series_lines)
-
-    capture = share_calendar_file(dana, *series_lines, "EXDATE:20270123T100000")
-    answer_only_proposal(dana, capture, accept=True)
-
-    assert dana.calendars["Family"].list_starts() == ["2027-01-16T10:00", "2027-01-30T10:00"]
-
-
-def test_updated_calendar_file_does_not_restore_a_deleted_occurrence(dana):
-    capture = share_calendar_file(dana, "DTSTART:20270116T100000", "RRULE:FREQ=WEEKLY;COUNT=3")
-    event_path = f"/events/{capture['drafts'][0]['managedEventId']}"
-    dana.run_action("DELETE", event_path, params={"occurrenceDate": "2027-01-23"})
-
-    capture = share_calendar_file(dana, "DTSTART:20270116T110000", "RRULE:FREQ=WEEKLY;COUNT=3")
-    answer_only_proposal(dana, capture, accept=True)
-
-    assert dana.calendars["Family"].list_starts() == ["2027-01-16T11:00", "2027-01-30T11:00"]
-
-
 def test_recurring_move_changes_every_remaining_occurrence(dana):
     dana.add_text(SERIES_TEXT)
 
     capture = dana.share_text("Swim practice moves to Wednesdays at 6pm")
-    answer_only_proposal(dana, capture, accept=True)
+    dana.answer_only_proposal(capture, accept=True)
 
     assert dana.calendars["Family"].list_starts() == ["2027-01-13T18:00", "2027-01-20T18:00"]
 
 
-def test_recurring_move_that_starts_in_a_later_week_is_an_ordinary_draft(dana):
-    dana.add_text("Swim practice every Tuesday at 5pm")
+def test_recurring_move_keeps_the_occurrences_before_its_start(dana, work_blocks):
+    dana.add_text(SERIES_TEXT)
 
-    capture = dana.share_text("Swim practice moves to Wednesdays at 6pm starting March 3")
+    capture = dana.share_text("Swim practice moves to Wednesdays at 6pm starting January 20")
+    dana.answer_only_proposal(capture, accept=True)
 
-    assert (capture["proposals"], capture["draftCount"]) == ([], 1)
+    starts = [dana.calendars[name].list_starts() for name in ("Family", "Work")]
+    assert starts == [["2027-01-12T17:00", "2027-01-20T18:00"]] * 2
+
+
+def test_recurring_move_keeps_a_later_occurrence_moved_in_the_calendar_app(dana):
+    dana.add_text("Swim practice every Tuesday at 5pm until Jan 26")
+    dana.calendars["Family"].move_only_event("2027-01-29T16:00", occurrence_date="2027-01-26")
+
+    capture = dana.share_text("Swim practice moves to Wednesdays at 6pm starting January 20")
+    dana.answer_only_proposal(capture, accept=True)
+
+    expected_starts = ["2027-01-12T17:00", "2027-01-20T18:00", "2027-01-29T16:00"]
+    assert dana.calendars["Family"].list_starts() == expected_starts
 
 
 def test_move_without_a_former_date_is_proposed_for_each_candidate(dana):
@@ -163,7 +120,7 @@ def test_move_that_the_partner_has_added_leaves_one_event(dana, sam, partner_lin
     dana.add_text("Dentist Friday 3pm")
     sam.add_text("Dentist moved to January 22 at 3pm")
 
-    answer_only_proposal(dana, dana.share_text("Dentist moved to January 22 at 3pm"), accept=True)
+    dana.answer_only_proposal(dana.share_text("Dentist moved to January 22 at 3pm"), accept=True)
 
     assert dana.calendars["Family"].list_starts() == ["2027-01-22T15:00"]
     assert sam.calendars["Home"].list_starts() == ["2027-01-22T15:00"]
@@ -184,7 +141,7 @@ def test_accepting_a_change_completes_its_second_capture(dana, text):
     dana.add_text(SERIES_TEXT)
     first_capture, second_capture = dana.share_text(text), dana.share_text(text)
 
-    answer_only_proposal(dana, first_capture, accept=True)
+    dana.answer_only_proposal(first_capture, accept=True)
 
     assert dana.reload_capture(second_capture)["status"] == "added"
 
@@ -213,13 +170,13 @@ def test_new_time_of_a_move_is_checked_against_other_events(dana, work_blocks):
 def test_accepted_change_is_pending_until_the_calendar_confirms(dana, text):
     dana.add_text(SERIES_TEXT)
 
-    capture = answer_only_proposal(dana, dana.share_text(text), accept=True)
+    capture = dana.answer_only_proposal(dana.share_text(text), accept=True)
 
     proposals = capture["proposals"] + dana.reload_capture(capture)["proposals"]
     assert [item["writes"]["primary"]["status"] for item in proposals] == ["pending", "confirmed"]
 
 
-def test_dated_move_matches_an_event_with_a_common_word(dana):
+def test_dated_move_matches_a_game_with_the_same_opponent(dana):
     dana.add_text("Match Saturday 9am", title="U8 Hawks vs Tigers")
 
     capture = dana.share_text("Saturday's game vs Tigers (1/16) is pushed back to 11am")
@@ -233,19 +190,23 @@ def test_cancellation_of_the_partners_event_says_so(dana, sam, partner_link):
     assert dana.share_text("Noah's party is cancelled")["error"] == "partner_event"
 
 
-@pytest.mark.parametrize("new_start", ["20270116T100000", "20270123T110000"])
-def test_updated_calendar_file_changes_the_location(dana, new_start):
-    share_calendar_file(dana, "DTSTART:20270116T100000", "LOCATION:Town Hall")
-
-    capture = share_calendar_file(dana, f"DTSTART:{new_start}", "LOCATION:High School")
-    answer_only_proposal(dana, capture, accept=True)
-
-    assert [event.location for event in dana.calendars["Family"].list_events()] == ["High School"]
-
-
 def test_push_for_a_proposal_names_the_change(dana):
     dana.add_text(SERIES_TEXT)
 
     dana.share_text(MOVE_TEXT)
 
     assert dana.list_pushes()[0]["body"] == "Move Swim practice to Wed, Jan 13 at 6 PM?"
+
+
+def test_push_for_a_cancelled_occurrence_gives_its_date(dana):
+    dana.add_text(SERIES_TEXT)
+
+    dana.share_text("No swim this week")
+
+    assert dana.list_pushes()[0]["body"] == "Remove Swim practice on Tue, Jan 12?"
+
+
+def test_cancellation_does_not_match_another_childs_event(dana):
+    dana.add_text("Leo dentist March 3 at 9am")
+
+    assert dana.share_text("Ava's dentist appointment on March 3 is cancelled")["proposals"] == []

@@ -161,6 +161,12 @@ class Parent(ApiClient):
         body = {"batchId": capture["undoBatchId"]}
         return self.run_action("POST", f"/captures/{capture['id']}/undo", json=body)
 
+    def answer_only_proposal(self, capture, *, accept):
+        [proposal] = capture["proposals"]
+        return self.run_action(
+            "POST", f"/proposals/{proposal['id']}/answer", json={"accept": accept}
+        )
+
     def refresh_upcoming(self, start="2027-01-11", end="2027-01-25"):
         self.run_action("POST", "/events/refresh", params={"from": start, "to": end})
         return self.fetch_json("GET", "/events", params={"from": start, "to": end})

@@ -4,10 +4,10 @@ from dataclasses import dataclass, replace
 from datetime import date, datetime, timedelta
 from zoneinfo import ZoneInfo
 
-from daycatch.conflicts.titles import are_titles_similar, have_common_keyword
+from daycatch.conflicts.titles import are_titles_similar, have_same_opponent
 from daycatch.core.models import compute_hash
 from daycatch.core.recurrence import Frequency, Recurrence
-from daycatch.core.schedule import Schedule, Span, compute_weekday_shift
+from daycatch.core.schedule import Schedule, Span, compute_series_shift
 from daycatch.events.models import ManagedEvent
 from daycatch.extraction.document import ExtractionContext, TextRange
 from daycatch.extraction.result import ChangeKind, ExtractedChange, ExtractedEvent, ExtractionResult
@@ -68,7 +68,7 @@ def _match_stated_change(
     ]
     if change.first_date is None:
         targets = _select_nearest_targets(change, targets, context)
-    targets = targets or _find_same_day_targets(change, events, context)
+    targets = targets or _find_targets_by_opponent(change, events, context)
     if change.kind is ChangeKind.CANCEL:
         return [ChangeMatch(target, None, change.source_range) for target in targets]
 
@@ -89,22 +89,22 @@ def _match_series_move(
     events: list[ManagedEvent],
     context: ExtractionContext,
 ) -> list[ChangeMatch]:
-    """Match "swim moves to Wednesdays" to each series whose remaining dates it can replace."""
-    window = Span(context.captured_at, context.captured_at + SEARCH_DURATION)
-    change = replace(change, new_date=new_schedule.local_start.date())
+    """Match "swim moves to Wednesdays" to the first occurrence that it replaces in each series."""
+    new_date = new_schedule.local_start.date()
     matches = []
     for event in events:
         if not are_titles_similar(change.title, event.title):
             continue
-        next_span = next(iter(event.schedule.list_occurrences(window)), None)
-        if next_span and abs(new_schedule.span.start - next_span.start) < timedelta(weeks=1):
-            new_span = _move_span(change, next_span, context.time_zone)
-            schedule = _continue_series(event.schedule, replace(new_schedule, span=new_span))
-            if schedule and schedule.span != next_span:
-                target = Target(event, next_span)
-                matches.append(
-                    ChangeMatch(target, schedule, change.source_range, change.event_index)
-                )
+        shift = max(compute_series_shift(event.schedule, new_date), timedelta(0))
+        search = replace(change, first_date=new_date - shift, last_date=new_date + SEARCH_DURATION)
+        targets = _find_dated_targets(search, event, context)
+        target = next((item for item in targets if item.span.end > context.captured_at), None)
+        if target is None:
+            continue
+        new_span = _move_span(replace(change, new_date=new_date), target.span, context.time_zone)
+        schedule = _continue_series(event.schedule, replace(new_schedule, span=new_span))
+        if schedule and new_span != target.span:
+            matches.append(ChangeMatch(target, schedule, change.source_range, change.event_index))
     return matches
 
 
@@ -117,7 +117,7 @@ def _continue_series(previous: Schedule, schedule: Schedule) -> Schedule | None:
         return schedule
     first_date = schedule.local_start.date()
     last_date = max(map(previous.get_occurrence_date, previous.iterate_occurrences()))
-    until = max(first_date, last_date, last_date + compute_weekday_shift(last_date, first_date))
+    until = max(first_date, last_date, last_date + compute_series_shift(previous, first_date))
     return replace(schedule, recurrence=replace(rule, until=until))
 
 
@@ -135,16 +135,16 @@ def _select_nearest_targets(
     return list(targets_by_title.values())
 
 
-def _find_same_day_targets(
+def _find_targets_by_opponent(
     change: ExtractedChange, events: list[ManagedEvent], context: ExtractionContext
 ) -> list[Target]:
-    """On a stated day one common word is enough: "game vs Tigers" is "Hawks vs Tigers"."""
-    if change.first_date is None or change.last_date not in (None, change.first_date):
+    """On a stated day, "game vs Tigers" is "Hawks vs Tigers"."""
+    if change.first_date is None:
         return []
     return [
         target
         for event in events
-        if have_common_keyword(change.title, event.title)
+        if have_same_opponent(change.title, event.title)
         for target in _find_dated_targets(change, event, context)
     ]
 

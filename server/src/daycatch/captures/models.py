@@ -193,7 +193,10 @@ class DraftQuestion(ScheduleColumns, Base):
 
 
 class ChangeProposal(ScheduleColumns, Base):
-    """A move or cancellation of a managed event. The schedule is the one after a move."""
+    """A move or cancellation of a managed event. The schedule is the one after a move.
+
+    With both `occurrence_date` and `rrule`, a move also applies to the following occurrences.
+    """
 
     __tablename__ = "change_proposals"
 

@@ -6,7 +6,7 @@ from daycatch.core.database import UnitOfWork
 from daycatch.events.responses import get_write_status
 from daycatch.events.schemas import WriteStatus
 from daycatch.extraction.result import ChangeKind
-from daycatch.notifications.formatting import format_start
+from daycatch.notifications.formatting import format_date, format_start
 from daycatch.notifications.service import notify_user
 from daycatch.senders.push import PushMessage
 
@@ -74,6 +74,8 @@ def _describe_content(capture: Capture) -> str:
 
 def _describe_proposal(proposal: ChangeProposal, time_zone: str) -> str:
     title = proposal.managed_event.title
+    if proposal.kind is ChangeKind.CANCEL and proposal.occurrence_date:
+        return f"Remove {title} on {format_date(proposal.occurrence_date)}?"
     if proposal.kind is ChangeKind.CANCEL:
         return f"Remove {title}?"
     if proposal.new_location and proposal.schedule.span == proposal.previous_span:

@@ -108,17 +108,23 @@ def _apply_proposal(db: UnitOfWork, proposal: ChangeProposal) -> None:
     event, occurrence_date = proposal.managed_event, proposal.occurrence_date
     if proposal.kind is ChangeKind.CANCEL or _has_partner_added_new_time(db, proposal):
         changes.delete_event(db, event, occurrence_date, changes.ALL_KINDS)
+        return
+    details = replace(
+        changes.get_editable_details(event, occurrence_date),
+        schedule=_keep_excluded_dates(event.schedule, proposal.schedule),
+        location=proposal.new_location or event.location,
+    )
+    if occurrence_date and proposal.rrule:
+        event = changes.edit_following_occurrences(db, event, details, occurrence_date)
     else:
-        details = changes.get_editable_details(event, occurrence_date)
-        schedule = _keep_excluded_dates(details.schedule, proposal.schedule)
-        details = replace(
-            details, schedule=schedule, location=proposal.new_location or details.location
-        )
-        proposal.managed_event = changes.edit_event(db, event, details, occurrence_date)
+        event = changes.edit_event(db, event, details, occurrence_date)
+    proposal.managed_event = event
 
 
 def _has_partner_added_new_time(db: UnitOfWork, proposal: ChangeProposal) -> bool:
     """The partner cannot move this event, so the same message gave them an ordinary draft."""
+    if proposal.rrule:
+        return False
     event = proposal.managed_event
     checker = ConflictChecker(db, load_calendars(db, event.user), [proposal.schedule])
     duplicate = checker.find_duplicate(event.title, proposal.schedule)

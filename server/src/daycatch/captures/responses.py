@@ -132,7 +132,7 @@ def _build_proposal_response(review: Review, proposal: ChangeProposal) -> schema
         kind=proposal.kind,
         state=proposal.state,
         title=event.title,
-        is_series=event.rrule is not None and proposal.occurrence_date is None,
+        is_series=proposal.rrule is not None and (is_move or proposal.occurrence_date is None),
         previous_span=SpanResponse(**serialize_span(proposal.previous_span)),
         new_span=SpanResponse(**serialize_span(proposal.schedule.span)) if is_move else None,
         new_location=proposal.new_location,

@@ -11,6 +11,7 @@ MAX_EXTRA_WORD_COUNT = 2
 
 _WORD_PATTERN = re.compile(r"[^\W_]+")
 _POSSESSIVE_PATTERN = re.compile(r"['’]s?\b")
+_OPPONENT_PATTERN = re.compile(r"\b(?:vs?|versus|against)\b(.+)", re.IGNORECASE)
 _IGNORED_WORDS = frozenset(
     {"an", "and", "annual", "appointment", "appt", "at", "for", "in", "my", "of", "on"}
     | {"our", "the", "to", "v", "vs", "with"}
@@ -35,8 +36,11 @@ def are_titles_similar(first: str, second: str) -> bool:
     )
 
 
-def have_common_keyword(first: str, second: str) -> bool:
-    return not _list_keywords(first).isdisjoint(_list_keywords(second))
+def have_same_opponent(first: str, second: str) -> bool:
+    first_match, second_match = _OPPONENT_PATTERN.search(first), _OPPONENT_PATTERN.search(second)
+    if first_match is None or second_match is None:
+        return False
+    return are_titles_similar(first_match[1], second_match[1])
 
 
 def _list_keywords(title: str) -> set[str]:

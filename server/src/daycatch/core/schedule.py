@@ -144,11 +144,10 @@ def build_schedule(
     if first_span is None:
         raise EmptySeriesError(f"rrule={series.rrule} has no occurrence")
 
-    last_requested_date: date = max([date.min, *requested_dates])
+    last_requested_date = max([date.min, *requested_dates])
     rule_dates = map(series.get_occurrence_date, series.iterate_occurrences())
-    skipped_dates = requested_dates & set(
-        takewhile(lambda day: day <= last_requested_date, rule_dates)
-    )
+    candidate_dates = set(takewhile(lambda day: day <= last_requested_date, rule_dates))
+    skipped_dates = requested_dates & candidate_dates
     first_date = series.get_occurrence_date(first_span)
     later_dates = sorted(day for day in skipped_dates if day > first_date)
     if recurrence.count:
@@ -171,16 +170,18 @@ def move_schedule(schedule: Schedule, span: Span) -> Schedule:
 
 def shift_excluded_dates(schedule: Schedule, span: Span) -> list[date]:
     """Return the excluded dates of `schedule` once it starts at `span`."""
-    shift = timedelta(0)
-    if schedule.recurrence and len(schedule.recurrence.weekdays) == 1:
-        new_date = Schedule(span, schedule.time_zone).local_start.date()
-        shift = compute_weekday_shift(schedule.local_start.date(), new_date)
+    shift = compute_series_shift(schedule, Schedule(span, schedule.time_zone).local_start.date())
     return [day + shift for day in schedule.excluded_dates]
 
 
-def compute_weekday_shift(previous_date: date, new_date: date) -> timedelta:
-    """Return how far a weekly occurrence moves within its week. Sunday and Monday are adjacent."""
-    day_count = new_date.weekday() - previous_date.weekday()
+def compute_series_shift(schedule: Schedule, new_date: date) -> timedelta:
+    """Return how far a series on one weekday moves to reach the weekday of `new_date`.
+
+    It stays within its week, except that Sunday and Monday are adjacent.
+    """
+    if schedule.recurrence is None or len(schedule.recurrence.weekdays) != 1:
+        return timedelta(0)
+    day_count = new_date.weekday() - schedule.local_start.weekday()
     return timedelta(days={-6: 1, 6: -1}.get(day_count, day_count))
 
 

@@ -2,7 +2,8 @@
 
 from collections.abc import Collection
 from dataclasses import replace
-from datetime import date
+from datetime import date, timedelta
+from itertools import takewhile
 
 from sqlalchemy import select
 
@@ -50,16 +51,35 @@ def edit_event(
         event = split_occurrence(db, series, occurrence_date, details, _list_live_rows(series))
         exclude_occurrence(db, series, occurrence_date, ALL_KINDS)
     else:
-        event.details = details
-        if previous.schedule.recurrence:
-            _update_edited_occurrences(db, event, previous)
-        for row in _list_live_rows(event):
-            outbox.update_row(db, row)
+        _set_details(db, event, details)
     if details.schedule != previous.schedule:
         notify_partner(db, event, verb="moved")
     elif details.title != previous.title:
         notify_partner(db, event, verb="changed")
     return event
+
+
+def edit_following_occurrences(
+    db: UnitOfWork, series: ManagedEvent, details: EventDetails, first_date: date
+) -> ManagedEvent:
+    """End `series` before `first_date`, and return the series with `details` that continues it."""
+    previous, schedule = series.details, series.schedule
+    earlier_dates = takewhile(
+        lambda day: day < first_date,
+        map(schedule.get_occurrence_date, schedule.iterate_occurrences()),
+    )
+    if schedule.recurrence is None or not any(earlier_dates):
+        return edit_event(db, series, details, occurrence_date=None)
+
+    successor = _copy_event(db, series, details, _list_live_rows(series))
+    recurrence = replace(schedule.recurrence, count=None, until=first_date - timedelta(days=1))
+    for occurrence in list_edited_occurrences(db, series):
+        if _is_after_last_date(occurrence, recurrence):
+            occurrence.series_id = successor.id
+    _update_edited_occurrences(db, successor, previous)
+    _set_details(db, series, replace(previous, schedule=replace(schedule, recurrence=recurrence)))
+    notify_partner(db, successor, verb="moved")
+    return successor
 
 
 def delete_event(
@@ -121,17 +141,33 @@ def split_occurrence(
     series_rows: list[CreatedEvent],
 ) -> ManagedEvent:
     """Create a single event for the occurrence, on the calendar of each of `series_rows`."""
+    event = _copy_event(db, series, details, series_rows)
+    event.series_id = series.id
+    event.original_date = occurrence_date
+    return event
+
+
+def _copy_event(
+    db: UnitOfWork, series: ManagedEvent, details: EventDetails, series_rows: list[CreatedEvent]
+) -> ManagedEvent:
     origin = EventOrigin(
         series.batch_id, series.capture_id, series.source_quote, series.source_uid_hash
     )
     event = insert_managed_event(db, series.user, details, origin)
-    event.series_id = series.id
-    event.original_date = occurrence_date
     # There is no draft to return to, so a failed write is shown and retried, not abandoned.
     event.state = EventState.CONFIRMED
     for row in series_rows:
         outbox.create_row(db, event, row.kind, row.user, row.calendar, series_row=row)
     return event
+
+
+def _set_details(db: UnitOfWork, event: ManagedEvent, details: EventDetails) -> None:
+    previous = event.details
+    event.details = details
+    if previous.schedule.recurrence:
+        _update_edited_occurrences(db, event, previous)
+    for row in _list_live_rows(event):
+        outbox.update_row(db, row)
 
 
 def _update_edited_occurrences(
@@ -148,9 +184,7 @@ def _update_edited_occurrences(
             for name in _INHERITED_FIELD_NAMES
             if getattr(occurrence.details, name) == getattr(previous, name)
         }
-        occurrence.details = replace(occurrence.details, **inherited_values)
-        for row in _list_live_rows(occurrence):
-            outbox.update_row(db, row)
+        _set_details(db, occurrence, replace(occurrence.details, **inherited_values))
         # The write can reset the exceptions of the series, so each becomes an event of its own.
         if primary and occurrence.primary is None:
             outbox.create_row(db, occurrence, primary.kind, primary.user, primary.calendar)
