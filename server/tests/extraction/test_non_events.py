@@ -38,7 +38,7 @@ def test_text_without_upcoming_event_gives_none(text):
         "See you at the cleaning on Thursday!",
     ],
 )
-def test_small_print_leaves_event_unchanged(small_print):
+def test_incidental_text_leaves_event_unchanged(small_print):
     text = f"Your cleaning is on Thursday, March 18 at 3:30 PM. {small_print}"
 
     assert list_schedules(text) == ["Mar 18 15:30-16:30"]

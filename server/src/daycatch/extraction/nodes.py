@@ -5,6 +5,13 @@ from enum import Enum, IntEnum, auto
 
 from daycatch.core.recurrence import Frequency
 
+MONTHS_PER_YEAR = 12
+DAYS_PER_WEEK = 7
+MAX_DAY_NUMBER = 31
+# Not every month has a fifth Monday.
+MAX_WEEK_ORDINAL = 4
+EVENT_MINUTE_STEP = 5
+
 
 class Meridiem(Enum):
     AM = auto()
@@ -212,3 +219,24 @@ def build_clock_time(hour_digits: str, minute: int, *, is_bare: bool = False) ->
     if hour > 12 or hour_digits.startswith("0"):
         meridiem = Meridiem.PM if 12 <= hour < 24 else Meridiem.AM
     return ClockTime(hour % 12 or 12, minute, meridiem, is_bare=is_bare)
+
+
+def build_numeric_date(first: int, second: int, year: int | None = None) -> PartialDate | None:
+    """Return None unless `first` and `second` are a month and a day in either order."""
+    if 1 <= min(first, second) <= MONTHS_PER_YEAR and is_day_number(max(first, second)):
+        return PartialDate(year, first, second, is_numeric=True)
+    return None
+
+
+def parse_year(digits: str) -> int:
+    """Read "27" as 2027."""
+    return int(f"20{digits}" if len(digits) == 2 else digits)
+
+
+def is_day_number(value: int) -> bool:
+    return 1 <= value <= MAX_DAY_NUMBER
+
+
+def is_round_minute(minute: int) -> bool:
+    """Events start on a round minute, unlike timestamps, scores and prices."""
+    return minute % EVENT_MINUTE_STEP == 0

@@ -12,8 +12,8 @@ from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.document import ExtractionContext, SourceDocument
 from daycatch.extraction.field_limits import apply_field_limits, truncate_text
 from daycatch.extraction.resolution.changes import list_changes
+from daycatch.extraction.resolution.date_context import DateContext
 from daycatch.extraction.resolution.date_order import detect_date_order
-from daycatch.extraction.resolution.dates import DateContext
 from daycatch.extraction.resolution.draft import Draft, build_question
 from daycatch.extraction.resolution.exclusions import apply_exclusions
 from daycatch.extraction.resolution.resolver import Resolution, resolve_candidates
@@ -26,8 +26,8 @@ from daycatch.extraction.result import (
 )
 from daycatch.extraction.rules.parser import parse_tokens
 from daycatch.extraction.scoring.confidence import compute_confidence
-from daycatch.extraction.scoring.document_doubts import find_document_doubts
-from daycatch.extraction.scoring.draft_doubts import find_draft_doubts
+from daycatch.extraction.scoring.document_checks import find_document_assumptions
+from daycatch.extraction.scoring.draft_checks import find_draft_assumptions
 from daycatch.extraction.scoring.duplicates import merge_duplicates
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.segmentation.segmenter import segment_lines
@@ -47,9 +47,9 @@ def extract_events(document: SourceDocument, context: ExtractionContext) -> Extr
     resolutions = apply_exclusions(resolve_candidates(assembly.candidates, date_context, now))
     drafts = merge_duplicates(_list_upcoming_drafts(resolutions, now))
     kept_drafts = drafts[:MAX_EVENT_COUNT]
-    doubts = find_document_doubts(assembly, resolutions, drafts)
+    shared = find_document_assumptions(assembly, resolutions, drafts)
     events = [
-        _build_event(draft, doubts | find_draft_doubts(draft, document, now.date()))
+        _build_event(draft, shared | find_draft_assumptions(draft, document, now.date()))
         for draft in kept_drafts
     ]
     return ExtractionResult(
@@ -75,9 +75,9 @@ def _list_upcoming_drafts(resolutions: list[Resolution], now: datetime) -> list[
     ]
 
 
-def _build_event(draft: Draft, doubts: set[Assumption]) -> ExtractedEvent:
+def _build_event(draft: Draft, added_assumptions: set[Assumption]) -> ExtractedEvent:
     candidate = draft.candidate
-    assumptions = draft.assumptions | doubts
+    assumptions = draft.assumptions | added_assumptions
     event = ExtractedEvent(
         title=candidate.title,
         schedule=draft.schedule,

@@ -8,6 +8,7 @@ from rapidfuzz.distance import OSA
 
 from daycatch.extraction.lexicon.dates import SPELL_CHECKED_WORDS, SPELLING_EXCEPTIONS
 from daycatch.extraction.nodes import (
+    MONTHS_PER_YEAR,
     ClockTime,
     Fraction,
     Link,
@@ -16,6 +17,9 @@ from daycatch.extraction.nodes import (
     Ordinal,
     PartialDate,
     build_clock_time,
+    build_numeric_date,
+    is_day_number,
+    parse_year,
 )
 from daycatch.extraction.tokens import CELL_BREAK, LINE_BREAK, Token
 
@@ -77,13 +81,12 @@ def tokenize_text(text: str) -> list[Token]:
         kind = str(match.lastgroup)
         start, end = match.span(kind)
         if start < end:
-            key, word, node = _read_token(kind, match[kind])
+            key, word, node = _read_token(kind, normalized_text[start:end])
             space_count = start - match.start()
             tokens.append(Token(key, word, text[start:end], start, end, space_count, node))
     return tokens
 
 
-@lru_cache(maxsize=8192)
 def _correct_spelling(word: str) -> str:
     """Map a misspelled weekday, month or "tomorrow" to its dictionary form."""
     stem = word.removesuffix("'").removesuffix("s").removesuffix("'")
@@ -96,6 +99,7 @@ def _correct_spelling(word: str) -> str:
     return word
 
 
+@lru_cache(maxsize=8192)
 def _read_token(kind: str, text: str) -> tuple[str | type, str, object]:
     """Return the token's key, word and node."""
     word = text.lower()
@@ -113,17 +117,13 @@ def _read_token(kind: str, text: str) -> tuple[str | type, str, object]:
 
 def _build_iso_date(groups: list[str]) -> PartialDate | None:
     year, month, day = map(int, groups)
-    return PartialDate(year, month, day) if 1 <= month <= 12 and 1 <= day <= 31 else None
+    is_valid = 1 <= month <= MONTHS_PER_YEAR and is_day_number(day)
+    return PartialDate(year, month, day) if is_valid else None
 
 
 def _build_numeric_date(groups: list[str]) -> PartialDate | None:
-    first, second = int(groups[0]), int(groups[1])
-    if not 1 <= min(first, second) <= 12 or max(first, second) > 31:
-        return None
-    year = None
-    if len(groups) == 3:
-        year = int(groups[2]) + (2000 if len(groups[2]) == 2 else 0)
-    return PartialDate(year, first, second, is_numeric=True)
+    year = parse_year(groups[2]) if len(groups) == 3 else None
+    return build_numeric_date(int(groups[0]), int(groups[1]), year)
 
 
 def _build_dotted_clock(groups: list[str]) -> ClockTime | None:

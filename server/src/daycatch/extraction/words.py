@@ -22,6 +22,12 @@ _NON_PAST_WORDS = SCHEDULING_VERBS | TENSELESS_WORDS
 _SINGULARS = {
     to_plural(noun): noun for noun in (EVENT_NOUNS | VENUE_NOUNS) - ACTIVITY_NOUNS if len(noun) > 2
 }
+_EVENT_NOUNS_BY_FORM = {
+    form + suffix: singular
+    for form in EVENT_NOUNS | _SINGULARS.keys()
+    if (singular := _SINGULARS.get(form, form)) in EVENT_NOUNS
+    for suffix in ("", "'s")
+}
 _PAIR_FIRST_WORDS = frozenset(first for first, _ in EVENT_WORD_PAIRS)
 
 
@@ -56,11 +62,10 @@ def is_date_word(token: Token) -> bool:
 
 def is_sentence(tokens: Tokens) -> bool:
     """Whether `tokens` have a pronoun or an auxiliary verb."""
-    return any(
-        not _is_part_of_name(tokens, index)
-        for index, token in enumerate(tokens)
-        if token.word in SENTENCE_WORDS
-    )
+    for index, token in enumerate(tokens):
+        if token.word in SENTENCE_WORDS and not _is_part_of_name(tokens, index):
+            return True
+    return False
 
 
 def has_past_verb(tokens: Tokens) -> bool:
@@ -82,8 +87,8 @@ def find_event_nouns(tokens: Tokens) -> dict[int, str]:
             pair = (token.word, get_word(tokens, second_index).removesuffix("s"))
             if pair in EVENT_WORD_PAIRS:
                 nouns[index] = nouns[second_index] = "".join(pair)
-        if (singular := to_singular(token.word.removesuffix("'s"))) in EVENT_NOUNS:
-            nouns[index] = singular
+        if token.word in _EVENT_NOUNS_BY_FORM:
+            nouns[index] = _EVENT_NOUNS_BY_FORM[token.word]
     return nouns
 
 

@@ -14,11 +14,11 @@ from daycatch.extraction.document import (
     StructuredEvent,
     TextRange,
 )
+from daycatch.extraction.resolution.upcoming import is_past
+from daycatch.extraction.result import FALLBACK_TITLE
 from daycatch.readers.text import collapse_whitespace
 
 MAX_STRUCTURED_EVENT_COUNT = 200
-DEFAULT_TITLE = "Event"
-DEFAULT_DURATION = timedelta(hours=1)
 ONE_DAY = timedelta(days=1)
 
 # The `source_range` of an event until `build_structured_document` gives it a line of text.
@@ -35,9 +35,7 @@ _WEEK_ORDINAL_NAMES = {1: "first", 2: "second", 3: "third", 4: "fourth", -1: "la
 
 def is_upcoming(span: Span, context: ExtractionContext) -> bool:
     """Return whether `span` had not ended, for the user, at the time of the capture."""
-    if span.all_day:
-        return span.end.date() > context.captured_at.astimezone(ZoneInfo(context.time_zone)).date()
-    return span.end > context.captured_at
+    return not is_past(span, context.captured_at.astimezone(ZoneInfo(context.time_zone)))
 
 
 def build_structured_document(
@@ -59,7 +57,7 @@ def build_structured_document(
 def _apply_field_limits(event: StructuredEvent) -> StructuredEvent:
     return replace(
         event,
-        title=collapse_whitespace(event.title)[:MAX_TITLE_LENGTH] or DEFAULT_TITLE,
+        title=collapse_whitespace(event.title)[:MAX_TITLE_LENGTH] or FALLBACK_TITLE,
         location=collapse_whitespace(event.location or "")[:MAX_LOCATION_LENGTH] or None,
         notes=(event.notes or "")[:MAX_NOTES_LENGTH] or None,
     )

@@ -83,7 +83,7 @@ def _describe_candidates(
             block.candidate.location
             or locations.find_nearby_location(block, title_sources)
             or locations.find_shared_location(block, defaults)
-            or block.candidate.last.description.spare_name
+            or block.candidate.last.description.fallback_location
             or locations.find_letterhead(block, headings)
         )
     locations.share_locations([block.candidate for block in blocks])

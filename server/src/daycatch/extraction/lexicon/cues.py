@@ -151,6 +151,6 @@ CLOSED_NOUNS = split_words(
 # In these pairs, neither word starts a cue.
 FALSE_CUE_PAIRS = split_pairs(
     """due to, ok bye, okay bye, thanks bye, you bye, good bye, bye bye, bye for, can't wait,
-    cant wait, can't forget, cant forget, can't believe, can't miss, cant miss, by appointment,
-    end of, start of, last name, skip the, lost and, lost property"""
+    cant wait, can't forget, cant forget, can't believe, can't miss, cant miss, end of,
+    start of, skip the, lost and, lost property"""
 )

@@ -1,5 +1,7 @@
 """Names of months, weekdays, relative days and holidays."""
 
+from dataclasses import replace
+
 from daycatch.extraction.lexicon.entries import index_phrases, split_words
 from daycatch.extraction.nodes import DateSpan, DayName, Holiday, Meridiem, Month, PartialDate, Week
 
@@ -39,6 +41,8 @@ DAY_NAMES = index_phrases(
     }
 )
 
+_SAME_DAY = PartialDate(day_offset=0, is_relative_to_previous=True)
+_NEXT_DAY = PartialDate(day_offset=1, is_relative_to_previous=True)
 RELATIVE_DAYS = index_phrases(
     {
         PartialDate(day_offset=-1): "yesterday, yesterday's, last night, last night's",
@@ -49,15 +53,12 @@ RELATIVE_DAYS = index_phrases(
             this arvo, this eve, this pm, this aft""",
         PartialDate(day_offset=1): """tomorrow, tomorrow's, tomorrows, tmrw, tmrw's, tmr, tmw, tmro,
             tmrow, tomo, tomoz, tomoro, tomorro, tomm, tomrw, 2moro, 2morro, 2morrow, 2mrw, 2moz""",
-        PartialDate(day_offset=0, is_relative_to_previous=True): "same day, that day",
-        PartialDate(
-            day_offset=0, meridiem=Meridiem.AM, is_relative_to_previous=True
-        ): "that morning",
-        PartialDate(day_offset=0, meridiem=Meridiem.PM, is_relative_to_previous=True): """that
-            night, that evening, that afternoon, same night, same evening""",
-        PartialDate(day_offset=1, is_relative_to_previous=True): "next day, following day",
-        PartialDate(day_offset=1, meridiem=Meridiem.AM, is_relative_to_previous=True): """next
-            morning, following morning""",
+        _SAME_DAY: "same day, that day",
+        replace(_SAME_DAY, meridiem=Meridiem.AM): "that morning",
+        replace(_SAME_DAY, meridiem=Meridiem.PM): """that night, that evening, that afternoon,
+            same night, same evening""",
+        _NEXT_DAY: "next day, following day",
+        replace(_NEXT_DAY, meridiem=Meridiem.AM): "next morning, following morning",
     }
 )
 
@@ -70,14 +71,12 @@ WEEKS = index_phrases(
     }
 )
 
+_THIS_WEEKEND = DateSpan(PartialDate(weekday=5, week_offset=0), PartialDate(weekday=6))
+_NEXT_WEEKEND = replace(_THIS_WEEKEND, first=PartialDate(weekday=5, week_offset=1, is_next=True))
 WEEKENDS = index_phrases(
     {
-        DateSpan(PartialDate(weekday=5, week_offset=0), PartialDate(weekday=6)): """this weekend,
-            this weekend's, this wknd, this coming weekend""",
-        DateSpan(
-            PartialDate(weekday=5, week_offset=1, is_next=True), PartialDate(weekday=6)
-        ): """next
-            weekend, next weekend's, next wknd""",
+        _THIS_WEEKEND: "this weekend, this weekend's, this wknd, this coming weekend",
+        _NEXT_WEEKEND: "next weekend, next weekend's, next wknd",
     }
 )
 

@@ -84,6 +84,7 @@ START_NOUNS = split_words("kickoff pickup dropoff registration show ceremony per
 
 # Nouns for the period that a series covers.
 PERIOD_NOUNS = split_words("season term session semester block series")
+VACATION_NOUNS = split_words("break halfterm holiday")
 
 # Nouns that a sports schedule uses for one kind of event.
 MATCH_NOUNS = VERSUS_WORDS | split_words(

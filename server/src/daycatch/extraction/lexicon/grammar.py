@@ -40,7 +40,7 @@ FILLER_WORDS = split_words(
     date dates next upcoming every each all both not tbd tba tbc re fw fwd wait meant mean
     correction make anyway otherwise noted unless originally previously said says like either
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
-    completed am duration length everything ur k np hey yo gotta much itself invitation
+    completed am duration length everything ur k np yo gotta much itself invitation
     following hours busy future thing things chance bunch"""
 )
 
@@ -57,10 +57,10 @@ HONORIFICS = split_words("mr mrs ms mx miss dr coach principal prof")
 # A word from another language that is not also an English word.
 FOREIGN_WORDS = split_words(
     """el los las del una para por con que es y en de la le les des du et est pour avec une à au
-    nous vous der das und ist für mit um uhr wir il di che alle não às uma het een van lunes martes
+    nous vous der das und ist für mit uhr wir il di che alle não às uma het een van lunes martes
     miércoles jueves viernes sábado domingo mañana lundi mardi mercredi jeudi vendredi samedi
     dimanche demain montag dienstag mittwoch donnerstag freitag samstag sonntag morgen"""
-) - {"um"}
+)
 
 FUNCTION_WORDS = ARTICLES | PREPOSITIONS | CONJUNCTIONS | SENTENCE_WORDS
 NON_TOPIC_WORDS = FUNCTION_WORDS | SCHEDULING_VERBS | FILLER_WORDS | SENTENCE_VERBS | AUDIENCE_WORDS

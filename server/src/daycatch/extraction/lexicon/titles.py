@@ -1,6 +1,6 @@
 """Words that shape a title, or that a heading has besides its subject."""
 
-from daycatch.extraction.lexicon.entries import split_words
+from daycatch.extraction.lexicon.entries import split_entries, split_words
 from daycatch.extraction.lexicon.venues import PRACTICE_NOUNS
 
 TITLE_ABBREVIATIONS = {
@@ -48,15 +48,8 @@ STATUS_HEADING_WORDS = split_words(
 )
 
 
-ROSTER_ENDINGS = (
-    "sign up",
-    "sign - up",
-    "signup",
-    "sign ups",
-    "sign - ups",
-    "signups",
-    "roster",
-    "duty",
+ROSTER_ENDINGS = tuple(
+    split_entries("sign up, sign - up, signup, sign ups, sign - ups, signups, roster, duty")
 )
 
 # Before a colon, these flag an item without naming it: "New: Math Night".

@@ -21,7 +21,7 @@ SENTENCE_VERBS = split_words(
     expect expected required supposed able free available ready send sent return returned submit
     submitted bring give giving making made use keep stay miss help try like meet leave arrive
     receive received paid may place down out up back off presents compete present provided reserved
-    told wondering fancy visiting thought missed swing stop pop grab lead organizing organising
+    wondering fancy visiting thought missed swing stop pop grab lead organizing organising
     throwing head arranged enrolled registered change remain remains along signed"""
 )
 

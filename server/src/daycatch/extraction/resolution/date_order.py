@@ -4,12 +4,14 @@ from collections.abc import Iterator
 from dataclasses import dataclass
 from datetime import date
 
-from daycatch.extraction.nodes import DateList, DateSpan, PartialDate
+from daycatch.extraction.nodes import MONTHS_PER_YEAR, DateList, DateSpan, PartialDate
 from daycatch.extraction.segmentation.line import Line
 
 MONTH_FIRST_REGIONS = frozenset({"US", "CA", "PH", "PR", "GU", "AS", "VI", "UM", "MP", ""})
 # Both orders are in use in Canada, and a locale without a region says nothing.
 UNCERTAIN_REGIONS = frozenset({"CA", ""})
+# A weekday is evidence only for a date this many days from today.
+LIKELY_DAY_OFFSETS = range(-119, 300)
 
 
 @dataclass(frozen=True)
@@ -48,17 +50,18 @@ def _list_numeric_dates(lines: list[Line]) -> Iterator[PartialDate]:
 def _read_order(stated: PartialDate, today: date) -> bool | None:
     """Return whether `stated` must be day-first, or None if both orders or neither fit."""
     first, second = stated.month or 0, stated.day or 0
-    fits_month_first = _fits(stated, first, second, today)
-    fits_day_first = _fits(stated, second, first, today)
+    fits_month_first = _is_possible_date(stated, first, second, today)
+    fits_day_first = _is_possible_date(stated, second, first, today)
     return None if fits_month_first == fits_day_first else fits_day_first
 
 
-def _fits(stated: PartialDate, month: int, day: int, today: date) -> bool:
-    if stated.weekday is None or max(month, day) > 12:
-        return month <= 12
+def _is_possible_date(stated: PartialDate, month: int, day: int, today: date) -> bool:
+    if stated.weekday is None or max(month, day) > MONTHS_PER_YEAR:
+        return month <= MONTHS_PER_YEAR
     years = [stated.year] if stated.year else range(today.year - 1, today.year + 2)
     readings = filter(None, (build_date(year, month, day) for year in years))
     return any(
-        reading.weekday() == stated.weekday and (stated.year or -120 < (reading - today).days < 300)
+        reading.weekday() == stated.weekday
         for reading in readings
+        if stated.year or (reading - today).days in LIKELY_DAY_OFFSETS
     )

@@ -7,7 +7,7 @@ from daycatch.core.recurrence import UnsupportedRecurrenceError
 from daycatch.core.schedule import Schedule, Span, move_schedule
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assumptions import Assumption
-from daycatch.extraction.resolution.dates import ResolvedDate
+from daycatch.extraction.resolution.date_context import ResolvedDate
 from daycatch.extraction.resolution.upcoming import is_in_supported_years
 from daycatch.extraction.result import Question, QuestionKind
 
@@ -42,9 +42,9 @@ def build_question(draft: Draft) -> Question | None:
         return None
     times = Span.from_times(schedule.local_start + shift, schedule.local_end + shift)
     span = Span(times.start, times.start + schedule.span.duration, schedule.span.all_day)
+    if not is_in_supported_years(span):
+        return None
     try:
-        return (
-            Question(kind, move_schedule(schedule, span)) if is_in_supported_years(span) else None
-        )
+        return Question(kind, move_schedule(schedule, span))
     except UnsupportedRecurrenceError:
         return None

@@ -1,5 +1,7 @@
 """Reads the words around a candidate that help to resolve its date and time."""
 
+from itertools import pairwise
+
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.cues import Cue
@@ -7,16 +9,16 @@ from daycatch.extraction.lexicon.times import DAY_PARTS, EVENING_EVENTS, MERIDIE
 from daycatch.extraction.nodes import Meridiem, Number, TimeSpan
 from daycatch.extraction.resolution.times import MeridiemHints
 from daycatch.extraction.resolution.upcoming import SUPPORTED_YEARS
-from daycatch.extraction.tokens import get_word
+from daycatch.extraction.tokens import Tokens, get_word
 from daycatch.extraction.words import is_sentence
+
+MAX_CORRECTION_HOURS = 2
 
 
 def read_meridiem_hints(candidate: Candidate) -> MeridiemHints:
     mentions = candidate.mentions + ([] if candidate.specific_nouns else candidate.context[::-1])
     words = [word for item in mentions for token in item.tokens for word in token.word.split()]
-    words = [
-        word for word, previous in zip(words, ["", *words], strict=False) if previous != "good"
-    ]
+    words = [word for previous, word in pairwise(["", *words]) if previous != "good"]
     spans = [*candidate.timing.dates, *candidate.timing.former_dates]
     meridiems = [
         *(span.first.meridiem for span in spans if span.first.meridiem),
@@ -35,16 +37,17 @@ def is_past_tense(candidate: Candidate) -> bool:
 def read_heading_years(mentions: list[Mention]) -> tuple[int, ...]:
     """Return the year of the nearest heading that has one, or both years of "2027-28"."""
     for mention in reversed(mentions):
-        tokens = mention.tokens
-        for index, token in enumerate(tokens):
-            if (
-                isinstance(token.node, Number)
-                and token.node.value in SUPPORTED_YEARS
-                and not is_sentence(tokens)
-            ):
-                year = token.node.value
-                is_season = get_word(tokens, index + 2) in (str(year + 1), str(year + 1)[2:])
-                return (year, year + 1) if is_season else (year,)
+        if (years := _read_years(mention.tokens)) and not is_sentence(mention.tokens):
+            return years
+    return ()
+
+
+def _read_years(tokens: Tokens) -> tuple[int, ...]:
+    for index, token in enumerate(tokens):
+        if isinstance(token.node, Number) and token.node.value in SUPPORTED_YEARS:
+            year = token.node.value
+            is_season = get_word(tokens, index + 2) in (str(year + 1), str(year + 1)[2:])
+            return (year, year + 1) if is_season else (year,)
     return ()
 
 
@@ -56,5 +59,6 @@ def _list_replaced_meridiems(candidate: Candidate) -> list[Meridiem]:
     return [
         start.meridiem
         for start in starts
-        if time and start.meridiem and abs(start.hour % 12 - time.start.hour % 12) <= 2
+        if time and start.meridiem
+        if abs(start.hour % 12 - time.start.hour % 12) <= MAX_CORRECTION_HOURS
     ]

@@ -82,5 +82,5 @@ def _exclude_ranges(draft: Draft, ranges: list[DateRange], resolution: Resolutio
     is_end_uncertain = not resolution.timing.last_date and (
         recurrence.count or resolution.timing.period
     )
-    doubts = {Assumption.RECURRENCE_GUESSED} if is_end_uncertain else set()
-    return replace(draft, schedule=schedule, assumptions=draft.assumptions | doubts)
+    added_assumptions = {Assumption.RECURRENCE_GUESSED} if is_end_uncertain else set()
+    return replace(draft, schedule=schedule, assumptions=draft.assumptions | added_assumptions)

@@ -7,14 +7,9 @@ from daycatch.core.recurrence import WEEKDAYS, Frequency, Recurrence, Unsupporte
 from daycatch.core.schedule import Schedule
 from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assumptions import Assumption
-from daycatch.extraction.nodes import DateSpan, Repeat
-from daycatch.extraction.resolution.dates import (
-    HALF_YEAR,
-    DateContext,
-    ResolvedDate,
-    resolve_date,
-    resolve_date_from,
-)
+from daycatch.extraction.nodes import DAYS_PER_WEEK, DateSpan, Repeat
+from daycatch.extraction.resolution.date_context import DateContext, ResolvedDate
+from daycatch.extraction.resolution.dates import resolve_date, resolve_date_from
 from daycatch.extraction.resolution.series import (
     LAST_SUPPORTED_DATE,
     Bounds,
@@ -22,9 +17,11 @@ from daycatch.extraction.resolution.series import (
     find_first_date,
 )
 from daycatch.extraction.resolution.spans import DAY, Hours
+from daycatch.extraction.resolution.weekdays import WEEK
+from daycatch.extraction.resolution.years import HALF_YEAR
 
 MAX_DAILY_RANGE = timedelta(days=20)
-EVERY_WEEKDAY = tuple(range(7))
+EVERY_WEEKDAY = tuple(range(DAYS_PER_WEEK))
 
 
 @dataclass(frozen=True)
@@ -120,7 +117,7 @@ def _read_range(date_range: DateRange, timing: Timing, hours: Hours) -> Reading:
     schedule = Schedule(
         hours.build_span(first), hours.start_zone, _build_range_recurrence(first, last)
     )
-    is_guessed = last - first >= 7 * DAY or not (hours.times.end or hours.duration)
+    is_guessed = last - first >= WEEK or not (hours.times.end or hours.duration)
     return Reading(
         schedule, date_range.first, Assumption.RECURRENCE_GUESSED if is_guessed else None
     )

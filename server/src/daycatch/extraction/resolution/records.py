@@ -6,7 +6,7 @@ from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS
 from daycatch.extraction.lexicon.titles import SCHEDULE_NOUNS
 from daycatch.extraction.nodes import Meridiem
-from daycatch.extraction.resolution.dates import DateContext
+from daycatch.extraction.resolution.date_context import DateContext
 from daycatch.extraction.resolution.draft import Draft
 
 

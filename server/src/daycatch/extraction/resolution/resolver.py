@@ -9,7 +9,7 @@ from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assembly.linking.proximity import is_near
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.resolution import evidence
-from daycatch.extraction.resolution.dates import DateContext, ResolvedDate
+from daycatch.extraction.resolution.date_context import DateContext, ResolvedDate
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.resolution.normalization import normalize_timing
 from daycatch.extraction.resolution.readings import (
@@ -136,9 +136,8 @@ def _read_undated(timing: Timing, hours: Hours, now: datetime) -> list[Reading]:
     """Read "in 2 hours", or a time without a day as its next occurrence."""
     today = ResolvedDate(now.date())
     if timing.delay:
-        start = now.astimezone(UTC).replace(second=0, microsecond=0) + timedelta(
-            minutes=timing.delay.minutes
-        )
+        current_minute = now.astimezone(UTC).replace(second=0, microsecond=0)
+        start = current_minute + timedelta(minutes=timing.delay.minutes)
         span = Span(start, start + (hours.duration or DEFAULT_DURATION))
         return [Reading(Schedule(span, hours.start_zone), today)]
     if hours.times is None:

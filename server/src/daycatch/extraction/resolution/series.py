@@ -9,7 +9,7 @@ from dateutil.relativedelta import relativedelta, weekday
 
 from daycatch.core.recurrence import MAX_COUNT, WEEKDAYS, Frequency, Recurrence
 from daycatch.core.schedule import Schedule, build_schedule
-from daycatch.extraction.nodes import Duration, Repeat, Unit
+from daycatch.extraction.nodes import MAX_DAY_NUMBER, Duration, Repeat, Unit
 from daycatch.extraction.resolution.spans import DAY, Hours
 from daycatch.extraction.resolution.upcoming import SUPPORTED_YEARS
 
@@ -72,7 +72,7 @@ def _list_rules(repeat: Repeat, earliest: date) -> list[tuple[date, Recurrence]]
 
 
 def _find_nth_weekday(earliest: date, day: int, ordinal: int) -> date:
-    offset = relativedelta(day=1 if ordinal > 0 else 31, weekday=weekday(day, ordinal))
+    offset = relativedelta(day=1 if ordinal > 0 else MAX_DAY_NUMBER, weekday=weekday(day, ordinal))
     readings = (earliest + relativedelta(months=months) + offset for months in (0, 1))
     return next(reading for reading in readings if reading >= earliest)
 

@@ -60,9 +60,9 @@ def _resolve_start(span: TimeSpan, hints: MeridiemHints) -> tuple[time, Assumpti
         return _to_time(start, hints.stated), None
     if start.hour not in MORNING_HOURS:
         return _to_time(start, Meridiem.PM), Assumption.MERIDIEM_BY_HOUR
-    if hints.is_evening_event and start.hour in AMBIGUOUS_HOURS and not _crosses_noon(span):
-        return _to_time(start, Meridiem.PM), Assumption.MERIDIEM_GUESSED
     is_ambiguous = start.hour in AMBIGUOUS_HOURS and not _crosses_noon(span)
+    if is_ambiguous and hints.is_evening_event:
+        return _to_time(start, Meridiem.PM), Assumption.MERIDIEM_GUESSED
     assumption = Assumption.MERIDIEM_GUESSED if is_ambiguous else Assumption.MERIDIEM_BY_HOUR
     return _to_time(start, Meridiem.AM), assumption
 

@@ -20,6 +20,8 @@ def is_past(span: Span, now: datetime) -> bool:
 
 def trim_past(schedule: Schedule, now: datetime) -> Schedule | None:
     """Return `schedule` from its next occurrence, or None if it has none in a supported year."""
+    if not (schedule.excluded_dates or is_past(schedule.span, now)):
+        return schedule if is_in_supported_years(schedule.span) else None
     schedule = _skip_past_cycles(schedule, now)
     all_occurrences = replace(schedule, excluded_dates=()).iterate_occurrences()
     for index, span in enumerate(all_occurrences):
@@ -30,12 +32,9 @@ def trim_past(schedule: Schedule, now: datetime) -> Schedule | None:
         recurrence = schedule.recurrence
         if recurrence and recurrence.count:
             recurrence = replace(recurrence, count=recurrence.count - index)
-        is_unchanged = index == 0
-        return (
-            schedule
-            if is_unchanged
-            else build_schedule(span, schedule.time_zone, recurrence, schedule.excluded_dates)
-        )
+        if index == 0:
+            return schedule
+        return build_schedule(span, schedule.time_zone, recurrence, schedule.excluded_dates)
     return None
 
 

@@ -4,7 +4,7 @@ from daycatch.extraction.lexicon.events import ACTIVITY_NOUNS, EVENT_NOUNS, NUMB
 from daycatch.extraction.lexicon.grammar import TIME_PREPOSITIONS
 from daycatch.extraction.lexicon.times import CORRECTION_ENDINGS, REPLY_PREFIXES, START_WORDS
 from daycatch.extraction.lexicon.venues import STREET_NOUNS, VENUE_NOUNS
-from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan, Unit
+from daycatch.extraction.nodes import DateList, Number, Repeat, TimeSpan, Unit, is_round_minute
 from daycatch.extraction.rules.engine import Match, Rule
 from daycatch.extraction.rules.times import build_definite_time, to_clock_time
 from daycatch.extraction.tokens import Token, get_word
@@ -17,17 +17,20 @@ MAX_NOTE_LENGTH = 12
 
 
 _COUNTING_WORDS = (NUMBERED_EVENT_NOUNS - ACTIVITY_NOUNS) | {"for", "of"}
+_NUMBERED_NOUNS = NUMBERED_EVENT_NOUNS | VENUE_NOUNS
+_TIME_PREFIXES = TIME_PREPOSITIONS | START_WORDS
+_ITEM_ENDINGS = ("", ",", ".", ";", "then", "and")
 
 
 def build_time(number: Number) -> TimeSpan | None:
     time = build_definite_time(number)
-    return TimeSpan(time) if time and time.minute % 5 == 0 else None
+    return TimeSpan(time) if time and is_round_minute(time.minute) else None
 
 
 def build_possible_time(number: Number) -> TimeSpan | None:
     """Return a bare time, which counts only if its event has no other."""
     time = to_clock_time(number)
-    is_plausible = time and time.minute % 5 == 0 and time.meridiem is None
+    is_plausible = time and is_round_minute(time.minute) and time.meridiem is None
     return TimeSpan(time) if time and is_plausible and number != Number(1) else None
 
 
@@ -55,7 +58,7 @@ def is_standalone(match: Match) -> bool:
 
 def follows_time_preposition(match: Match) -> bool:
     preposition = match.get_previous().word
-    if preposition not in TIME_PREPOSITIONS | START_WORDS or not is_standalone(match):
+    if preposition not in _TIME_PREFIXES or not is_standalone(match):
         return False
     return can_follow_time(match.get_next()) or (
         preposition in ("at", "@") and match.get_next().word not in ("of", "point")
@@ -129,17 +132,10 @@ def follows_event_noun(match: Match) -> bool:
     """Accept the 9 of "tomorrow: dentist 9, lunch 12", but not of "Game 9"."""
     noun = match.get_previous().word
     is_next_item = match.get_previous(2).word == "," and match.get_previous(3).key is TimeSpan
-    if not (noun in EVENT_NOUNS or is_next_item) or noun in NUMBERED_EVENT_NOUNS | VENUE_NOUNS:
+    if not (noun in EVENT_NOUNS or is_next_item) or noun in _NUMBERED_NOUNS:
         return False
     earlier_keys = {match.get_previous(distance).key for distance in range(2, MAX_NOTE_LENGTH)}
-    return bool(earlier_keys & {DateList, TimeSpan}) and match.get_next().word in (
-        "",
-        ",",
-        ".",
-        ";",
-        "then",
-        "and",
-    )
+    return bool(earlier_keys & {DateList, TimeSpan}) and match.get_next().word in _ITEM_ENDINGS
 
 
 def ends_untimed_note(match: Match) -> bool:

@@ -6,11 +6,19 @@ A list has no bounded length, so this layer is a function instead of a set of pa
 from dataclasses import replace
 
 from daycatch.extraction.lexicon.grammar import LIST_WORDS, TIME_PREPOSITIONS
-from daycatch.extraction.nodes import DateList, DateSpan, Number, Ordinal, PartialDate
+from daycatch.extraction.nodes import (
+    MAX_DAY_NUMBER,
+    DateList,
+    DateSpan,
+    Number,
+    Ordinal,
+    PartialDate,
+)
 from daycatch.extraction.tokens import Token, Tokens, get_token, get_word, merge_tokens
 from daycatch.extraction.words import ends_phrase
 
 MAX_SEPARATOR_LENGTH = 2
+ITEM_ENDINGS = LIST_WORDS | {"", ".", ";", "at", "from"}
 
 
 def merge_date_lists(tokens: Tokens) -> Tokens:
@@ -64,13 +72,7 @@ def _read_following_items(tokens: Tokens, index: int, span: DateSpan) -> tuple[i
 def _is_last_date(tokens: Tokens, index: int) -> bool:
     """A semicolon continues a list only before a date that has no words of its own."""
     following = get_token(tokens, index + 1)
-    return get_token(tokens, index).key is DateSpan and following.word in LIST_WORDS | {
-        "",
-        ".",
-        ";",
-        "at",
-        "from",
-    }
+    return get_token(tokens, index).key is DateSpan and following.word in ITEM_ENDINGS
 
 
 def _read_item(
@@ -83,7 +85,8 @@ def _read_item(
     if not isinstance(node, Number | Ordinal) or previous.day is None:
         return None
 
-    is_day = (has_separator or isinstance(node, Ordinal)) and previous.day < node.value <= 31
+    is_listed = has_separator or isinstance(node, Ordinal)
+    is_day = is_listed and previous.day < node.value <= MAX_DAY_NUMBER
     if is_day and (ends_phrase(following) or tokens[index - 1].word in ("and", "&")):
         return DateSpan(PartialDate(day=node.value))
     return None

@@ -6,12 +6,18 @@ from daycatch.core.recurrence import LAST_WEEK_ORDINAL
 from daycatch.extraction.lexicon.events import NUMBERED_EVENT_NOUNS
 from daycatch.extraction.lexicon.grammar import RANGE_WORDS
 from daycatch.extraction.nodes import (
+    MAX_DAY_NUMBER,
+    MAX_WEEK_ORDINAL,
     ClockTime,
     DayName,
     Month,
     Number,
     Ordinal,
     PartialDate,
+    build_numeric_date,
+    is_day_number,
+    is_round_minute,
+    parse_year,
 )
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 from daycatch.extraction.tokens import CELL_BREAK
@@ -19,10 +25,12 @@ from daycatch.extraction.words import ends_phrase
 
 DAY = match_any(Number, Ordinal)
 RECENT_YEARS = range(1900, 2101)
+EARLIEST_WRITTEN_YEAR = 1300
+STREET_SUFFIXES = ("close", "street", "road", "avenue", "lane")
 
 
 def build_month_day(month: Month, day: Number | Ordinal) -> PartialDate | None:
-    return PartialDate(month=month.value, day=day.value) if 1 <= day.value <= 31 else None
+    return PartialDate(month=month.value, day=day.value) if is_day_number(day.value) else None
 
 
 def build_day_month(day: Number | Ordinal, month: Month) -> PartialDate | None:
@@ -33,16 +41,15 @@ def build_compact_date(day: Number, month: Month, year: Number) -> PartialDate |
     date = build_month_day(month, day)
     if date is None or len(year.digits) not in (2, 4):
         return None
-    return replace(date, year=year.value if len(year.digits) == 4 else 2000 + year.value)
+    return replace(date, year=parse_year(year.digits))
 
 
 def build_dashed_date(first: Number, second: Number) -> PartialDate | None:
-    is_valid = 1 <= min(first.value, second.value) <= 12 and max(first.value, second.value) <= 31
-    return PartialDate(None, first.value, second.value, is_numeric=True) if is_valid else None
+    return build_numeric_date(first.value, second.value)
 
 
 def build_nth_weekday(ordinal: Ordinal, name: DayName, month: Month) -> PartialDate | None:
-    if ordinal.value > 4:
+    if ordinal.value > MAX_WEEK_ORDINAL:
         return None
     return PartialDate(month=month.value, weekday=name.weekday, week_ordinal=ordinal.value)
 
@@ -55,8 +62,9 @@ def build_date_with_year(date: PartialDate, year: Number) -> PartialDate | None:
 
 def _is_written_year(value: int) -> bool:
     """Outside the recent years, four digits are a year only if they are not a time: 1666."""
-    is_time = value % 5 == 0 and value % 100 < 60 and value < 2400
-    return value in RECENT_YEARS or (value >= 1300 and not is_time)
+    hour, minute = divmod(value, 100)
+    is_time = hour < 24 and minute < 60 and is_round_minute(minute)
+    return value in RECENT_YEARS or (value >= EARLIEST_WRITTEN_YEAR and not is_time)
 
 
 def build_combined_date(first: PartialDate, second: PartialDate) -> PartialDate | None:
@@ -73,12 +81,10 @@ def build_combined_date(first: PartialDate, second: PartialDate) -> PartialDate 
 def is_day_before_month(match: Match) -> bool:
     """Reject the "4 March" of "at 4 March 5th" and "Game 4 March 6", and "may" as a verb."""
     previous, following = match.get_previous(), match.get_next()
-    is_street = following.word in ("close", "street", "road", "avenue", "lane") and ends_phrase(
-        match.get_next(2)
-    )
+    is_street = following.word in STREET_SUFFIXES and ends_phrase(match.get_next(2))
     if is_street or following.key is Ordinal or following.word in ("be", "have", "not"):
         return False
-    if not isinstance(following.node, Number) or following.node.value > 31:
+    if not isinstance(following.node, Number) or following.node.value > MAX_DAY_NUMBER:
         return True
     if previous.word in ("at", "@") or match.get_previous(2).key is ClockTime:
         return False
@@ -123,10 +129,8 @@ def is_one_day(match: Match) -> bool:
     if not isinstance(first, PartialDate):
         return False
     if first.day is not None:
-        return PartialDate not in (
-            following.key,
-            match.get_next(2).key if following.word == "," else None,
-        )
+        next_item = match.get_next(2) if following.word == "," else following
+        return next_item.key is not PartialDate
     earlier = match.get_previous(2).node
     is_listed = match.get_previous().word in (RANGE_WORDS | {"and", "&", "/"})
     ends_weekday_list = is_listed and isinstance(earlier, PartialDate) and earlier.is_weekday_only
@@ -154,13 +158,7 @@ DATE_RULES = (
 )
 
 
-YEAR_RULES = (
-    Rule(
-        (PartialDate, Maybe(","), Number),
-        build_date_with_year,
-        is_year,
-    ),
-)
+YEAR_RULES = (Rule((PartialDate, Maybe(","), Number), build_date_with_year, is_year),)
 
 COMBINED_DATE_RULES = (
     Rule(

@@ -12,6 +12,7 @@ from daycatch.extraction.nodes import (
     PartialDate,
     SessionCount,
     Unit,
+    is_day_number,
 )
 from daycatch.extraction.rules.dates import DAY
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
@@ -19,10 +20,11 @@ from daycatch.extraction.tokens import CELL_BREAK
 from daycatch.extraction.words import ends_phrase
 
 DATE_PREPOSITIONS = match_any("on", "by", "until", "due", "from", "for", "is", "to", "through")
+DATE_SUFFIXES = match_any("of", "at", "is", "works")
 
 
 def build_day(day: Number | Ordinal) -> PartialDate | None:
-    return PartialDate(day=day.value) if 1 <= day.value <= 31 else None
+    return PartialDate(day=day.value) if is_day_number(day.value) else None
 
 
 def is_day_of_month(match: Match) -> bool:
@@ -31,21 +33,15 @@ def is_day_of_month(match: Match) -> bool:
     has_article, is_word = match.first.word == "the", match.last.word[0].isalpha()
     if _is_rank(match):
         return previous.key is DayName and not is_word
-    follows_day_name = (
-        match.get_previous(2) if previous.is_punctuation else previous
-    ).key is DayName
+    previous_item = match.get_previous(2) if previous.is_punctuation else previous
+    follows_day_name = previous_item.key is DayName
     if is_word:
         return [follows_day_name, has_article, ends_phrase(following)].count(True) >= 2
     if follows_day_name or following.key is ClockTime:
         return True
     if has_article:
         return ends_phrase(following) or (previous.word == "on" and following.word != "floor")
-    has_context = previous.word in DATE_PREPOSITIONS or following.word in (
-        "of",
-        "at",
-        "is",
-        "works",
-    )
+    has_context = previous.word in DATE_PREPOSITIONS or following.word in DATE_SUFFIXES
     return has_context and ends_phrase(following)
 
 

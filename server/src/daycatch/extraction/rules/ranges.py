@@ -5,12 +5,16 @@ from dataclasses import replace
 from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS
 from daycatch.extraction.lexicon.grammar import LIST_WORDS, RANGE_WORDS
 from daycatch.extraction.nodes import (
+    MAX_DAY_NUMBER,
+    MONTHS_PER_YEAR,
     ClockTime,
     DateSpan,
     Number,
     Ordinal,
     PartialDate,
     TimeSpan,
+    is_day_number,
+    is_round_minute,
 )
 from daycatch.extraction.rules.dates import DAY, build_date_with_year
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
@@ -23,13 +27,14 @@ AND = match_any("and", "&", "+")
 
 def build_date_range(first: PartialDate, last: PartialDate) -> DateSpan:
     if first.day and last.day and first.month is None and last.month and not last.is_numeric:
-        month = last.month if first.day <= last.day else (last.month - 2) % 12 + 1
+        previous_month = last.month - 1 or MONTHS_PER_YEAR
+        month = last.month if first.day <= last.day else previous_month
         first = replace(first, month=month)
     return DateSpan(first, last)
 
 
 def build_range_to_day(first: PartialDate, day: Number | Ordinal) -> DateSpan | None:
-    if first.day is None or not first.day < day.value <= 31:
+    if first.day is None or not first.day < day.value <= MAX_DAY_NUMBER:
         return None
     return DateSpan(first, PartialDate(day=day.value))
 
@@ -42,7 +47,7 @@ def build_range_to_day_and_year(
 
 
 def build_range_from_day(day: Number | Ordinal, last: PartialDate) -> DateSpan | None:
-    if last.day is None or not 1 <= day.value <= 31:
+    if last.day is None or not is_day_number(day.value):
         return None
     if last.is_numeric:
         is_ascending = last.month is not None and day.value < last.month
@@ -61,8 +66,8 @@ def build_time_range(first: Number | ClockTime, last: Number | ClockTime) -> Tim
     if start is None or end is None:
         return None
     span = TimeSpan(start, end)
-    is_implausible = start.minute % 5 or end.minute % 5 or start == end
-    return None if span.is_bare and is_implausible else span
+    is_plausible = start != end and is_round_minute(start.minute) and is_round_minute(end.minute)
+    return span if is_plausible or not span.is_bare else None
 
 
 def is_date_range(match: Match) -> bool:
@@ -81,9 +86,9 @@ def is_range_to_day(match: Match) -> bool:
     dash, following = match.tokens[match.start + 1], match.get_next()
     if dash.word != "-" or not dash.space_count or following.node or following.is_punctuation:
         return True
-    return (match.last.key is Number and bool(following.space_count)) or match.first.word[
-        -2:
-    ].isalpha()
+    is_plain_number = match.last.key is Number and following.space_count > 0
+    has_ordinal_start = match.first.word[-2:].isalpha()
+    return is_plain_number or has_ordinal_start
 
 
 def is_day_first_range(match: Match) -> bool:

@@ -4,7 +4,18 @@ from dataclasses import replace
 from functools import partial
 
 from daycatch.core.recurrence import LAST_WEEK_ORDINAL, Frequency
-from daycatch.extraction.nodes import DateList, DayPart, Duration, Number, Ordinal, Repeat, Unit
+from daycatch.extraction.nodes import (
+    DAYS_PER_WEEK,
+    MAX_WEEK_ORDINAL,
+    DateList,
+    DayPart,
+    Duration,
+    Number,
+    Ordinal,
+    Repeat,
+    Unit,
+    is_day_number,
+)
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 
 EVERY = match_any("every", "each", "evry", "ev")
@@ -25,8 +36,8 @@ def build_weekly(days: DateList, interval: int = 1) -> Repeat | None:
         first, last = span.first, span.last or span.first
         if first.weekday is None or last.weekday is None or first.day or last.day:
             return None
-        length = (last.weekday - first.weekday) % 7 + 1
-        weekdays += [(first.weekday + offset) % 7 for offset in range(length)]
+        length = (last.weekday - first.weekday) % DAYS_PER_WEEK + 1
+        weekdays += [(first.weekday + offset) % DAYS_PER_WEEK for offset in range(length)]
     is_range = any(span.last for span in days.spans)
     return Repeat(Frequency.WEEKLY, interval, tuple(dict.fromkeys(weekdays)), is_range=is_range)
 
@@ -55,7 +66,8 @@ def build_nth_weekdays(
     week_ordinals: tuple[int, ...], days: DateList, unit: Unit = Unit.MONTH
 ) -> Repeat | None:
     weekly = build_weekly(days)
-    if weekly is None or unit is not Unit.MONTH or max(week_ordinals) > 4 or 0 in week_ordinals:
+    are_ordinals_valid = max(week_ordinals) <= MAX_WEEK_ORDINAL and 0 not in week_ordinals
+    if weekly is None or unit is not Unit.MONTH or not are_ordinals_valid:
         return None
     return Repeat(Frequency.MONTHLY, weekdays=weekly.weekdays, week_ordinals=week_ordinals)
 
@@ -82,6 +94,12 @@ def build_monthly_by_day(days: DateList, unit: Unit) -> Repeat | None:
     if unit is not Unit.MONTH or len(month_days) < len(days.spans):
         return None
     return Repeat(Frequency.MONTHLY, month_days=tuple(month_days))
+
+
+def build_monthly_by_ordinal(day: Ordinal, unit: Unit) -> Repeat | None:
+    if unit is not Unit.MONTH or not is_day_number(day.value):
+        return None
+    return Repeat(Frequency.MONTHLY, month_days=(day.value,))
 
 
 def is_monthly(match: Match) -> bool:
@@ -120,12 +138,5 @@ RECURRENCE_RULES = (
         partial(build_nth_weekdays, (LAST_WEEK_ORDINAL,)),
     ),
     Rule((Maybe(EVERY), DateList, *OF_THE_MONTH), build_monthly_by_day),
-    Rule(
-        (Maybe(EVERY), Ordinal, *OF_THE_MONTH),
-        lambda day, unit: (
-            Repeat(Frequency.MONTHLY, month_days=(day.value,))
-            if unit is Unit.MONTH and 1 <= day.value <= 31
-            else None
-        ),
-    ),
+    Rule((Maybe(EVERY), Ordinal, *OF_THE_MONTH), build_monthly_by_ordinal),
 )

@@ -5,6 +5,7 @@ from functools import partial
 
 from daycatch.extraction.lexicon.times import NON_LENGTH_SUFFIXES
 from daycatch.extraction.nodes import (
+    MAX_DAY_NUMBER,
     DayName,
     DayPart,
     Delay,
@@ -20,7 +21,6 @@ from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 NEXT = match_any("next", "nxt")
 LAST = match_any("last", "past")
 FROM = match_any("from", "on")
-LAST_DAY_OF_MONTH = 31
 
 
 def build_weekday(name: DayName) -> PartialDate:
@@ -66,7 +66,7 @@ def build_day_of_next_month(date: PartialDate, unit: Unit) -> PartialDate | None
 
 
 def build_end_of_month(unit: Unit) -> PartialDate | None:
-    return PartialDate(day=LAST_DAY_OF_MONTH, month_offset=0) if unit is Unit.MONTH else None
+    return PartialDate(day=MAX_DAY_NUMBER, month_offset=0) if unit is Unit.MONTH else None
 
 
 def build_date_with_day_part(date: PartialDate, part: DayPart) -> PartialDate | None:

@@ -6,9 +6,12 @@ from daycatch.extraction.lexicon.grammar import HONORIFICS
 from daycatch.extraction.rules.engine import Match, build_phrase_rules
 from daycatch.extraction.words import is_date_word, is_topic_word
 
+# "Dr Friday" and "coach Monday" are appointments, unlike "Mrs Friday".
+SURNAME_PREFIXES = (HONORIFICS - {"dr", "coach", "principal"}) | {"named"}
+
 
 def is_not_surname(match: Match) -> bool:
-    return match.get_previous().word not in HONORIFICS - {"dr", "coach", "principal"} | {"named"}
+    return match.get_previous().word not in SURNAME_PREFIXES
 
 
 def is_day_name(match: Match) -> bool:

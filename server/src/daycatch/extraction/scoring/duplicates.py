@@ -29,23 +29,25 @@ def merge_duplicates(drafts: list[Draft]) -> list[Draft]:
 def _remove_references(drafts: list[Draft]) -> list[Draft]:
     """Drop a "see you at the concert on Saturday" whose Saturday the text also gives in full."""
     candidates = {draft.candidate for draft in drafts}
-    casual = set(filter(_is_casual, candidates))
+    references = set(filter(_is_weekday_reference, candidates))
     dated = {candidate for candidate in candidates if candidate.timing.has_calendar_date}
     targets = [draft for draft in drafts if draft.candidate in dated][:MAX_EVENT_COUNT]
     return [
         draft
         for draft in drafts
-        if not (draft.candidate in casual and any(_refers_to(draft, item) for item in targets))
+        if not (
+            draft.candidate in references and any(_refers_to_draft(draft, item) for item in targets)
+        )
     ]
 
 
-def _is_casual(candidate: Candidate) -> bool:
+def _is_weekday_reference(candidate: Candidate) -> bool:
     timing, mention = candidate.timing, candidate.first
     is_running_text = mention.is_prose or mention.line.label is Label.SUBJECT
     return timing.has_only_weekdays and not timing.has_time and is_running_text
 
 
-def _refers_to(reference: Draft, dated: Draft) -> bool:
+def _refers_to_draft(reference: Draft, dated: Draft) -> bool:
     is_same_weekday = (
         reference.schedule.local_start.weekday() == dated.schedule.local_start.weekday()
     )

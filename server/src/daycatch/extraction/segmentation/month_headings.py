@@ -3,7 +3,7 @@
 from dataclasses import replace
 
 from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS
-from daycatch.extraction.nodes import Number, Ordinal
+from daycatch.extraction.nodes import MAX_DAY_NUMBER, Number, Ordinal
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.words import is_sentence
 
@@ -25,7 +25,8 @@ def apply_month_headings(lines: list[Line]) -> list[Line]:
 def _starts_with_day(line: Line) -> bool:
     tokens = [token for token in line.tokens[:3] if not token.is_punctuation]
     first = next((token for token in tokens if token.word not in DAY_NAMES), None)
-    return first is not None and isinstance(first.node, Number | Ordinal) and first.node.value <= 31
+    node = first.node if first else None
+    return isinstance(node, Number | Ordinal) and node.value <= MAX_DAY_NUMBER
 
 
 def _read_heading_month(line: Line, *, allows_other_words: bool) -> int | None:

@@ -32,9 +32,8 @@ def attach_abbreviation_periods(tokens: Tokens) -> Tokens:
 def split_sentences(tokens: Tokens) -> Iterator[Tokens]:
     start = 0
     for index, token in enumerate(tokens):
-        if (token.word in TERMINATORS or token.word >= FIRST_EMOJI) and _ends_sentence(
-            tokens, index
-        ):
+        is_mark = token.word in TERMINATORS or token.word >= FIRST_EMOJI
+        if is_mark and _ends_sentence(tokens, index):
             following = get_token(tokens, index + 1)
             end = index + 1 + (following.word == '"' and not following.space_count)
             yield tokens[start:end]

@@ -144,9 +144,8 @@ def _choose_prefix(
     if label is Label.TEAM and previous_label is Label.TEAM:
         return ("vs",)
     if label is Label.OPPONENT and cell[0].word not in VERSUS_WORDS | {"@", "at"}:
-        return (
-            (CELL_BREAK,) if to_singular(cell[-1].word) in COMPETITION_NOUNS else (CELL_BREAK, "vs")
-        )
+        is_competition = to_singular(cell[-1].word) in COMPETITION_NOUNS
+        return (CELL_BREAK,) if is_competition else (CELL_BREAK, "vs")
     if cell[0].key in (Number, ClockTime) and name and name[-1].word == "time":
         return (CELL_BREAK, "at")
     return (CELL_BREAK,)

@@ -21,6 +21,7 @@ from daycatch.extraction.words import is_date_word, is_sentence
 MIN_WRAPPED_LENGTH = 55
 MAX_WRAPPED_LENGTH = 82
 MAX_SPEAKER_TOKEN_COUNT = 9
+MIN_FUNCTION_WORD_SHARE = 0.25
 
 
 def join_wrapped_lines(lines: list[Line]) -> list[Line]:
@@ -61,7 +62,9 @@ def _get_date_part(line: Line) -> str | None:
         return None
     if token.key in (Number, Ordinal):
         return "day"
-    return "month" if token.word in MONTHS else "weekday" if token.word in DAY_NAMES else None
+    if token.word in MONTHS:
+        return "month"
+    return "weekday" if token.word in DAY_NAMES else None
 
 
 def _is_wrapped(line: Line, following: Line) -> bool:
@@ -105,4 +108,5 @@ def _has_sentence_end(line: Line) -> bool:
 
 def _is_running_text(line: Line) -> bool:
     function_word_count = sum(token.word in FUNCTION_WORDS for token in line.tokens)
-    return is_sentence(line.tokens) or function_word_count * 4 >= len(line.tokens)
+    min_count = MIN_FUNCTION_WORD_SHARE * len(line.tokens)
+    return is_sentence(line.tokens) or function_word_count >= min_count

@@ -24,6 +24,7 @@ MIN_SPEECH_TO_NOISE_RATIO = 1.6
 PAUSE_TO_SPEECH_POWER_RATIO = 0.03
 PAUSE_TO_NOISE_POWER_RANGE = (4, 300)
 PAUSE_MARGIN_FRAME_COUNT = 12
+SPEECH_POWER_QUANTILE = 0.9
 
 
 def contains_speech(samples: Samples) -> bool:
@@ -82,7 +83,7 @@ def _shorten_pauses(samples: Samples) -> Samples:
     )
     if power.max() <= min_threshold:
         return samples
-    speech_power = np.quantile(power[power > min_threshold], 0.9)
+    speech_power = np.quantile(power[power > min_threshold], SPEECH_POWER_QUANTILE)
     threshold = np.clip(PAUSE_TO_SPEECH_POWER_RATIO * speech_power, min_threshold, max_threshold)
     is_near_speech = _compute_moving_average(power > threshold, PAUSE_MARGIN_FRAME_COUNT) > 0
     return frames[is_near_speech].ravel()

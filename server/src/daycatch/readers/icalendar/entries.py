@@ -9,9 +9,10 @@ from icalendar import vDuration
 
 from daycatch.core.limits import MAX_REMINDER_COUNT, MAX_REMINDER_MINUTES
 from daycatch.core.schedule import Span, to_utc_midnight
+from daycatch.extraction.resolution.spans import DEFAULT_DURATION
 from daycatch.readers.icalendar.components import Component, Property, parse_calendars
 from daycatch.readers.icalendar.time_zones import TimeZoneResolver
-from daycatch.readers.structured_events import DEFAULT_DURATION, ONE_DAY
+from daycatch.readers.structured_events import ONE_DAY
 from daycatch.readers.text import strip_markup
 
 

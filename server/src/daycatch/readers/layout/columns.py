@@ -35,7 +35,8 @@ def find_column_break(lines: list[Line]) -> Gutter | None:
         return gutters[1] if len(gutters) > 1 else None
     key_indexes = [index for index, column in enumerate(columns) if is_temporal_column(column)]
     if not key_indexes:
-        return None if _is_plain_table(columns, bands) else max(gutters, key=lambda g: g.width)
+        widest_gutter = max(gutters, key=lambda gutter: gutter.width)
+        return None if _is_plain_table(columns, bands) else widest_gutter
     if period := _find_repetition_period(columns):
         return gutters[period - 1]
     if is_header(bands[0]):
@@ -98,7 +99,8 @@ def _is_plain_table(columns: list[list[Line]], bands: list[list[Line]]) -> bool:
         return max(dated_counts) > 1 or sum(len(band) == len(columns) for band in bands) > 3
     has_prose = any(sum(map(is_prose, column)) >= MIN_PROSE_LINE_COUNT for column in columns)
     has_one_date_per_row = sum(dated_counts) == max(dated_counts) != 1
-    return has_one_date_per_row and not has_prose and _is_majority([len(b) > 1 for b in bands])
+    has_rows = _is_majority([len(band) > 1 for band in bands])
+    return has_one_date_per_row and has_rows and not has_prose
 
 
 def _find_repetition_period(columns: list[list[Line]]) -> int | None:
@@ -115,7 +117,9 @@ def _find_repetition_period(columns: list[list[Line]]) -> int | None:
 def _is_aligned(key_column: list[Line], column: list[Line]) -> bool:
     """Whether the paragraphs of `column` start or are centered where those of `key_column` are."""
     tolerance = ALIGNMENT_TOLERANCE * compute_median_height(key_column)
-    is_level = [any(abs(a.center_y - b.center_y) < tolerance for b in key_column) for a in column]
+    is_level = [
+        any(abs(line.center_y - key.center_y) < tolerance for key in key_column) for line in column
+    ]
     if all(is_level) and not any(map(is_prose, column)):
         return True
     paragraphs = group_paragraphs(column)

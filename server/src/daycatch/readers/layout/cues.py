@@ -18,6 +18,7 @@ from daycatch.extraction.nodes import (
     PartialDate,
     Repeat,
     TimeSpan,
+    is_day_number,
 )
 from daycatch.extraction.rules.parser import parse_tokens
 from daycatch.extraction.segmentation.sentences import attach_abbreviation_periods
@@ -25,7 +26,6 @@ from daycatch.extraction.tokenizer import tokenize_text
 from daycatch.extraction.tokens import Token, join_words
 
 MIN_TEMPORAL_SHARE = 0.6
-MAX_DAY_NUMBER = 31
 # A line that ends in one of these continues on the next line.
 CONNECTORS = frozenset(
     {",", "-", "&", "@", "/", "(", "a", "an", "and", "are", "at", "between", "by", "every", "for"}
@@ -66,8 +66,8 @@ class Cues:
 def find_cues(text: str) -> Cues:
     raw_tokens = attach_abbreviation_periods(tokenize_text(text))
     tokens = [token for token in parse_tokens(raw_tokens) if not token.is_punctuation]
-    is_day_number = _is_day_number(raw_tokens)
-    fields = [Field.DAY if is_day_number else _get_fields(token.node) for token in tokens]
+    has_only_days = _has_only_day_numbers(raw_tokens)
+    fields = [Field.DAY if has_only_days else _get_fields(token.node) for token in tokens]
     lengths = [len(token.text) for token in tokens]
     temporal_length = sum(length for length, field in zip(lengths, fields, strict=True) if field)
     label = join_words(raw_tokens).rstrip(" :.")
@@ -95,10 +95,10 @@ def _is_connector(token: Token) -> bool:
     return token.word in CONNECTORS and token.text != "A"
 
 
-def _is_day_number(tokens: Sequence[Token]) -> bool:
+def _has_only_day_numbers(tokens: Sequence[Token]) -> bool:
     """Whether the whole text is a number or a range that can be days: "6", "6th", "21-22"."""
     return all(
-        isinstance(token.node, Number | Ordinal) and 1 <= token.node.value <= MAX_DAY_NUMBER
+        isinstance(token.node, Number | Ordinal) and is_day_number(token.node.value)
         for token in tokens
         if not token.is_punctuation
     )

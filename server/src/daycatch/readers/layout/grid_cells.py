@@ -13,6 +13,8 @@ from daycatch.readers.layout.wrapping import BULLET_PATTERN
 
 # Offsets of the cell borders from the midpoints between headers, in column widths.
 BORDER_SHIFTS = sorted((step / 50 for step in range(-22, 23)), key=abs)
+# In line heights.
+MAX_CELL_OVERFLOW = 1.5
 
 
 def find_borders(headers: Sequence[Line], lines: Sequence[Line]) -> list[float]:
@@ -50,7 +52,8 @@ def get_column_index(line: Line, borders: Sequence[float]) -> int:
 def split_at_borders(line: Line, borders: Sequence[float]) -> list[Line]:
     """Separate the text of neighboring cells, but not a line that only overflows its cell."""
     has_day_number = line.words[0].text.isdecimal() or line.words[-1].text.isdecimal()
-    if not is_crossing(line, borders, tolerance=0 if has_day_number else 1.5 * line.height):
+    tolerance = 0 if has_day_number else MAX_CELL_OVERFLOW * line.height
+    if not is_crossing(line, borders, tolerance):
         return [line]
     groups = groupby(line.words, key=lambda word: bisect(borders, (word.left + word.right) / 2))
     return [replace(line, words=tuple(words)) for _, words in groups]

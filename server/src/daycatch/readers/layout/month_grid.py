@@ -6,8 +6,9 @@ from dataclasses import replace
 from itertools import pairwise, takewhile
 
 from daycatch.extraction.lexicon.dates import MONTHS
+from daycatch.extraction.nodes import DAYS_PER_WEEK, is_day_number
 from daycatch.extraction.tokenizer import tokenize_text
-from daycatch.readers.layout.cues import MAX_DAY_NUMBER, Field
+from daycatch.readers.layout.cues import Field
 from daycatch.readers.layout.elements import Cell, Grid, Heading, Row
 from daycatch.readers.layout.grid_cells import (
     find_borders,
@@ -25,7 +26,7 @@ from daycatch.readers.layout.lines import (
     replace_text,
     sort_lines,
 )
-from daycatch.readers.layout.month_weeks import DAYS_PER_WEEK, MIN_MONTH_LENGTH, Week, find_weeks
+from daycatch.readers.layout.month_weeks import MIN_MONTH_LENGTH, Week, find_weeks
 from daycatch.readers.layout.weekday_headers import find_weekday_header
 from daycatch.readers.layout.wrapping import group_paragraphs
 
@@ -137,7 +138,7 @@ def _format_date(week: Week, column_index: int, month: int | None) -> str | None
         day, month_offset = printed, -1
     elif printed and day > MIN_MONTH_LENGTH and printed < DAYS_PER_WEEK:
         day, month_offset = printed, 1
-    if not 1 <= day <= MAX_DAY_NUMBER:
+    if not is_day_number(day):
         return None
     if month is None:
         return f"the {day}{ORDINAL_SUFFIXES.get(day, 'th')}"

@@ -4,11 +4,10 @@ from collections import Counter
 from dataclasses import dataclass
 from statistics import mode
 
-from daycatch.readers.layout.cues import MAX_DAY_NUMBER
+from daycatch.extraction.nodes import DAYS_PER_WEEK, MAX_DAY_NUMBER
 from daycatch.readers.layout.grid_cells import get_column_index
 from daycatch.readers.layout.lines import Band, Line, Word, compute_top, group_bands
 
-DAYS_PER_WEEK = 7
 MIN_MONTH_LENGTH = 28
 
 

@@ -3,6 +3,7 @@
 import re
 from dataclasses import replace
 
+from daycatch.extraction.nodes import is_round_minute
 from daycatch.readers.layout.cues import Field, find_cues
 from daycatch.readers.layout.feeds import label_post_dates, label_sent_date
 from daycatch.readers.layout.lines import (
@@ -20,7 +21,9 @@ MAX_STATUS_BAR_OFFSET = 1.5
 # Relative to the font size of the messages.
 MAX_TIMESTAMP_SIZE_RATIO = 0.92
 MAX_TIMESTAMP_WORD_COUNT = 4
-EVENT_MINUTE_STEP = 5
+# In line heights.
+MIN_SEPARATOR_INDENT = 2
+MIN_SEPARATOR_DISTANCE = 1.3
 
 _CLOCK_PATTERN = re.compile(r"\b\d{1,2}[:.]\d\d")
 _WORD_PATTERN = re.compile(r"[A-Za-z][a-z]{2}|\d/\d")
@@ -114,7 +117,7 @@ def _match_timestamp(words: tuple[Word, ...]) -> re.Match[str] | None:
 
 def _has_irregular_minute(words: tuple[Word, ...]) -> bool:
     match = _match_timestamp(words)
-    return match is not None and int(match["minute"]) % EVENT_MINUTE_STEP != 0
+    return match is not None and not is_round_minute(int(match["minute"]))
 
 
 def _label_day_separators(lines: list[Line]) -> list[Line]:
@@ -125,10 +128,11 @@ def _is_day_separator(line: Line, lines: list[Line]) -> bool:
     if not line.cues.is_temporal or not line.cues.fields & Field.DATE or line.text.isdecimal():
         return False
     left = min(other.left for other in lines)
-    is_indented = line.left - left > 2 * line.height
-    is_isolated = not any(
-        other is not line and abs(other.center_y - line.center_y) < 1.3 * line.height
+    is_indented = line.left - left > MIN_SEPARATOR_INDENT * line.height
+    is_isolated = all(
+        abs(other.center_y - line.center_y) >= MIN_SEPARATOR_DISTANCE * line.height
         for other in lines
+        if other is not line
     )
     is_small = estimate_em_size(line.words) < _compute_max_timestamp_size(lines)
     return is_indented and is_isolated and is_small

@@ -12,7 +12,8 @@ from lxml.html import HtmlElement
 from daycatch.core.limits import MAX_NOTES_LENGTH
 from daycatch.core.schedule import Schedule, Span
 from daycatch.extraction.document import ExtractionContext, StructuredEvent
-from daycatch.readers.structured_events import DEFAULT_DURATION, EMPTY_RANGE, ONE_DAY, is_upcoming
+from daycatch.extraction.resolution.spans import DEFAULT_DURATION
+from daycatch.readers.structured_events import EMPTY_RANGE, ONE_DAY, is_upcoming
 from daycatch.readers.text import strip_markup
 
 Item = dict[str, Any]

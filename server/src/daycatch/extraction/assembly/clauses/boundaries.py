@@ -3,34 +3,26 @@
 from collections.abc import Iterator
 from itertools import pairwise
 
+from daycatch.extraction.assembly.clauses.conflicts import get_slot, list_anchors_from_conflict
 from daycatch.extraction.assembly.clauses.cues import CueMatch
 from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, START_NOUNS
-from daycatch.extraction.lexicon.grammar import ARRIVAL_WORDS, LINKING_WORDS
-from daycatch.extraction.nodes import DateList, Delay, Repeat, TimeSpan
+from daycatch.extraction.lexicon.grammar import ARRIVAL_WORDS
+from daycatch.extraction.lexicon.separators import (
+    CONJUNCTION_SEPARATORS,
+    HARD_SEPARATORS,
+    PROPOSAL_OPENINGS,
+    SOFT_SEPARATOR_GROUPS,
+    SOFT_SEPARATORS,
+)
+from daycatch.extraction.nodes import DateList
 from daycatch.extraction.tokens import (
-    CELL_BREAK,
     Tokens,
-    get_preceding,
     get_word,
     is_inside_word,
-    join_words,
 )
 from daycatch.extraction.words import find_event_nouns, is_sentence, is_topic_word
 
-# These always start a clause.
-HARD_SEPARATORS = frozenset({";", "but", "so", "because", "however", "although"})
-PROPOSAL_OPENINGS = frozenset({("how", "about"), ("what", "about"), (",", "could"), (",", "can")})
-# These start a clause between two dates or two times; an earlier group takes precedence.
-SOFT_SEPARATOR_GROUPS = (
-    frozenset({"then", "also", "plus", "followed", "or"}),
-    frozenset({",", "•", "·"}),
-    frozenset({"and", "&", "+", "/"}),
-    frozenset({"(", ")", "-", CELL_BREAK}),
-)
-SOFT_SEPARATORS = frozenset().union(*SOFT_SEPARATOR_GROUPS)
-CONJUNCTION_SEPARATORS = SOFT_SEPARATOR_GROUPS[0] | SOFT_SEPARATOR_GROUPS[2]
 STATUS_CUES = (Cue.CANCEL, Cue.NO_EVENT, Cue.DECLINE)
 
 
@@ -45,13 +37,13 @@ def find_clause_starts(tokens: Tokens, anchors: list[Anchor], cues: list[CueMatc
     correction_starts = {match.start for match in cues if match.cue is Cue.CORRECTION}
     clause: list[Anchor] = []
     clause_start = 0
-    for anchor in filter(_get_slot, anchors):
+    for anchor in filter(get_slot, anchors):
         gap = range(clause[-1].token_index + 1 if clause else 0, anchor.token_index + 1)
         if hard_starts := starts.intersection(gap):
             clause, clause_start = [], max(hard_starts)
-        elif rivals := _list_anchors_from_conflict(tokens, clause, anchor):
+        elif conflicting := list_anchors_from_conflict(tokens, clause, anchor):
             is_title_first = any(map(is_topic_word, tokens[clause_start : clause[0].token_index]))
-            split_gap = _choose_gap(tokens, [*rivals, anchor], is_title_first=is_title_first)
+            split_gap = _choose_gap(tokens, [*conflicting, anchor], is_title_first=is_title_first)
             clause_start = _choose_split(tokens, split_gap, correction_starts, is_title_first)
             starts.add(clause_start)
             clause = [item for item in clause if item.token_index >= clause_start]
@@ -66,81 +58,6 @@ def _is_hard_separator(tokens: Tokens, index: int) -> bool:
         return is_sentence(tokens[index + 1 : index + 4])
     is_proposal = (word, get_word(tokens, index + 1)) in PROPOSAL_OPENINGS
     return word in HARD_SEPARATORS or is_proposal
-
-
-def _get_slot(anchor: Anchor) -> tuple[type, Role] | None:
-    """A clause holds one anchor per slot. Return None for an anchor that can recur."""
-    node, role = anchor.node, anchor.role
-    if role not in (Role.MAIN, Role.START, Role.END, Role.FORMER):
-        return None
-    if isinstance(node, TimeSpan) and node.is_bare and node.end is None and not node.start.minute:
-        return None
-    if isinstance(node, Repeat) and not node.weekdays:
-        return None
-    return (type(node), role) if isinstance(node, DateList | TimeSpan | Repeat | Delay) else None
-
-
-def _list_anchors_from_conflict(
-    tokens: Tokens, clause: list[Anchor], anchor: Anchor
-) -> list[Anchor]:
-    """Return the anchors of `clause` from the last one that excludes `anchor`."""
-    for index in reversed(range(len(clause))):
-        if _is_conflict(tokens, clause[index], anchor):
-            return clause[index:]
-    return []
-
-
-def _is_conflict(tokens: Tokens, earlier: Anchor, later: Anchor) -> bool:
-    between = [
-        token for token in tokens[earlier.token_index + 1 : later.token_index] if not token.node
-    ]
-    if _get_slot(earlier) == _get_slot(later):
-        return not _is_weekday_of_date(earlier.node, later.node, between)
-    if {earlier.role, later.role} == {Role.MAIN, Role.START} and all(
-        map(_is_calendar_date, (earlier, later))
-    ):
-        return True
-    if isinstance(earlier.node, DateList) and _get_slot(later) == (TimeSpan, Role.MAIN):
-        return _is_all_day_event(tokens, earlier.token_index) and _names_other_event(between)
-    are_days = all(isinstance(anchor.node, DateList | Repeat) for anchor in (earlier, later))
-    return are_days and earlier.role is not Role.FORMER and _names_other_event(between)
-
-
-def _is_all_day_event(tokens: Tokens, date_index: int) -> bool:
-    """In "no school Friday, dentist 3pm" and "picture day Friday, piano 4pm", the first is."""
-    name = get_preceding(tokens, date_index, 2) if date_index else tokens[1:3]
-    return join_words(name) == "no school" or get_word(name, 1) in ("day", "due", "closed")
-
-
-def _is_calendar_date(anchor: Anchor) -> bool:
-    return isinstance(anchor.node, DateList) and anchor.node.spans[0].first.day is not None
-
-
-def _is_weekday_of_date(earlier: object, later: object, between: Tokens) -> bool:
-    """Accept "Saturday at 10, March 6" and "Sunday lunch on March 7" as one day."""
-    if not isinstance(earlier, DateList) or not isinstance(later, DateList):
-        return False
-    if not earlier.spans[0].first.is_weekday_only or later.spans[0].first.day is None:
-        return False
-    words = {token.word for token in between}
-    has_topic = any(map(is_topic_word, between))
-    if later.spans[0].first.weekday not in (None, earlier.spans[0].first.weekday):
-        return False
-    return not words & (SOFT_SEPARATORS if has_topic else CONJUNCTION_SEPARATORS) and (
-        not has_topic or between[-1].word in LINKING_WORDS
-    )
-
-
-def _names_other_event(between: Tokens) -> bool:
-    start = next((i for i, token in enumerate(between) if token.word in SOFT_SEPARATORS), None)
-    if start is None or any(token.word in ("first", "last", "final") for token in between):
-        return False
-    return bool(
-        set(find_event_nouns(between[start:]).values())
-        - GENERIC_EVENT_NOUNS
-        - START_NOUNS
-        - {"dismissal"}
-    )
 
 
 def _choose_gap(tokens: Tokens, anchors: list[Anchor], *, is_title_first: bool) -> range:
@@ -195,7 +112,7 @@ def _find_status_starts(
 ) -> Iterator[int]:
     """Start a clause at the parenthesis of "ends March 11 (no class Feb 19)"."""
     date_indexes = {
-        anchor.token_index for anchor in anchors if _get_slot(anchor) == (DateList, Role.MAIN)
+        anchor.token_index for anchor in anchors if get_slot(anchor) == (DateList, Role.MAIN)
     }
     for match in cues:
         if match.cue is Cue.NO_EVENT and anchors[0].token_index < match.start:

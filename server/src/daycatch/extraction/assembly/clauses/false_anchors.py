@@ -10,6 +10,7 @@ from daycatch.extraction.tokens import (
     get_preceding,
     get_token,
     get_word,
+    has_word,
     join_words,
     list_words,
 )
@@ -68,13 +69,13 @@ def _is_adjective(tokens: Tokens, index: int) -> bool:
 
 def _is_in_quoted_name(tokens: Tokens, index: int) -> bool:
     """Whether the word at `index` is part of a title such as "Freaky Friday"."""
-    before = get_preceding(tokens, index, MAX_QUOTED_NAME_LENGTH)
     after = tokens[index + 1 : index + MAX_QUOTED_NAME_LENGTH]
-    opening = next((token for token in reversed(before) if token.word == '"'), None)
-    closing = next((token for token in after if token.word == '"'), None)
-    if opening is None or closing is None or not tokens[index].word.isalpha():
+    if not (tokens[index].word.isalpha() and has_word(after, {'"'})):
         return False
-    return opening.space_count > 0 and closing.space_count == 0
+    before = get_preceding(tokens, index, MAX_QUOTED_NAME_LENGTH)
+    opening = next((token for token in reversed(before) if token.word == '"'), None)
+    closing = next(token for token in after if token.word == '"')
+    return opening is not None and opening.space_count > 0 and closing.space_count == 0
 
 
 def _is_in_code(tokens: Tokens, index: int) -> bool:

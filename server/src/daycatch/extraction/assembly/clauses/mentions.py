@@ -11,13 +11,8 @@ from daycatch.extraction.assembly.clauses.boundaries import find_clause_starts
 from daycatch.extraction.assembly.clauses.cues import find_cues
 from daycatch.extraction.assembly.clauses.moves import mark_moves
 from daycatch.extraction.assembly.clauses.roles import Anchor
-from daycatch.extraction.assembly.clauses.timing import (
-    EMPTY_TIMING,
-    Timing,
-    build_timing,
-    is_bare_time,
-    to_end_timing,
-)
+from daycatch.extraction.assembly.clauses.timing import EMPTY_TIMING, Timing, to_end_timing
+from daycatch.extraction.assembly.clauses.timing_builder import build_timing, is_bare_time
 from daycatch.extraction.assembly.wording.description import Description
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import FUNCTION_WORDS

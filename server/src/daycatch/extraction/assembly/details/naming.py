@@ -52,9 +52,8 @@ def _collect_own_titles(candidates: list[Candidate]) -> dict[Candidate, Title | 
     titles = {candidate: _get_own_title(candidate) for candidate in candidates}
     rows = [candidate for candidate in candidates if candidate.first.line.is_row]
     unnamed_rows = [row for row in rows if titles[row] is None]
-    if len(unnamed_rows) * 2 < len(rows) and not any(
-        row.first.description.location for row in rows
-    ):
+    are_most_named = len(unnamed_rows) < len(rows) / 2
+    if are_most_named and not any(row.first.description.location for row in rows):
         titles.update({row: row.first.description.title for row in unnamed_rows})
     return titles
 
@@ -112,9 +111,9 @@ def _find_source(
 ) -> Mention | None:
     if is_title_below and (below := title_sources.get_heading_below(block)):
         return below
-    weak = _get_best_title(block.candidate)
-    is_rival = weak is not None and not _is_stage_name(weak, block.candidate)
-    min_score = max(weak.score, 0) if weak and is_rival else MIN_SOURCE_SCORE
+    clause_title = _get_best_title(block.candidate)
+    is_usable = clause_title is not None and not _is_stage_name(clause_title, block.candidate)
+    min_score = max(clause_title.score, 0) if clause_title and is_usable else MIN_SOURCE_SCORE
     return title_sources.find_source(block, candidate_count=candidate_count, min_score=min_score)
 
 
@@ -123,13 +122,13 @@ def _choose_fallback(
 ) -> str:
     """Use the clause's best words, the title of the preceding event or a heading."""
     candidate = block.candidate
-    weak = None if candidate.first.line.label else _get_best_title(candidate)
+    clause_title = None if candidate.first.line.label else _get_best_title(candidate)
     # Among notes without locations, the "church" of "sun 9 church" is the event.
-    is_venue = weak is not None and is_venue_name(weak.tokens)
+    is_venue = clause_title is not None and is_venue_name(clause_title.tokens)
     is_sibling = previous and (previous.first.description.location or not is_venue)
     has_context = bool(headings or is_sibling)
-    if weak and (weak.score > 0 or not has_context):
-        return format_title(weak.tokens)
+    if clause_title and (clause_title.score > 0 or not has_context):
+        return format_title(clause_title.tokens)
     if previous is None:
         return _find_heading_subject(block, headings) or _name_after_location(candidate)
     if previous.last.line is candidate.first.line or _get_own_title(previous) is None:

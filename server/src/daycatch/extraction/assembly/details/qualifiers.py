@@ -2,6 +2,7 @@
 
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
+from daycatch.extraction.assembly.clauses.negations import NEGATING_WORDS
 from daycatch.extraction.assembly.details import subjects
 from daycatch.extraction.assembly.details.surroundings import Surroundings
 from daycatch.extraction.assembly.details.title_format import capitalize_first
@@ -15,7 +16,7 @@ from daycatch.extraction.lexicon.titles import (
     TASK_VERBS,
 )
 from daycatch.extraction.lexicon.venues import OWN_VENUES
-from daycatch.extraction.tokens import has_word, list_words
+from daycatch.extraction.tokens import Tokens, has_word, list_words
 
 MAX_QUALIFIER_WORD_COUNT = 6
 
@@ -48,11 +49,7 @@ def qualify_titles(blocks: list[Surroundings], headings: list[Mention]) -> None:
 def _format_cancelled(title: str) -> str:
     """The event that "No piano" cancels is "Piano"."""
     first_word, _, rest = title.partition(" ")
-    return (
-        capitalize_first(rest)
-        if rest and first_word.lower() in ("no", "cancel", "skip", "skipping")
-        else title
-    )
+    return capitalize_first(rest) if rest and first_word.lower() in NEGATING_WORDS else title
 
 
 def _format_deadline(title: str, previous: Candidate | None) -> str:
@@ -67,24 +64,25 @@ def _format_deadline(title: str, previous: Candidate | None) -> str:
 
 def _format_closure(candidate: Candidate) -> str:
     """Write "School closed" or "No school", with the reason if the title gives one."""
-    title, tokens = candidate.title, candidate.first.tokens
-    words = list_words(tokens)
-    if "no" in words[:-1]:
-        closure = f"no {words[words.index('no') + 1]}"
-    elif "closed" in words:
-        venues = [token.word for token in tokens[: words.index("closed")] if is_venue_noun(token)]
-        closure = " ".join([*venues[-1:], "closed"])
-    else:
-        closure = "closing early" if "early" in words else "no school"
+    title, closure = candidate.title, _read_closure(candidate.first.tokens)
     if title.lower().startswith("closed"):
         return capitalize_first(closure + title[len("closed") :])
     if closure in title.lower() or "clos" in title.lower():
         return title
-    has_reason = candidate.event_nouns - {"closed", "noschool", "class"} or (
-        title.istitle() and " " in title
-    )
+    is_proper_name = title.istitle() and " " in title
+    has_reason = is_proper_name or candidate.event_nouns - {"closed", "noschool", "class"}
     is_short = len(title.split()) <= MAX_QUALIFIER_WORD_COUNT
     return capitalize_first(f"{closure} ({title})" if has_reason and is_short else closure)
+
+
+def _read_closure(tokens: Tokens) -> str:
+    words = list_words(tokens)
+    if "no" in words[:-1]:
+        return f"no {words[words.index('no') + 1]}"
+    if "closed" in words:
+        venues = [token.word for token in tokens[: words.index("closed")] if is_venue_noun(token)]
+        return " ".join([*venues[-1:], "closed"])
+    return "closing early" if "early" in words else "no school"
 
 
 def _is_replacement(candidate: Candidate) -> bool:

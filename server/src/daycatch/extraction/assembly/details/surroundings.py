@@ -80,6 +80,5 @@ def _find_end(following: list[Candidate], max_index: int) -> int:
 
 def is_roster_heading(mention: Mention) -> bool:
     """Accept "Snack sign up", whose rows each concern another family."""
-    return is_heading(mention) and join_words(trim_punctuation(mention.tokens)).endswith(
-        ROSTER_ENDINGS
-    )
+    text = join_words(trim_punctuation(mention.tokens))
+    return text.endswith(ROSTER_ENDINGS) and is_heading(mention)

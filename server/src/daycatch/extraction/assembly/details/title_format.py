@@ -9,11 +9,12 @@ from daycatch.extraction.lexicon.titles import (
     UPPER_CASE_WORDS,
 )
 from daycatch.extraction.nodes import Month
-from daycatch.extraction.tokens import Token, Tokens, has_word, join_text
+from daycatch.extraction.tokens import Token, Tokens, has_word, join_text, join_words
 from daycatch.extraction.words import find_event_nouns, is_topic_word, to_singular
 
 MAX_SUBJECT_WORD_COUNT = 4
 MAX_ACRONYM_LENGTH = 4
+_CONNECTORS = FUNCTION_WORDS | {"&"}
 
 
 def format_title(tokens: Tokens) -> str:
@@ -32,20 +33,10 @@ def format_subject(tokens: Tokens) -> str:
     if len(words) > MAX_SUBJECT_WORD_COUNT:
         noun_ends = [index + 1 for index, word in enumerate(words) if find_event_nouns(word)]
         words = words[: max(noun_ends, default=MAX_SUBJECT_WORD_COUNT)][-MAX_SUBJECT_WORD_COUNT:]
-    indexes = [
-        i
-        for i, word in enumerate(words)
-        if len(word) > 1 or word[0].word not in FUNCTION_WORDS | {"&"}
-    ]
-    kept = (
-        [token for word in words[indexes[0] : indexes[-1] + 1] for token in word] if indexes else []
-    )
-    if not any(map(is_topic_word, kept)):
+    subject = [token for word in _trim_connectors(words) for token in word]
+    if not any(map(is_topic_word, subject)):
         return ""
-    last = kept[-1]
-    if last.word.startswith(singular := to_singular(last.word)):
-        kept[-1] = last._replace(text=last.text[: len(last.text) - len(last.word) + len(singular)])
-    return format_title(kept)
+    return format_title([*subject[:-1], _remove_plural_suffix(subject[-1])])
 
 
 def format_heading(tokens: Tokens) -> str:
@@ -64,6 +55,19 @@ def _group_words(tokens: Tokens) -> list[list[Token]]:
             words.append([])
         words[-1].append(token)
     return words
+
+
+def _trim_connectors(words: list[list[Token]]) -> list[list[Token]]:
+    indexes = [index for index, word in enumerate(words) if join_words(word) not in _CONNECTORS]
+    return words[indexes[0] : indexes[-1] + 1] if indexes else []
+
+
+def _remove_plural_suffix(token: Token) -> Token:
+    singular = to_singular(token.word)
+    if not token.word.startswith(singular):
+        return token
+    suffix_length = len(token.word) - len(singular)
+    return token._replace(text=token.text[: len(token.text) - suffix_length])
 
 
 def _format_word(token: Token, *, is_shouted: bool) -> str:

@@ -28,6 +28,14 @@ SENTENCE_SCORE = -1.5
 BELOW_SCORE = -2.0
 STATUS_SCORE = -3.0
 LETTERHEAD_SCORE = -5.5
+
+# These decide whether the entries of a listing have their titles above or below their dates.
+ENTRY_PARAGRAPH_SCORE = 2.0
+ENTRY_PARAGRAPH_START_SCORE = 2.0
+ENTRY_EVENT_NOUN_SCORE = 1.0
+ENTRY_BETWEEN_FIELDS_SCORE = 1.0
+ENTRY_FIRST_LINE_SCORE = -0.5
+
 MAX_VAGUE_TITLE_SCORE = 2.7
 MAX_EXPANSION_TOKEN_COUNT = 7
 
@@ -156,10 +164,10 @@ def _score_as_entry_title(mention: Mention, candidate: Candidate) -> float:
         return 0
     is_in_paragraph = mention.shares_paragraph_with(candidate.first)
     features = (
-        (2.0, is_in_paragraph),
-        (2.0, is_in_paragraph and mention.line.starts_paragraph),
-        (1.0, bool(mention.description.event_nouns)),
-        (1.0, candidate.first.index < mention.index < candidate.last.index),
-        (-0.5, mention.index == 0),
+        (ENTRY_PARAGRAPH_SCORE, is_in_paragraph),
+        (ENTRY_PARAGRAPH_START_SCORE, is_in_paragraph and mention.line.starts_paragraph),
+        (ENTRY_EVENT_NOUN_SCORE, bool(mention.description.event_nouns)),
+        (ENTRY_BETWEEN_FIELDS_SCORE, candidate.first.index < mention.index < candidate.last.index),
+        (ENTRY_FIRST_LINE_SCORE, mention.index == 0),
     )
     return 1 + sum(score for score, applies in features if applies)

@@ -38,9 +38,9 @@ def _is_time_doubtful(mention: Mention, candidate: Candidate) -> bool:
     if old.has_time:
         return bool(new.end_time and list_new_subject_words(mention, candidate))
     has_start = new.secondary_time or (new.time and Cue.PICKUP not in mention.cues)
-    is_loose = mention.is_prose or not (new.time and is_in_same_paragraph(mention, candidate))
+    is_detached = mention.is_prose or not (new.time and is_in_same_paragraph(mention, candidate))
     return not has_start or (
-        is_loose and bool(list_new_subject_words(mention, candidate) - START_NOUNS)
+        is_detached and bool(list_new_subject_words(mention, candidate) - START_NOUNS)
     )
 
 
@@ -161,8 +161,8 @@ def _adds_time_in_prose(mention: Mention, candidate: Candidate) -> bool:
     if not is_in_same_paragraph(mention, candidate):
         return not list_new_words(mention, candidate)
     is_next_sentence = mention.sentence_index == candidate.last.sentence_index + 1
-    is_tied = is_next_sentence or has_same_subject(mention, candidate)
-    return _gives_start_time(mention) or (is_tied and has_short_subject(mention, candidate))
+    is_related = is_next_sentence or has_same_subject(mention, candidate)
+    return _gives_start_time(mention) or (is_related and has_short_subject(mention, candidate))
 
 
 def _gives_start_time(mention: Mention) -> bool:

@@ -13,11 +13,12 @@ from daycatch.extraction.lexicon.events import (
     VERSUS_WORDS,
 )
 from daycatch.extraction.nodes import Zone
-from daycatch.extraction.tokens import get_word, has_word
+from daycatch.extraction.tokens import Tokens, get_preceding, get_word, has_word
 from daycatch.extraction.words import find_event_nouns
 
 MAX_DEFAULT_COUNT = 8
 ROW_LOOKAHEAD = 8
+MAX_ZONE_LABEL_DISTANCE = 4
 _GENERALIZING_WORDS = split_entries(CUE_PHRASES[Cue.DEFAULT])
 
 
@@ -38,15 +39,14 @@ def find_defaults(mentions: list[Mention]) -> list[Mention]:
 
 
 def apply_defaults(candidates: list[Candidate], defaults: list[Mention]) -> None:
+    has_default_time = any(default.timing.time for default in defaults)
     for candidate in candidates:
         is_untimed = Cue.NO_TIME in candidate.cues or candidate.is_deadline_or_closure
         for default in list_covering_defaults(candidate, defaults):
             stated = default.timing
             shared = Timing(duration=stated.duration, reminder_minutes=stated.reminder_minutes)
             candidate.fill_timing(shared if is_untimed else shared._replace(time=stated.time))
-        if not (is_untimed or candidate.timing.has_time) and any(
-            item.timing.time for item in defaults
-        ):
+        if has_default_time and not (is_untimed or candidate.timing.has_time):
             candidate.assumptions.add(Assumption.TIME_POSSIBLY_MISSED)
 
 
@@ -63,25 +63,23 @@ def list_covering_defaults(candidate: Candidate, defaults: list[Mention]) -> lis
         return []
     above = [default for default in reversed(defaults) if default.index < candidate.first.index]
     below = [default for default in defaults if default.index > candidate.first.index]
-    return [default for default in [*above, *below] if _covers(default, candidate)]
+    return [default for default in [*above, *below] if _applies_to_candidate(default, candidate)]
 
 
 def find_document_zone(mentions: list[Mention]) -> str | None:
-    """Return the zone of "all times Eastern" or "Time zone: PST"."""
     for mention in mentions:
         for index, token in enumerate(mention.tokens):
-            if isinstance(token.node, Zone):
-                nearby_words = {item.word for item in mention.tokens[max(index - 4, 0) : index]}
-                is_named = get_word(mention.tokens, index + 1) in (
-                    "time",
-                    "standard",
-                    "daylight",
-                )
-                if nearby_words & {"times", "zone", "timezone"} or (
-                    is_named and "(" in nearby_words
-                ):
-                    return token.node.name
+            if isinstance(token.node, Zone) and _is_document_zone(mention.tokens, index):
+                return token.node.name
     return None
+
+
+def _is_document_zone(tokens: Tokens, index: int) -> bool:
+    """Accept "all times Eastern", "Time zone: PST" and "(Central Time)"."""
+    preceding = get_preceding(tokens, index, MAX_ZONE_LABEL_DISTANCE)
+    has_suffix = get_word(tokens, index + 1) in ("time", "standard", "daylight")
+    is_parenthesized = has_suffix and has_word(preceding, {"("})
+    return is_parenthesized or has_word(preceding, {"times", "zone", "timezone"})
 
 
 def _is_default(mention: Mention, mentions: list[Mention], *, is_before_rows: bool) -> bool:
@@ -93,14 +91,14 @@ def _is_default(mention: Mention, mentions: list[Mention], *, is_before_rows: bo
         return False
     if _is_generalization(mention):
         return not mention.is_past_tense and (
-            _speaks_of_several(mention) or not mention.description.topic
+            _names_several_events(mention) or not mention.description.topic
         )
     if not (timing.time or timing.duration) or mention.is_past_tense:
         return False
     if is_before_rows:
-        return _speaks_of_several(mention) or not mention.is_prose
+        return _names_several_events(mention) or not mention.is_prose
     is_footnote = mention.is_prose or bool(mention.cues & {Cue.LENGTH, Cue.START})
-    return is_footnote and _speaks_of_several(mention) and _follows_rows(mention, mentions)
+    return is_footnote and _names_several_events(mention) and _follows_rows(mention, mentions)
 
 
 def _is_generalization(mention: Mention) -> bool:
@@ -108,12 +106,11 @@ def _is_generalization(mention: Mention) -> bool:
     if Cue.DEFAULT not in mention.cues or Cue.NO_TIME in mention.cues:
         return False
     end = max(mention.anchor_indexes, default=len(mention.tokens)) + 2
-    return has_word(mention.tokens, {"unless"}) or has_word(
-        mention.tokens[:end], _GENERALIZING_WORDS
-    )
+    has_quantifier = has_word(mention.tokens[:end], _GENERALIZING_WORDS)
+    return has_quantifier or has_word(mention.tokens, {"unless"})
 
 
-def _speaks_of_several(mention: Mention) -> bool:
+def _names_several_events(mention: Mention) -> bool:
     nouns = find_event_nouns(mention.tokens)
     words = {token.word for token in mention.tokens}
     has_plural = any(mention.tokens[index].word.endswith("s") for index in nouns)
@@ -146,7 +143,7 @@ def _is_occurrence(row: Mention, series: Mention) -> bool:
     return span.first.day is not None and span.last is None and is_on_weekday
 
 
-def _covers(default: Mention, candidate: Candidate) -> bool:
+def _applies_to_candidate(default: Mention, candidate: Candidate) -> bool:
     nouns = default.description.event_nouns
     if any(
         nouns & kind and candidate.event_nouns & kind for kind in (nouns, MATCH_NOUNS, SHOW_NOUNS)

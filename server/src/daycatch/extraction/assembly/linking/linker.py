@@ -43,7 +43,7 @@ def _list_targets(mention: Mention, candidates: list[Candidate]) -> list[Candida
 
 
 def _merge_mention(mention: Mention, candidate: Candidate) -> bool:
-    if objections.apply_excuse(mention, candidate):
+    if objections.apply_decline(mention, candidate):
         return True
     rules = (objections.apply_cancellation,) if mention.is_cancellation else LINK_RULES
     is_merged = any(apply_rule(mention, candidate) for apply_rule in rules)

@@ -23,7 +23,7 @@ def is_non_event(candidate: Candidate) -> bool:
     )
 
 
-def is_small_print(candidate: Candidate) -> bool:
+def is_incidental_text(candidate: Candidate) -> bool:
     """Beside a dated event, "parking is free on Sundays" and "sign up today" are not events."""
     timing, mention = candidate.timing, candidate.first
     if timing.has_calendar_date or timing.period or Cue.MOVE in candidate.cues:

@@ -26,15 +26,15 @@ def apply_cancellation(mention: Mention, candidate: Candidate) -> bool:
         # "I'm away Oct 15, so no lesson"
         is_cancelled = is_in_same_sentence(mention, candidate) and not candidate.event_nouns
     else:
-        is_cancelled = _cancels(mention, candidate)
+        is_cancelled = _cancels_candidate(mention, candidate)
     candidate.is_cancelled = candidate.is_cancelled or is_cancelled
     return is_cancelled
 
 
-def apply_excuse(mention: Mention, candidate: Candidate) -> bool:
+def apply_decline(mention: Mention, candidate: Candidate) -> bool:
     """Read "can't do Tuesday" and "we have piano Tuesday" as replies, not as events."""
-    is_excuse = Cue.DECLINE in mention.cues or _is_other_commitment(mention, candidate)
-    if not is_excuse or mention.is_cancellation or not is_near(mention, candidate):
+    is_decline = Cue.DECLINE in mention.cues or _is_other_commitment(mention, candidate)
+    if not is_decline or mention.is_cancellation or not is_near(mention, candidate):
         return False
     candidate.is_declined = candidate.last.is_question and not is_in_same_line(mention, candidate)
     candidate.assumptions.add(Assumption.TENTATIVE)
@@ -53,7 +53,7 @@ def apply_alternative(mention: Mention, candidate: Candidate) -> bool:
     return True
 
 
-def _cancels(mention: Mention, candidate: Candidate) -> bool:
+def _cancels_candidate(mention: Mention, candidate: Candidate) -> bool:
     """Accept "It has been cancelled" and "CANCELLED due to rain", but not "Rainout line"."""
     if not is_near(mention, candidate) or not has_same_subject(mention, candidate):
         return False
@@ -79,4 +79,5 @@ def _is_other_commitment(mention: Mention, candidate: Candidate) -> bool:
         return False
     is_answer = candidate.last.is_question and not is_in_same_line(mention, candidate)
     other_nouns = mention.description.event_nouns - candidate.event_nouns - GENERIC_EVENT_NOUNS
+    # "We have an opening on Tuesday" offers the day.
     return bool(other_nouns - {"opening"}) and is_answer

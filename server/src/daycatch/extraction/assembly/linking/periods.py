@@ -5,7 +5,12 @@ from itertools import groupby, pairwise, product
 from daycatch.core.recurrence import Frequency
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.timing import Timing, to_weekly_timing
-from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS, PERIOD_NOUNS, SERIES_NOUNS
+from daycatch.extraction.lexicon.events import (
+    GENERIC_EVENT_NOUNS,
+    PERIOD_NOUNS,
+    SERIES_NOUNS,
+    VACATION_NOUNS,
+)
 from daycatch.extraction.lexicon.titles import SCHEDULE_NOUNS
 from daycatch.extraction.nodes import Repeat
 
@@ -50,7 +55,9 @@ def _list_covered_series(candidates: list[Candidate], index: int) -> list[Candid
         if candidate.timing.has_calendar_range and _is_period(candidate) and _names_term(candidate):
             break
         neighbors.append(candidate)
-    return [item for item in neighbors if _lacks_bounds(item, period) and _covers(period, item)]
+    return [
+        item for item in neighbors if _lacks_bounds(item, period) and _covers_series(period, item)
+    ]
 
 
 def _get_bounds(timing: Timing) -> Timing:
@@ -73,14 +80,11 @@ def _lacks_bounds(series: Candidate, period: Candidate) -> bool:
 
 def _names_term(period: Candidate) -> bool:
     words = {token.word for mention in period.mentions for token in mention.tokens}
-    return bool(period.topic & PERIOD_NOUNS or words & SERIES_NOUNS) and not period.event_nouns & {
-        "break",
-        "halfterm",
-        "holiday",
-    }
+    has_term_noun = bool(period.topic & PERIOD_NOUNS or words & SERIES_NOUNS)
+    return has_term_noun and period.event_nouns.isdisjoint(VACATION_NOUNS)
 
 
-def _covers(period: Candidate, series: Candidate) -> bool:
+def _covers_series(period: Candidate, series: Candidate) -> bool:
     timing = series.timing
     if not timing.repeat:
         is_weekday_row = timing.has_only_weekdays and timing.has_time and not series.first.is_prose

@@ -2,7 +2,7 @@
 
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
-from daycatch.extraction.assembly.linking.non_events import is_non_event, is_small_print
+from daycatch.extraction.assembly.linking.non_events import is_incidental_text, is_non_event
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import ANNOUNCING_WORDS, RANGE_WORDS
 from daycatch.extraction.segmentation.line import Line
@@ -26,7 +26,7 @@ def split_by_plausibility(
     events: list[Candidate] = []
     rejected: list[Candidate] = []
     for candidate in candidates:
-        is_excluded = is_non_event(candidate) or (has_dated_event and is_small_print(candidate))
+        is_excluded = is_non_event(candidate) or (has_dated_event and is_incidental_text(candidate))
         is_event = not is_excluded and _has_enough_evidence(candidate, is_note=is_note)
         (events if is_event or candidate.is_cancelled else rejected).append(candidate)
     return events, rejected

@@ -23,7 +23,7 @@ from daycatch.extraction.tokens import has_word
 def apply_move(mention: Mention, candidate: Candidate) -> bool:
     """Read "Friday's game is off. It has moved to Sunday." as one move."""
     new, old = mention.timing, candidate.timing
-    if Cue.MOVE not in mention.cues or old.repeat or not _refers_back(mention, candidate):
+    if Cue.MOVE not in mention.cues or old.repeat or not _refers_to_candidate(mention, candidate):
         return False
     if (
         new.former_dates
@@ -43,7 +43,7 @@ def apply_correction(mention: Mention, candidate: Candidate) -> bool:
     overlaps = (new.has_day and old.has_day) or (new.time and old.time)
     if not overlaps or Cue.DEADLINE in mention.cues - candidate.cues:
         return False
-    is_correction = _is_correction(mention) and _refers_back(mention, candidate)
+    is_correction = _is_correction(mention) and _refers_to_candidate(mention, candidate)
     if not (
         is_correction
         or _is_counterproposal(mention, candidate)
@@ -60,7 +60,7 @@ def apply_correction(mention: Mention, candidate: Candidate) -> bool:
     return True
 
 
-def _refers_back(mention: Mention, candidate: Candidate) -> bool:
+def _refers_to_candidate(mention: Mention, candidate: Candidate) -> bool:
     """Words after the new time give a reason: "oops 3 not 2, Finn has basketball"."""
     is_other_row = mention.line.is_row and not is_in_same_line(mention, candidate)
     if is_other_row or not is_near(mention, candidate):

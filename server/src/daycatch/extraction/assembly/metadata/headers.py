@@ -9,7 +9,8 @@ from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
 from daycatch.extraction.lexicon.labels import MASTHEAD_WORDS, Label
 from daycatch.extraction.nodes import DateList, Repeat, TimeSpan
-from daycatch.extraction.resolution.dates import DateContext, resolve_past_date
+from daycatch.extraction.resolution.date_context import DateContext
+from daycatch.extraction.resolution.dates import resolve_past_date
 from daycatch.extraction.segmentation.line import Line
 from daycatch.extraction.tokens import has_node, has_word, list_words
 from daycatch.extraction.words import find_event_nouns, is_sentence

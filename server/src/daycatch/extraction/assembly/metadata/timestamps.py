@@ -9,10 +9,10 @@ from daycatch.extraction.tokens import Token, Tokens, get_word, has_node
 from daycatch.extraction.words import find_event_nouns, is_sentence
 
 MAX_NAME_TOKEN_COUNT = 6
-MAX_STAMP_TOKEN_COUNT = 3
+MAX_TIMESTAMP_TOKEN_COUNT = 3
 
 
-class Stamp(NamedTuple):
+class Timestamp(NamedTuple):
     """`body` is the rest of the line, which is empty for a timestamp on a line of its own."""
 
     date: PartialDate | None
@@ -40,18 +40,18 @@ def split_speaker(tokens: Tokens) -> tuple[Tokens, Tokens] | None:
     return (name, tokens[len(name) + 1 :]) if _is_name(name) else None
 
 
-def read_message_prefix(tokens: Tokens) -> Stamp | None:
+def read_message_prefix(tokens: Tokens) -> Timestamp | None:
     """Read "[3:02 PM] Dana:", "6/7/27, 10:12 - Dana:" and "Dana (3:02 PM):"."""
     for start, token in enumerate(tokens[: MAX_NAME_TOKEN_COUNT + 1]):
         if token.key in (DateList, TimeSpan):
-            end = start + _get_stamp_length(tokens[start : start + MAX_STAMP_TOKEN_COUNT])
-            return _read_stamp_at(tokens, start, end) if end > start else None
+            end = start + _get_timestamp_length(tokens[start : start + MAX_TIMESTAMP_TOKEN_COUNT])
+            return _read_timestamp_at(tokens, start, end) if end > start else None
     return None
 
 
-def is_lone_stamp(tokens: Tokens) -> bool:
+def is_lone_timestamp(tokens: Tokens) -> bool:
     """Whether the line has the form of "Today 3:32 PM"."""
-    return _get_stamp_length(tokens[:MAX_STAMP_TOKEN_COUNT]) == len(tokens)
+    return _get_timestamp_length(tokens[:MAX_TIMESTAMP_TOKEN_COUNT]) == len(tokens)
 
 
 def is_receipt(tokens: Tokens) -> bool:
@@ -62,12 +62,14 @@ def is_receipt(tokens: Tokens) -> bool:
 
 def is_byline(tokens: Tokens) -> bool:
     """Whether the line has the form of "Dana Lee 3:02 PM" or "Dana - Today at 3:02 PM"."""
-    if len(tokens) > MAX_NAME_TOKEN_COUNT + MAX_STAMP_TOKEN_COUNT:
+    if len(tokens) > MAX_NAME_TOKEN_COUNT + MAX_TIMESTAMP_TOKEN_COUNT:
         return False
     words = [token for token in tokens if not token.is_punctuation]
     start = next((i for i, token in enumerate(words) if token.key in (DateList, TimeSpan)), 0)
     return (
-        _is_name(words[:start]) and words[start - 1].word != "at" and is_lone_stamp(words[start:])
+        _is_name(words[:start])
+        and words[start - 1].word != "at"
+        and is_lone_timestamp(words[start:])
     )
 
 
@@ -75,18 +77,18 @@ def is_clock_reading(token: Token) -> bool:
     return isinstance(token.node, TimeSpan) and token.node.end is None and ":" in token.word
 
 
-def _read_stamp_at(tokens: Tokens, start: int, end: int) -> Stamp | None:
+def _read_timestamp_at(tokens: Tokens, start: int, end: int) -> Timestamp | None:
     brackets = get_word(tokens, start - 1) + get_word(tokens, end)
     date = find_first_date(tokens[start:end])
     if brackets in ("[]", "()"):
         body = _read_body_after_bracket(tokens[: start - 1], tokens[end + 1 :], brackets)
-        return None if body is None else Stamp(date, body)
+        return None if body is None else Timestamp(date, body)
     speaker = split_speaker(tokens[end + 1 :] if brackets == "-" else tokens[end:])
     if start > 0 or speaker is None:
         return None
     # Without a year, "9:00 - Welcome: Main Hall" is more likely the row of an agenda.
     is_message = is_sentence(speaker[1]) or has_node(speaker[1], DateList)
-    return Stamp(date, speaker[1]) if is_message or (date and date.year) else None
+    return Timestamp(date, speaker[1]) if is_message or (date and date.year) else None
 
 
 def _read_body_after_bracket(name: Tokens, rest: Tokens, brackets: str) -> Tokens | None:
@@ -100,7 +102,7 @@ def _read_body_after_bracket(name: Tokens, rest: Tokens, brackets: str) -> Token
     return rest if brackets == "[]" else None
 
 
-def _get_stamp_length(tokens: Tokens) -> int:
+def _get_timestamp_length(tokens: Tokens) -> int:
     """Return how many leading tokens are a clock reading with an optional date, or 0."""
     length, has_time = 0, False
     for index, token in enumerate(tokens):

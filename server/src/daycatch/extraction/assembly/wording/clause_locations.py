@@ -13,7 +13,7 @@ from daycatch.extraction.lexicon.venues import NON_VENUES
 from daycatch.extraction.tokens import Tokens, get_word, join_text
 from daycatch.extraction.words import is_sentence
 
-SPARE_NAME_TOKEN_COUNTS = range(2, 6)
+FALLBACK_LOCATION_TOKEN_COUNTS = range(2, 6)
 _NON_NAME_STARTS = (HONORIFICS | FUNCTION_WORDS | NON_VENUES) - {"the"}
 
 
@@ -43,9 +43,11 @@ def find_host(venues: list[Phrase]) -> str | None:
     return next((join_text(phrase.tokens[1:]) for phrase in venues if _may_be_team(phrase)), None)
 
 
-def find_spare_name(clause: Tokens, phrases: list[Phrase]) -> str | None:
+def find_fallback_location(clause: Tokens, phrases: list[Phrase]) -> str | None:
     names = (phrase for phrase in reversed(phrases) if clause[phrase.start - 1].word != "(")
-    return next((join_text(name.tokens) for name in names if _is_spare_name(name.tokens)), None)
+    return next(
+        (join_text(name.tokens) for name in names if _is_capitalized_name(name.tokens)), None
+    )
 
 
 def _append_detail(name: str, separator: str, detail: Phrase | None) -> str:
@@ -59,9 +61,9 @@ def _may_be_team(phrase: Phrase) -> bool:
     return has_preposition and not any(map(is_venue_noun, phrase.tokens))
 
 
-def _is_spare_name(tokens: Tokens) -> bool:
+def _is_capitalized_name(tokens: Tokens) -> bool:
     first, last = tokens[0], tokens[-1]
     if first.word in _NON_NAME_STARTS or last.word in NON_VENUES:
         return False
     is_capitalized = first.text[0].isupper() and not last.text[0].islower()
-    return is_capitalized and len(tokens) in SPARE_NAME_TOKEN_COUNTS
+    return is_capitalized and len(tokens) in FALLBACK_LOCATION_TOKEN_COUNTS

@@ -3,9 +3,9 @@
 from functools import cached_property
 
 from daycatch.extraction.assembly.wording.clause_locations import (
+    find_fallback_location,
     find_host,
     find_location,
-    find_spare_name,
 )
 from daycatch.extraction.assembly.wording.phrases import (
     Phrase,
@@ -59,11 +59,11 @@ class Description:
         return find_location(self._tokens, venues, self._list_outside_title(PhraseKind.TEXT))
 
     @property
-    def spare_name(self) -> str | None:
+    def fallback_location(self) -> str | None:
         """A proper name after the date and time, which is the location if there is no other."""
         others, last_index = self._list_outside_title(PhraseKind.TEXT), max(self._anchor_indexes)
         later = [phrase for phrase in others if phrase.start > last_index]
-        return None if self.is_sentence else find_spare_name(self._tokens, later)
+        return None if self.is_sentence else find_fallback_location(self._tokens, later)
 
     @property
     def host(self) -> str | None:

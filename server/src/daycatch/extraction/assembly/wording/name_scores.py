@@ -30,7 +30,7 @@ LABEL_SCORE = 0.0
 POSITION_SCORE = -0.3
 VENUE_SCORE = -0.5
 HEAD_COUNT_SCORE = -0.5
-AFTERTHOUGHT_SCORE = -1.25
+TRAILING_NAME_SCORE = -1.25
 STAGE_SCORE = -1.75
 ASIDE_SCORE = -2.25
 
@@ -40,6 +40,8 @@ LONG_CLAUSE_TOKEN_COUNT = 20
 
 _LABEL_WORDS = NUMBER_LABELS - VENUE_NOUNS
 _ASIDE_PREFIXES = grammar.GREETINGS | {"(", "during", "after"}
+# "The PTA presents", "refreshments to follow"
+_ASIDE_SUFFIXES = ("presents", "follow")
 _PREDICATE_WORDS = (grammar.AUXILIARIES | SCHEDULING_VERBS | {"got"}) - {"being"}
 
 
@@ -56,10 +58,9 @@ def score_names(clause: Tokens, names: list[Phrase], anchor_index: int) -> list[
             score += SUBJECT_SCORE
         if len(clause) > LONG_CLAUSE_TOKEN_COUNT and _is_before_date(clause, name, anchor_index):
             score += BEFORE_DATE_SCORE
-        if position > 0 and _is_afterthought(
-            clause, name, follows_date=scores[0] > 0 and names[0].start < anchor_index < name.start
-        ):
-            score += AFTERTHOUGHT_SCORE
+        follows_date = names[0].start < anchor_index < name.start and scores[0] > 0
+        if position > 0 and _is_trailing_name(clause, name, follows_date=follows_date):
+            score += TRAILING_NAME_SCORE
         scores.append(score)
     return scores
 
@@ -105,7 +106,7 @@ def _score_nouns(tokens: Tokens, word_count: int) -> float:
     return GENERIC_NOUN_SCORE if is_generic else EVENT_NOUN_SCORE
 
 
-def _is_afterthought(clause: Tokens, name: Phrase, *, follows_date: bool) -> bool:
+def _is_trailing_name(clause: Tokens, name: Phrase, *, follows_date: bool) -> bool:
     """In a row, a later name is usually the venue."""
     follows_time = has_node(get_preceding(clause, name.start, 2), TimeSpan)
     return follows_time or (
@@ -155,10 +156,7 @@ def _is_hosted(name: Phrase, verb: Tokens) -> bool:
 def _is_aside(clause: Tokens, name: Phrase) -> bool:
     """Whether `name` is an introduction, a parenthesis or a person."""
     tokens = name.tokens
-    if get_word(clause, name.start - 1) in _ASIDE_PREFIXES or tokens[-1].word in (
-        "presents",
-        "follow",
-    ):
+    if get_word(clause, name.start - 1) in _ASIDE_PREFIXES or tokens[-1].word in _ASIDE_SUFFIXES:
         return True
 
     if tokens[0].word in grammar.HONORIFICS or tokens[-1].word in grammar.AUDIENCE_WORDS:

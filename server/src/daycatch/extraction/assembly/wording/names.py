@@ -19,9 +19,8 @@ MAX_SHORT_NAME_TOKEN_COUNT = 4
 _EDGE_WORDS = (
     grammar.FUNCTION_WORDS | grammar.FILLER_WORDS | SCHEDULING_VERBS | grammar.COMMAND_WORDS
 ) - {"run"}
-_INNER_WORDS = (grammar.ARTICLES | grammar.PREPOSITIONS | grammar.AUDIENCE_WORDS | {"and"}) - {
-    "that"
-}
+_DETERMINERS = grammar.ARTICLES - {"that"}
+_INNER_WORDS = _DETERMINERS | grammar.PREPOSITIONS | grammar.AUDIENCE_WORDS | {"and"}
 _BREAK_WORDS = grammar.NON_TOPIC_WORDS - _INNER_WORDS
 _VERBS = SCHEDULING_VERBS | {"got", "wants", "hosts", "present", "work"}
 _NAME_WORDS = SENTENCE_VERBS | grammar.NAME_MODIFIERS

@@ -33,9 +33,9 @@ def choose_title(clause: Tokens, phrases: list[Phrase], anchor_index: int) -> Ti
     names = [
         name for phrase in select_phrases(phrases, PhraseKind.TEXT) for name in list_names(phrase)
     ]
-    names = names or list(
-        filter(None, map(trim_name, select_phrases(phrases, PhraseKind.NOTE)[:1]))
-    )
+    if not names:
+        notes = select_phrases(phrases, PhraseKind.NOTE)
+        names = [name for note in notes[:1] if (name := trim_name(note))]
     if not names:
         return None
     scores = score_names(clause, names, anchor_index)
@@ -60,11 +60,8 @@ def _join_prefix(clause: Tokens, prefix: Phrase, name: Phrase) -> Tokens | None:
     between = list_words(clause[prefix.end : name.start])
     if _is_joining_mark(between, clause) and join_words(prefix.tokens) not in TAG_WORDS:
         return clause[prefix.start : name.end]
-    is_owner = (
-        between[:-1] in ([], ["has"])
-        and "has" in between
-        and len(prefix.tokens) <= MAX_OWNER_TOKEN_COUNT
-    )
+    is_possession = between[:1] == ["has"] and len(between) <= 2
+    is_owner = is_possession and len(prefix.tokens) <= MAX_OWNER_TOKEN_COUNT
     return _concatenate_names(prefix, name) if is_owner or _is_opponent(name) else None
 
 

@@ -41,12 +41,7 @@ PREPOSITIONS = frozenset({"at", "@", "in", "on", "outside", "inside"})
 
 
 DESTINATION_WORDS = frozenset({"to", "in", "visit", "visiting"})
-NON_NAME_WORDS = (FUNCTION_WORDS | VERSUS_WORDS | {"same", "usual"}) - {
-    "the",
-    "and",
-    "a",
-    "of",
-}
+NON_NAME_WORDS = (FUNCTION_WORDS | VERSUS_WORDS | {"same", "usual"}) - {"the", "and", "a", "of"}
 
 
 _NAME_ENDINGS = STREET_NOUNS | {"kids"}
@@ -146,11 +141,8 @@ def _is_venue_after(preposition: str, name: Tokens) -> bool:
 def _is_event_name(tokens: Tokens) -> bool:
     """Tell "at the Spring Classic", which is an event, from "at Elite Gymnastics"."""
     noun = to_singular(tokens[-1].word)
-    is_medical_practice = noun == "practice" and get_word(tokens, len(tokens) - 2) in (
-        "family",
-        "medical",
-        "dental",
-    )
+    modifier = get_word(tokens, len(tokens) - 2)
+    is_medical_practice = noun == "practice" and modifier in ("family", "medical", "dental")
     return noun in _OCCASION_NOUNS and not is_medical_practice
 
 

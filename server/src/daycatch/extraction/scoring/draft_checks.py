@@ -21,7 +21,7 @@ MAX_USUAL_DURATION = timedelta(hours=12)
 TENTATIVE_CUES = frozenset({Cue.TENTATIVE, Cue.DECLINE, Cue.CONDITION, Cue.CANCEL})
 
 
-def find_draft_doubts(draft: Draft, document: SourceDocument, today: date) -> set[Assumption]:
+def find_draft_assumptions(draft: Draft, document: SourceDocument, today: date) -> set[Assumption]:
     candidate, timing = draft.candidate, draft.candidate.timing
     checks = {
         Assumption.BARE_NUMBER_AS_TIME: timing.has_bare_time and not timing.has_time_range,

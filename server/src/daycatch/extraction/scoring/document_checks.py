@@ -19,7 +19,7 @@ MIN_NEWSLETTER_EVENT_COUNT = 3
 USUAL_EVENT_MINUTES = range(30, 241)
 
 
-def find_document_doubts(
+def find_document_assumptions(
     assembly: Assembly, resolutions: list[Resolution], drafts: list[Draft]
 ) -> set[Assumption]:
     used = {mention for candidate in assembly.candidates for mention in candidate.mentions}
@@ -28,7 +28,7 @@ def find_document_doubts(
     paragraph_indexes = {
         mention.line.paragraph_index for draft in drafts for mention in draft.candidate.mentions
     }
-    has_missed_text = any(_may_matter(item, paragraph_indexes) for item in assembly.rejected)
+    has_missed_text = any(_may_affect_events(item, paragraph_indexes) for item in assembly.rejected)
     changes = [*filter(_announces_change, assembly.mentions), *filter(_corrects_number, unused)]
     checks = {
         Assumption.NOT_ENGLISH: _is_foreign(assembly.mentions),
@@ -50,7 +50,7 @@ def _is_foreign(mentions: list[Mention]) -> bool:
     return foreign_count > sum(word in FUNCTION_WORDS and len(word) > 1 for word in words)
 
 
-def _may_matter(rejected: Candidate, event_paragraph_indexes: set[int]) -> bool:
+def _may_affect_events(rejected: Candidate, event_paragraph_indexes: set[int]) -> bool:
     """Whether a rejected candidate may be an event, or a field of one, after all."""
     timing, mention = rejected.timing, rejected.first
     if mention.is_past_tense:
