@@ -45,5 +45,11 @@ export async function saveSheetScreenshot(page: Page, name: string): Promise<voi
   await expect(sheet).toHaveCount(1);
   await expect(sheet).toBeInViewport();
   await (await sheet.elementHandle()).waitForElementState("stable");
+  // A retried click scrolls the sheet's clipping container, which a user cannot do.
+  await sheet.evaluate((element) => {
+    for (let parent = element.parentElement; parent; parent = parent.parentElement) {
+      parent.scrollTop = 0;
+    }
+  });
   await saveScreenshot(page, name);
 }
