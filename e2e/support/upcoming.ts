@@ -42,9 +42,12 @@ export async function refreshCalendars(parent: Parent): Promise<void> {
 /** Under `setDeviceTime`, a sheet can take longer to settle than `saveScreenshot` waits. */
 export async function saveSheetScreenshot(page: Page, name: string): Promise<void> {
   const sheet = page.getByRole("dialog");
-  await expect(sheet).toHaveCount(1);
-  await expect(sheet).toBeInViewport();
-  await (await sheet.elementHandle()).waitForElementState("stable");
+  // A sheet that replaces another mounts a few frames later, so the count is checked last.
+  await expect(async () => {
+    await expect(sheet).toBeInViewport();
+    await (await sheet.elementHandle()).waitForElementState("stable");
+    expect(await sheet.count()).toBe(1);
+  }).toPass();
   // A retried click scrolls the sheet's clipping container, which a user cannot do.
   await sheet.evaluate((element) => {
     for (let parent = element.parentElement; parent; parent = parent.parentElement) {
