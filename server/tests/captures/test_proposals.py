@@ -102,6 +102,33 @@ def test_recurring_move_keeps_a_later_occurrence_moved_in_the_calendar_app(dana)
     assert dana.calendars["Family"].list_starts() == expected_starts
 
 
+def test_ongoing_move_keeps_the_weekday_and_the_end_of_the_series(dana):
+    dana.add_text("Swim practice every Tuesday at 5pm until Jan 26")
+
+    capture = dana.share_text("Starting Jan 18, swim practice is at 6pm instead of 5")
+    dana.answer_only_proposal(capture, accept=True)
+
+    expected_starts = ["2027-01-12T17:00", "2027-01-19T18:00", "2027-01-26T18:00"]
+    assert dana.calendars["Family"].list_starts() == expected_starts
+
+
+def test_ongoing_move_without_a_date_changes_every_remaining_occurrence(dana):
+    dana.add_text(SERIES_TEXT)
+
+    dana.answer_only_proposal(dana.share_text("From now on swim practice is at 6pm"), accept=True)
+
+    assert dana.calendars["Family"].list_starts() == ["2027-01-12T18:00", "2027-01-19T18:00"]
+
+
+def test_ongoing_move_is_proposed_for_each_weekday_series(dana):
+    dana.add_text("Swim practice every Tuesday and Thursday at 5pm")
+
+    capture = dana.share_text("Starting Jan 18, swim practice is at 6pm instead of 5")
+
+    starts = sorted(proposal["newSpan"]["start"] for proposal in capture["proposals"])
+    assert starts == ["2027-01-19T23:00:00Z", "2027-01-21T23:00:00Z"]
+
+
 def test_move_without_a_former_date_is_proposed_for_each_candidate(dana):
     dana.add_text("Mia dentist Thursday 3pm\nTheo dentist Friday 3pm")
 

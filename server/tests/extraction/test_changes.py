@@ -77,7 +77,38 @@ def test_move_keeps_unchanged_time():
         "Moving day Saturday 9am",
         "No school Friday",
         "Sat 3/6 BYE",
+        "Remember: no hat, no play",
     ],
 )
 def test_text_announces_no_change(text):
     assert extract_text(text).changes == ()
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Starting March 8, swim is at 6pm instead of 5:30", "2027-03-08 - 18:00:00"),
+        ("Swim moves to 6pm from March 8", "2027-03-08 - 18:00:00"),
+        ("Starting next week swim is at 6pm instead of 5:30", "2027-03-08 - 18:00:00"),
+        ("From now on swim is at 6pm", "- - 18:00:00"),
+    ],
+)
+def test_ongoing_move_gives_first_date_and_new_time(text, expected):
+    [change] = extract_text(text).changes
+
+    assert change.is_ongoing
+    assert format_fields(change.first_date, change.new_date, change.new_time) == expected
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "The game now starts Saturday at 11am",
+        "The game is starting at 11 instead of 10",
+        "The game moved from Friday to Saturday at 11am",
+    ],
+)
+def test_single_move_is_not_ongoing(text):
+    [change] = extract_text(text).changes
+
+    assert not change.is_ongoing

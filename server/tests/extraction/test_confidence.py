@@ -28,6 +28,22 @@ def test_clear_text_is_safe_to_add(text):
         ("The fair has moved to March 18, same time", "time_possibly_missed"),
         ("Snack sign up:\nMarch 13 - Garcia\nMarch 20 - Ortiz", "roster_row"),
         ("Starting March 15, swim is at 6pm instead of 5:30", "recurrence_unsupported"),
+        ("Room 8 volunteers\nMarch 15 9am Mrs. Lee\nMarch 22 9am Mr. Shah", "roster_row"),
+        ("Karate every Tuesday 5pm until Easter", "unapplied_qualifier"),
+        ("Karate every Tuesday 5pm until June", "unapplied_qualifier"),
+        ("Karate every Tuesday 5pm term time only", "unapplied_qualifier"),
+        ("Karate Tuesdays 5pm except the first Tuesday of the month", "unapplied_qualifier"),
+        ("Karate most Tuesdays 5pm", "unapplied_qualifier"),
+        ("Karate twice a month on Tuesday 5pm", "unapplied_qualifier"),
+        ("Karate Tuesday after spring break 5pm", "unapplied_qualifier"),
+        ("Karate this Friday and next 5pm", "unapplied_qualifier"),
+        ("Dentist Friday in May 2pm", "unapplied_qualifier"),
+        ("Call Friday 2pm IST", "unapplied_qualifier"),
+        ("Swim Friday till 5", "time_possibly_missed"),
+        ("Dentist Friday 25:00", "unparsed_date_text"),
+        ("Flight Saturday 5:45", "meridiem_guessed"),
+        ("Concert Saturday at 9", "meridiem_guessed"),
+        ("The party is the Monday after at 5pm", "date_missing"),
         ("Dentist Feb 20", "distant_year"),
         ("Dentist 10/4", "date_order_guessed"),
         ("Dentist 3pm", "date_missing"),
@@ -121,3 +137,48 @@ def test_low_speech_score_prevents_auto_add():
     [event] = extract_events(document, build_context()).events
 
     assert event.confidence < AUTO_ADD_MIN_CONFIDENCE
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Lunch menu\nTuesday: Goulash\nFriday: Club sandwich",
+        "Tue - chicken nuggets\nThu - tacos",
+        "Mon: goulash\nWed: pierogi\nFri: gumbo",
+        "March 9 Goulash\nMarch 10 Pierogi\nMarch 11 Gumbo",
+        "Hot lunch next week: Mon pizza, Tue tacos, Wed pasta",
+        "Monday | Tuesday | Wednesday | Thursday\nPizza | Tacos | Pasta | Soup",
+        "This week's menu\nTue 11:30 tacos\nWed 11:30 pasta",
+        "Tuesday: Breakfast for lunch\nWednesday: BBQ chicken",
+    ],
+)
+def test_menu_is_never_safe_to_add(text):
+    confidences = [event.confidence for event in extract_text(text).events]
+
+    assert max(confidences) < AUTO_ADD_MIN_CONFIDENCE
+
+
+@pytest.mark.parametrize(
+    "text",
+    [
+        "Pizza day Friday",
+        "Dinner Friday 6pm, brunch Sunday 10am",
+    ],
+)
+def test_event_with_food_is_not_menu(text):
+    assert "menu_row" not in extract_text(text).events[0].assumptions
+
+
+def test_weekday_after_distant_date_offers_day_after_that_date():
+    question = extract_text("Dentist April 9, soccer Wednesday").events[-1].question
+
+    assert format_schedule(question.alternative) == "Apr 14"
+
+
+def test_each_weekday_after_distant_date_has_question():
+    text = "Tournament April 6. Saturday games at 8am and 2pm, Sunday final at 11am."
+
+    _, *events = extract_text(text).events
+
+    alternatives = [format_schedule(event.question.alternative) for event in events]
+    assert alternatives == ["Apr 10 08:00-09:00", "Apr 10 14:00-15:00", "Apr 11 11:00-12:00"]

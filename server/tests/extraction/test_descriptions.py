@@ -150,3 +150,39 @@ def test_decomposed_accent_is_composed():
 
 def test_result_title_is_subject_line():
     assert extract_text("Subject: Tech week\n\nRehearsal is Friday at 4").title == "Tech week"
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("April 19-23 April vacation", "April vacation"),
+        ("Conference 4/7 4:20-4:40 rm 12 (Leo)", "Conference (Leo)"),
+        ("Wed - write a note", "Write a note"),
+        ("Sept 6 - Labor Day, schools closed", "Schools closed (Labor Day)"),
+        ("Library notice: 3 items are due 03/22/2027.", "Library notice: 3 items due"),
+    ],
+)
+def test_title_keeps_its_distinguishing_words(text, expected):
+    assert extract_event(text).title == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Hi! Quick recap: next meeting is April 7 at 7pm.", "Meeting"),
+        ("Daycare will be closed April 9 for staff training", "Daycare closed"),
+    ],
+)
+def test_title_omits_greeting_and_repetition(text, expected):
+    assert extract_event(text).title == expected
+
+
+@pytest.mark.parametrize(
+    ("text", "expected"),
+    [
+        ("Webinar April 7 at 5pm on Zoom", "On Zoom"),
+        ("Ava has an appt on April 7 at 10:15 AM with Dr. Helen Zhou.", "With Dr. Helen Zhou"),
+    ],
+)
+def test_arrangement_outside_title_becomes_notes(text, expected):
+    assert extract_event(text).notes == expected

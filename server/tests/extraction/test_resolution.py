@@ -106,3 +106,56 @@ def test_series_repeats_in_named_zone():
 
     assert event.schedule.time_zone == "America/New_York"
     assert format_schedule(event.schedule) == "Mar 2 14:00-15:00 weekly"
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected"),
+    [
+        ("tonight at midnight", "Mar 2 00:00-01:00"),
+        ("tonight at 12:30", "Mar 2 00:30-01:30"),
+        ("Friday night at 1", "Mar 6 01:00-02:00"),
+    ],
+)
+def test_late_night_time_is_on_next_date(phrase, expected):
+    assert list_schedules(f"Pickup {phrase}") == [expected]
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected"),
+    [
+        ("Friday 2 to midnight", "Mar 5 14:00 - Mar 6 00:00"),
+        ("Friday 1am", "Mar 5 01:00-02:00"),
+    ],
+)
+def test_other_time_stays_on_its_date(phrase, expected):
+    assert list_schedules(f"Pickup {phrase}") == [expected]
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected"),
+    [
+        ("March 14 2:30am", "Mar 14 03:30-04:30"),
+        ("March 13 7pm - March 14 9am", "Mar 13 19:00 - Mar 14 09:00"),
+    ],
+)
+def test_time_across_clock_change_follows_wall_clock(phrase, expected):
+    assert list_schedules(f"Shift {phrase}") == [expected]
+
+
+def test_before_school_is_morning():
+    assert list_schedules("Run before school Friday 6:30") == ["Mar 5 06:30-07:30"]
+
+
+def test_weekday_just_after_date_follows_that_date():
+    assert list_schedules("Tournament Fri April 9, final Sat") == ["Apr 9", "Apr 10"]
+
+
+def test_weekday_after_named_weekend_is_in_that_weekend():
+    text = "Hockey weekend of April 10. Saturday games at 8am and 2pm, Sunday final at 11am."
+
+    assert list_schedules(text) == [
+        "Apr 10 - Apr 11",
+        "Apr 10 08:00-09:00",
+        "Apr 10 14:00-15:00",
+        "Apr 11 11:00-12:00",
+    ]

@@ -83,3 +83,15 @@ def test_unsupported_recurrence_keeps_first_date():
     """
 
     assert list_events(text) == ["Rent: Mar 31"]
+
+
+def test_but_excludes_weekday_from_daily_series():
+    expected = "Mar 1 16:00-17:00 weekly MO,TU,WE,TH,FR,SA"
+
+    assert list_schedules("Swim every day but Sunday 4pm") == [expected]
+
+
+def test_excepted_month_is_excluded():
+    expected = "Mar 2 17:00-18:00 weekly except Apr 6, Apr 13, Apr 20, Apr 27"
+
+    assert list_schedules("Karate every Tuesday 5pm except in April") == [expected]

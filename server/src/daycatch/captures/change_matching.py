@@ -50,6 +50,8 @@ def match_changes(
         elif change.event_index is not None and result.events[change.event_index].schedule.rrule:
             new_schedule = result.events[change.event_index].schedule
             matches += _match_series_move(change, new_schedule, events, context)
+        elif change.is_ongoing and (ongoing := _match_ongoing_move(change, events, context)):
+            matches += ongoing
         else:
             matches += _match_stated_change(change, events, context)
     for index, event in enumerate(result.events):
@@ -97,8 +99,7 @@ def _match_series_move(
             continue
         shift = max(compute_series_shift(event.schedule, new_date), timedelta(0))
         search = replace(change, first_date=new_date - shift, last_date=new_date + SEARCH_DURATION)
-        targets = _find_dated_targets(search, event, context)
-        target = next((item for item in targets if item.span.end > context.captured_at), None)
+        target = _find_next_target(search, event, context)
         if target is None:
             continue
         new_span = _move_span(replace(change, new_date=new_date), target.span, context.time_zone)
@@ -106,6 +107,36 @@ def _match_series_move(
         if schedule and new_span != target.span:
             matches.append(ChangeMatch(target, schedule, change.source_range, change.event_index))
     return matches
+
+
+def _match_ongoing_move(
+    change: ExtractedChange, events: list[ManagedEvent], context: ExtractionContext
+) -> list[ChangeMatch]:
+    """Match "starting Feb 8, swim is at 6" to each series, which keeps its days and its end."""
+    last_date = (change.first_date or context.captured_at.date()) + SEARCH_DURATION
+    matches: list[ChangeMatch] = []
+    for event in events:
+        rule = event.schedule.recurrence
+        if rule is None or not are_titles_similar(change.title, event.title):
+            continue
+        target = _find_next_target(replace(change, last_date=last_date), event, context)
+        if target is None:
+            continue
+        new_span = _move_span(change, target.span, context.time_zone)
+        endless = Schedule(new_span, event.time_zone, replace(rule, until=None, count=None))
+        schedule = _continue_series(event.schedule, endless)
+        if schedule and new_span != target.span:
+            # Matches with the same `event_index` exclude each other, but all these may apply.
+            event_index = None if matches else change.event_index
+            matches.append(ChangeMatch(target, schedule, change.source_range, event_index))
+    return matches
+
+
+def _find_next_target(
+    change: ExtractedChange, event: ManagedEvent, context: ExtractionContext
+) -> Target | None:
+    targets = _find_dated_targets(change, event, context)
+    return next((target for target in targets if target.span.end > context.captured_at), None)
 
 
 def _continue_series(previous: Schedule, schedule: Schedule) -> Schedule | None:

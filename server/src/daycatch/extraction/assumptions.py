@@ -27,6 +27,8 @@ class Assumption(StrEnum):
     RECURRENCE_UNSUPPORTED = auto()
     PASSING_MENTION = auto()
     ROSTER_ROW = auto()
+    MENU_ROW = auto()
+    UNAPPLIED_QUALIFIER = auto()
     UNAPPLIED_CHANGE = auto()
     UNPARSED_DATE_TEXT = auto()
     NOT_ENGLISH = auto()

@@ -98,7 +98,10 @@ class DayName:
 
 @dataclass(frozen=True, slots=True)
 class PartialDate:
-    """When `is_numeric` is set, `month` and `day` are in written order and may need a swap."""
+    """When `is_numeric` is set, `month` and `day` are in written order and may need a swap.
+
+    The date that the other fields give moves by `added_days`, then on to `target_weekday`.
+    """
 
     year: int | None = None
     month: int | None = None
@@ -108,7 +111,9 @@ class PartialDate:
     day_offset: int | None = None
     week_offset: int | None = None
     month_offset: int | None = None
+    year_offset: int | None = None
     added_days: int = 0
+    target_weekday: int | None = None
     meridiem: Meridiem | None = None
     is_numeric: bool = False
     is_next: bool = False
@@ -119,6 +124,11 @@ class PartialDate:
     def is_weekday_only(self) -> bool:
         other_fields = (self.day, self.week_ordinal, self.day_offset)
         return self.weekday is not None and other_fields == (None, None, None)
+
+    @property
+    def is_same_day(self) -> bool:
+        """Whether this is "today" or "that day"."""
+        return self.day_offset == 0 and not self.added_days
 
     @property
     def is_definite(self) -> bool:

@@ -57,7 +57,8 @@ class ExtractedChange:
 
     `first_date` and `last_date` (inclusive) bound the event's former date when the text gives
     it. A move holds only the stated parts of the new time, and `event_index` is the index in
-    `ExtractionResult.events` of the draft to use when no existing event matches.
+    `ExtractionResult.events` of the draft to use when no existing event matches. A move with
+    `is_ongoing` gives `new_time` to every occurrence from `first_date`, or from now.
     """
 
     kind: ChangeKind
@@ -70,6 +71,7 @@ class ExtractedChange:
     new_duration: timedelta | None = None
     event_index: int | None = None
     uid: str | None = None
+    is_ongoing: bool = False
 
 
 @dataclass(frozen=True)

@@ -3,6 +3,7 @@
 import re
 from collections.abc import Callable
 from functools import lru_cache
+from unicodedata import normalize
 
 from rapidfuzz.distance import OSA
 
@@ -25,16 +26,19 @@ from daycatch.extraction.tokens import CELL_BREAK, LINE_BREAK, Token
 
 MIN_SPELL_CHECKED_LENGTH = 5
 MIN_LENGTH_FOR_TWO_EDITS = 8
+FULL_WIDTH_CODES = range(0xFF01, 0xFF5F)
+# Social media posts use these mathematical letters and digits as bold or italic type.
+STYLED_CODES = range(0x1D400, 0x1D800)
 
 # Each replacement has the length of what it replaces, so offsets stay valid.
 _CHARACTER_REPLACEMENTS = str.maketrans(
     dict.fromkeys("‐‑‒–—―−", "-")
     | dict.fromkeys("‘’‛ʼ`´", "'")
     | dict.fromkeys("“”„", '"')
-    | dict.fromkeys("\u200b\u200c\u200d\u200e\u200f\u2060\ufeff\ufe0f\x00", " ")
+    | dict.fromkeys("\u200b\u200c\u200d\u200e\u200f\u2060\ufeff\ufe0f\u20e3\x00", " ")
     | dict.fromkeys("\u2028\u2029\x0b\x0c\x85", LINE_BREAK)
     | dict.fromkeys("\t│", CELL_BREAK)
-    | {chr(code): chr(code - 0xFEE0) for code in range(0xFF01, 0xFF5F)}
+    | {chr(code): normalize("NFKC", chr(code)) for code in (*FULL_WIDTH_CODES, *STYLED_CODES)}
 )
 
 _MISREAD_DIGITS_PATTERN = re.compile(
@@ -59,9 +63,9 @@ _TOKEN_PATTERN = re.compile(
         | [$£€\#]\d+(?:[.,]\d+)* | \d{1,3}(?:\.\d\d?)?% | \d{1,3}(?:,\d{3}){1,4}\b | \d{5,} )
     | (?P<numeric_date> \d\d?(?P<mark>[/.-])\d\d?(?P=mark)(?:\d{4}|\d\d)(?!\d|:\d|\ ?[ap]m)
         | \d\d?/\d\d?(?!\d|:\d\d) )
-    | (?P<clock> \d\d?[:h;]\d\d(?::\d\d)?(?!\d) )
+    | (?P<clock> (?:\d\d?[:;]|\d\dh|[7-9]h)\d\d(?::\d\d)?(?!\d) )
+    | (?P<decimal> \d\.\d(?!\.?\d) | \d\.[27]5(?=\ ?h(?:ou)?r) )
     | (?P<dotted_clock> \d\d?\.\d\d(?!\.?\d) )
-    | (?P<decimal> \d\.\d(?!\.?\d) )
     | (?P<version> \d+(?:\.\d+)+ )
     | (?P<ordinal> \d+(?:st|nd|rd|th)(?!u|[aeo][a-z]{2}) )
     | (?P<number> \d+ )

@@ -26,3 +26,7 @@ def test_each_listed_date_is_one_event(text, expected):
 )
 def test_time_after_comma_is_not_listed_day(text, expected):
     assert list_schedules(text) == expected
+
+
+def test_denied_weekday_does_not_start_list():
+    assert list_schedules("dentist not friday, saturday 3pm") == ["Mar 6 15:00-16:00"]

@@ -55,3 +55,14 @@ def test_described_date_is_read(phrase, expected):
 )
 def test_month_or_weekday_word_is_not_date(text):
     assert parse_nodes(text, DateList) == []
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected"),
+    [
+        ("March 3 '28", "Mar 3 2028"),
+        ("3 March, ’28", "Mar 3 2028"),
+    ],
+)
+def test_year_after_apostrophe_is_read(phrase, expected):
+    assert list_schedules(f"Dentist {phrase}") == [expected]

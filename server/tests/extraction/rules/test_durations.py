@@ -48,3 +48,17 @@ def test_other_duration_keeps_default_length(phrase):
 )
 def test_age_does_not_start_series(title):
     assert list_schedules(f"{title} Friday 3pm") == ["Mar 5 15:00-16:00"]
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected_end"),
+    [
+        ("1h30", "16:30"),
+        ("for 1.25 hours", "16:15"),
+        ("for ½ hour", "15:30"),
+        ("for 1/2 hour", "15:30"),
+        ("three quarters of an hour", "15:45"),
+    ],
+)
+def test_fraction_of_hour_sets_length(phrase, expected_end):
+    assert list_schedules(f"Dentist Friday 3pm {phrase}") == [f"Mar 5 15:00-{expected_end}"]

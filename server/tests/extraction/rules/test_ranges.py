@@ -46,3 +46,15 @@ def test_date_range_is_one_event(phrase, expected):
 )
 def test_numbered_title_does_not_extend_date(text, expected):
     assert list_schedules(text) == expected
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected"),
+    [
+        ("March 30-2", "Mar 30 - Apr 2"),
+        ("the weekend of April 10", "Apr 10 - Apr 11"),
+        ("weekend of April 9", "Apr 9 - Apr 11"),
+    ],
+)
+def test_range_implies_its_last_date(phrase, expected):
+    assert list_schedules(f"Trip {phrase}") == [expected]

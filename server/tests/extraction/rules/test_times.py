@@ -3,7 +3,7 @@ import pytest
 from daycatch.extraction.nodes import (
     TimeSpan,
 )
-from tests.extraction.helpers import extract_event, parse_nodes
+from tests.extraction.helpers import extract_event, list_schedules, parse_nodes
 
 
 @pytest.mark.parametrize(
@@ -90,3 +90,30 @@ def test_venue_name_is_not_zone(phrase, expected):
 )
 def test_invalid_time_is_not_parsed(text):
     assert parse_nodes(text, TimeSpan) == []
+
+
+@pytest.mark.parametrize(
+    "phrase",
+    [
+        "3 : 30 pm",
+        "3,30pm",
+        "15h30",
+        "𝟑:𝟑𝟎𝐩𝐦",
+        "3️⃣:30pm",
+    ],
+)
+def test_unusual_typing_sets_start(phrase):
+    assert list_schedules(f"Dentist Friday {phrase}") == ["Mar 5 15:30-16:30"]
+
+
+@pytest.mark.parametrize(
+    ("phrase", "expected"),
+    [
+        ("Friday 2pm UTC-5", "Mar 5 13:00-14:00"),
+        ("Friday 2pm GMT+2", "Mar 5 06:00-07:00"),
+        ("Friday 2pm GMT-5pm GMT", "Mar 5 08:00-11:00"),
+        ("2027-03-05T16:00:00Z", "Mar 5 10:00-11:00"),
+    ],
+)
+def test_utc_offset_sets_instant(phrase, expected):
+    assert list_schedules(f"Call {phrase}") == [expected]

@@ -6,9 +6,11 @@ from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.document import TextRange
-from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.cues import EFFECTIVE_WORDS, Cue
 from daycatch.extraction.lexicon.events import GENERIC_EVENT_NOUNS
 from daycatch.extraction.lexicon.grammar import CONJUNCTIONS
+from daycatch.extraction.nodes import DateList, Week
+from daycatch.extraction.tokens import get_preceding, has_word
 
 
 @dataclass(eq=False)
@@ -58,6 +60,17 @@ class Candidate:
         return self.is_deadline or Cue.CLOSURE in self.cues
 
     @property
+    def is_ongoing_move(self) -> bool:
+        """Whether a series gets a new time: "starting Feb 8, swim is at 6 instead of 5:30"."""
+        timing = self.timing
+        if timing.time is None or any([timing.dates, timing.former_dates, timing.repeat]):
+            return False
+        if Cue.ONGOING in self.cues:
+            return True
+        is_move = Cue.MOVE in self.cues or timing.former_time is not None
+        return is_move and any(map(_has_effective_date, self.mentions))
+
+    @property
     def is_aside(self) -> bool:
         """Whether this is a "no class Feb 15" or "RSVP by Friday" among another event's fields."""
         return (self.is_cancelled or self.is_deadline) and not self.first.line.is_paragraph
@@ -95,3 +108,11 @@ class Candidate:
         self.cues |= mention.cues
         self.is_declined = False
         self.names_event = self.names_event or description.names_event
+
+
+def _has_effective_date(mention: Mention) -> bool:
+    return any(
+        has_word(get_preceding(mention.tokens, anchor.token_index, 2), EFFECTIVE_WORDS)
+        for anchor in mention.anchors
+        if isinstance(anchor.node, DateList | Week)
+    )

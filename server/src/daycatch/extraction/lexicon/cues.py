@@ -20,6 +20,7 @@ class Cue(StrEnum):
     # These apply to their whole clause.
     MOVE = auto()
     NOW = auto()
+    ONGOING = auto()
     CHANGE = auto()
     CORRECTION = auto()
     CANCEL = auto()
@@ -79,6 +80,7 @@ CUE_PHRASES = {
         pushing, bumped, changed, changing, changes, switched, switching, shifted, postponed,
         rearranged, rebooked, brought forward, delayed, swapped, put back""",
     Cue.NOW: "now, new date, new time, new day, new start time, new:",
+    Cue.ONGOING: "from now on, going forward, until further notice",
     Cue.CHANGE: """rescheduled, moved, postponed, rearranged, brought forward, pushed back, typo,
         later, earlier""",
     Cue.CORRECTION: """actually, make that, make it, no wait, wait no, i mean, i meant, meant,
@@ -154,3 +156,6 @@ FALSE_CUE_PAIRS = split_pairs(
     cant wait, can't forget, cant forget, can't believe, can't miss, cant miss, end of,
     start of, skip the, lost and, lost property"""
 )
+
+# Before its first date, these make a change permanent: "starting Feb 8".
+EFFECTIVE_WORDS = split_words("starting beginning commencing effective from")

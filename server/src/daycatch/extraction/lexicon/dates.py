@@ -90,6 +90,9 @@ HOLIDAYS = index_phrases(
         Holiday(PartialDate(month=12, day=25)): "christmas day, xmas day",
         Holiday(PartialDate(month=12, day=26)): "boxing day",
         Holiday(PartialDate(month=12, day=31)): "new year's eve, new years eve, nye",
+        Holiday(PartialDate(month=1, weekday=0, week_ordinal=3)): "mlk day",
+        Holiday(PartialDate(month=2, weekday=0, week_ordinal=3)): """presidents day,
+            presidents' day, president's day""",
         Holiday(PartialDate(month=5, weekday=0, week_ordinal=-1)): "memorial day",
         Holiday(PartialDate(month=9, weekday=0, week_ordinal=1)): "labor day",
         Holiday(): """good friday, black friday, easter sunday, easter monday, easter saturday,
@@ -118,3 +121,11 @@ DATE_ABBREVIATIONS = split_words(
     """jan feb mar apr jun jul aug sep sept oct nov dec mon tue tues wed weds thu thur thurs fri
     sat sun"""
 )
+
+# These name a time whose dates depend on the school or the year: "until Easter".
+UNDATED_PERIODS = split_words(
+    """break holiday holidays hols vacation term semester season easter christmas xmas thanksgiving
+    passover ramadan eid diwali hanukkah spring summer fall autumn winter month year"""
+)
+# Before a weekday, these say that some weeks are left out: "most Tuesdays".
+PARTIAL_QUANTIFIERS = split_words("most some select selected certain occasional")

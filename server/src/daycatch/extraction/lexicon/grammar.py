@@ -41,7 +41,7 @@ FILLER_WORDS = split_words(
     correction make anyway otherwise noted unless originally previously said says like either
     repeat repeats repeating recurring except excluding skip onwards abt kindly warmly cordially
     completed am duration length everything ur k np yo gotta much itself invitation
-    following hours busy future thing things chance bunch"""
+    following hours busy future thing things chance bunch sadly unfortunately"""
 )
 
 # Who a message addresses, and where it asks to put the event.

@@ -1,7 +1,12 @@
 """Words for times of day, units, time zones and repetition."""
 
 from daycatch.core.recurrence import Frequency
-from daycatch.extraction.lexicon.entries import index_phrases, split_entries, split_words
+from daycatch.extraction.lexicon.entries import (
+    index_phrases,
+    split_entries,
+    split_pairs,
+    split_words,
+)
 from daycatch.extraction.nodes import ClockTime, DayPart, Duration, Meridiem, Repeat, Unit, Zone
 
 MERIDIEMS = index_phrases({Meridiem.AM: "am, a.m, a. m", Meridiem.PM: "pm, p.m, p. m"})
@@ -36,7 +41,9 @@ UNITS = index_phrases(
 NAMED_DURATIONS = index_phrases(
     {
         Duration(15, Unit.MINUTE): "quarter of an hour, a quarter of an hour",
-        Duration(30, Unit.MINUTE): "half an hour, half hour, a half hour, half-hour, half hr",
+        Duration(30, Unit.MINUTE): """half an hour, half hour, a half hour, half-hour, half hr,
+            ½ hour, ½ an hour, ½ hr""",
+        Duration(45, Unit.MINUTE): "three quarters of an hour, ¾ hour, ¾ hr",
         Duration(90, Unit.MINUTE): "an hour and a half, hour and a half",
         Duration(2, Unit.HOUR): "a couple of hours, a couple hours",
         Duration(2, Unit.WEEK): "a fortnight, fortnight",
@@ -84,7 +91,10 @@ ZONES = index_phrases(
         Zone("Europe/London"): "bst, uk time, london time",
         Zone("Europe/Dublin"): "irish time, dublin time",
         Zone("Europe/Paris"): "cet, cest, central european, paris time, berlin time",
+        Zone("Europe/Athens"): "eet, eest",
+        Zone("Africa/Johannesburg"): "sast",
         Zone("Asia/Kolkata"): "india time",
+        Zone("Asia/Hong_Kong"): "hkt, hong kong time",
         Zone("Asia/Singapore"): "sgt, singapore time",
         Zone("Asia/Tokyo"): "jst, japan time, tokyo time",
         Zone("Australia/Brisbane"): "aest, brisbane time",
@@ -97,6 +107,8 @@ ZONES = index_phrases(
 
 # These zone names also begin the names of venues: "3pm Central Park".
 AMBIGUOUS_ZONES = split_words("eastern central mountain pacific atlantic mt pt ct")
+# Each of these abbreviates several zones: "IST" is used in India, Ireland and Israel.
+UNRESOLVED_ZONES = split_words("ist gst")
 
 # Words that settle am or pm for an hour that states neither.
 MERIDIEM_CONTEXT = index_phrases(
@@ -106,6 +118,7 @@ MERIDIEM_CONTEXT = index_phrases(
             dinner, supper, bedtime, sleepover, fireworks, sunset, drinks, cocktails, stargazing""",
     }
 )
+MORNING_WORD_PAIRS = split_pairs("before school, before work")
 
 # Events that make 7, 8 or 9 o'clock more likely in the evening, without settling it.
 EVENING_EVENTS = split_words(
@@ -113,6 +126,8 @@ EVENING_EVENTS = split_words(
     theater theatre trivia quiz bingo poker pub bar sitter babysitter babysit babysitting banquet
     auction campfire bonfire pta pto agm curtain carols pizza bbq potluck date book"""
 )
+# Events that are as likely at 6 in the morning as at 6 in the evening.
+TRAVEL_EVENTS = split_words("flight flights ferry taxi uber airport")
 
 # A lone number after one of these may answer or correct a time: "make it 5", "how about 10?".
 CORRECTION_ENDINGS = split_words("""it that not mean meant actually or no sorry wait oops whoops""")

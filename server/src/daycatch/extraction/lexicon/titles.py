@@ -49,7 +49,10 @@ STATUS_HEADING_WORDS = split_words(
 
 
 ROSTER_ENDINGS = tuple(
-    split_entries("sign up, sign - up, signup, sign ups, sign - ups, signups, roster, duty")
+    split_entries(
+        """sign up, sign - up, signup, sign ups, sign - ups, signups, roster, duty, volunteers,
+        helpers"""
+    )
 )
 
 # Before a colon, these flag an item without naming it: "New: Math Night".

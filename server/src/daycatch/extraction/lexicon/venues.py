@@ -24,11 +24,12 @@ VENUE_NOUNS = split_words(
     ward nursery daycare quadrangle atrium clubrooms"""
 )
 
+VIDEO_SERVICES = split_words("zoom teams skype webex facetime")
+
 # After "at" or "Where:", these name no physical location.
-NON_VENUES = split_words(
-    """home away h a zoom online virtual teams skype webex facetime phone tbd tba tbc least latest
-    earliest once all lunch recess pickup dismissal noon night risk work end start
-    cost ours mine yours theirs"""
+NON_VENUES = VIDEO_SERVICES | split_words(
+    """home away h a online virtual phone tbd tba tbc least latest earliest once all lunch recess
+    pickup dismissal noon night risk work end start cost ours mine yours theirs"""
 )
 
 # Nouns that end the name of a practice or business, which is where its appointments are.

@@ -1,5 +1,6 @@
 """Reports moves and cancellations, which may concern events that are already on a calendar."""
 
+from dataclasses import replace
 from datetime import date, timedelta
 
 from daycatch.core.limits import MAX_TITLE_LENGTH
@@ -21,8 +22,12 @@ def list_changes(
         is_announced = any(mention.is_cancellation for mention in candidate.mentions)
         is_change = is_announced and "bye" not in candidate.topic
         return _list_cancellations(resolution, today) if is_change else []
+    if event_index is None:
+        return []
+    if candidate.is_ongoing_move:
+        return [_build_ongoing_move(resolution, event_index)]
     is_move = Cue.MOVE in candidate.cues or timing.former_dates or timing.former_time
-    return [_build_move(resolution, event_index)] if is_move and event_index is not None else []
+    return [_build_move(resolution, event_index)] if is_move else []
 
 
 def _list_cancellations(resolution: Resolution, today: date) -> list[ExtractedChange]:
@@ -63,6 +68,13 @@ def _build_move(resolution: Resolution, event_index: int) -> ExtractedChange:
         new_duration=duration,
         event_index=event_index,
     )
+
+
+def _build_ongoing_move(resolution: Resolution, event_index: int) -> ExtractedChange:
+    """The stated date is the one from which the move applies, not a new date."""
+    move = _build_move(resolution, event_index)
+    first_date = move.new_date or move.first_date
+    return replace(move, first_date=first_date, last_date=None, new_date=None, is_ongoing=True)
 
 
 def _resolve_week(resolution: Resolution) -> list[DateRange]:

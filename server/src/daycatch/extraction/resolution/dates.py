@@ -3,14 +3,14 @@
 from dataclasses import replace
 from datetime import date, timedelta
 
-from dateutil.relativedelta import relativedelta, weekday
+from dateutil.relativedelta import relativedelta
 
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.nodes import MAX_DAY_NUMBER, MONTHS_PER_YEAR, PartialDate
 from daycatch.extraction.resolution.date_context import DateContext, ResolvedDate
 from daycatch.extraction.resolution.date_order import build_date
 from daycatch.extraction.resolution.upcoming import SUPPORTED_YEARS
-from daycatch.extraction.resolution.weekdays import resolve_weekday
+from daycatch.extraction.resolution.weekdays import find_nth_weekday, resolve_weekday
 from daycatch.extraction.resolution.years import HALF_YEAR, MAX_ROW_GAP, resolve_year
 
 MAX_MONTH_SEARCH_COUNT = 4
@@ -19,15 +19,19 @@ NEARBY_DAY_OFFSETS = range(-14, 32)
 
 def resolve_date(stated: PartialDate, context: DateContext) -> ResolvedDate | None:
     """Return None for a date that does not exist, such as February 30, or is out of range."""
+    if stated.year_offset and not stated.year:
+        stated = replace(stated, year=context.today.year + stated.year_offset)
     resolved = _resolve_base_date(stated, context)
     if resolved is None or resolved.value.year not in SUPPORTED_YEARS:
         return None
-    if stated.added_days:
-        return ResolvedDate(resolved.value + timedelta(days=stated.added_days))
-    if stated.weekday is None or stated.weekday == resolved.value.weekday():
+    if stated.weekday not in (None, resolved.value.weekday()):
+        nearest_weekday = resolved.value + relativedelta(days=-3, weekday=stated.weekday)
+        resolved = ResolvedDate(resolved.value, Assumption.WEEKDAY_MISMATCH, nearest_weekday)
+    if not stated.added_days:
         return resolved
-    nearest_weekday = resolved.value + relativedelta(days=-3, weekday=stated.weekday)
-    return ResolvedDate(resolved.value, Assumption.WEEKDAY_MISMATCH, nearest_weekday)
+    shift = relativedelta(days=stated.added_days, weekday=stated.target_weekday)
+    alternative = resolved.alternative + shift if resolved.alternative else None
+    return ResolvedDate(resolved.value + shift, resolved.assumption, alternative)
 
 
 def resolve_past_date(stated: PartialDate, context: DateContext) -> date | None:
@@ -54,17 +58,25 @@ def _resolve_base_date(stated: PartialDate, context: DateContext) -> ResolvedDat
             return _resolve_numeric_date(stated, stated.month, stated.day, context)
         return resolve_year(stated, stated.month, stated.day, context)
     if stated.month_offset is not None:
-        return ResolvedDate(
-            context.today + relativedelta(months=stated.month_offset, day=stated.day)
-        )
+        in_month = context.today + relativedelta(months=stated.month_offset, day=stated.day)
+        return ResolvedDate(_apply_week_ordinal(stated, in_month))
     if stated.day:
         return _resolve_day_of_month(stated, stated.day, context)
     if stated.month:
         return _resolve_day_in_month(stated, context)
     if stated.day_offset is not None:
-        base = context.previous_date if stated.is_relative_to_previous else None
-        return ResolvedDate((base or context.today) + timedelta(days=stated.day_offset))
+        return _resolve_day_offset(stated, timedelta(days=stated.day_offset), context)
     return resolve_weekday(stated, stated.weekday or 0, context)
+
+
+def _resolve_day_offset(
+    stated: PartialDate, offset: timedelta, context: DateContext
+) -> ResolvedDate:
+    if not stated.is_relative_to_previous:
+        return ResolvedDate(context.today + offset)
+    if context.previous_date is None:
+        return ResolvedDate(context.today + offset, Assumption.DATE_MISSING)
+    return ResolvedDate(context.previous_date + offset)
 
 
 def _resolve_numeric_date(
@@ -109,11 +121,13 @@ def _resolve_day_of_month(
 
 def _resolve_day_in_month(stated: PartialDate, context: DateContext) -> ResolvedDate:
     """Resolve "the first Monday of March", or "the end of March" when there is no weekday."""
-    offset = relativedelta(month=stated.month, day=MAX_DAY_NUMBER)
-    if stated.weekday is not None and stated.week_ordinal:
-        day = 1 if stated.week_ordinal > 0 else MAX_DAY_NUMBER
-        offset = relativedelta(
-            month=stated.month, day=day, weekday=weekday(stated.weekday, stated.week_ordinal)
-        )
-    readings = (context.today + relativedelta(years=years) + offset for years in (0, 1))
-    return ResolvedDate(next(reading for reading in readings if reading >= context.today))
+    month_end = relativedelta(month=stated.month, day=MAX_DAY_NUMBER)
+    years = [stated.year] if stated.year else [context.today.year, context.today.year + 1]
+    readings = [_apply_week_ordinal(stated, date(year, 1, 1) + month_end) for year in years]
+    return ResolvedDate(readings[0] if readings[0] >= context.today else readings[-1])
+
+
+def _apply_week_ordinal(stated: PartialDate, in_month: date) -> date:
+    if stated.weekday is None or not stated.week_ordinal:
+        return in_month
+    return find_nth_weekday(in_month, stated.weekday, stated.week_ordinal)

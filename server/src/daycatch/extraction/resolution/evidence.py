@@ -5,7 +5,13 @@ from itertools import pairwise
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
 from daycatch.extraction.lexicon.cues import Cue
-from daycatch.extraction.lexicon.times import DAY_PARTS, EVENING_EVENTS, MERIDIEM_CONTEXT
+from daycatch.extraction.lexicon.times import (
+    DAY_PARTS,
+    EVENING_EVENTS,
+    MERIDIEM_CONTEXT,
+    MORNING_WORD_PAIRS,
+    TRAVEL_EVENTS,
+)
 from daycatch.extraction.nodes import Meridiem, Number, TimeSpan
 from daycatch.extraction.resolution.times import MeridiemHints
 from daycatch.extraction.resolution.upcoming import SUPPORTED_YEARS
@@ -24,9 +30,14 @@ def read_meridiem_hints(candidate: Candidate) -> MeridiemHints:
         *(span.first.meridiem for span in spans if span.first.meridiem),
         *(DAY_PARTS[word].meridiem for word in words[1:] if word in DAY_PARTS and word != "eve"),
         *(MERIDIEM_CONTEXT[word] for word in words if word in MERIDIEM_CONTEXT),
+        *(Meridiem.AM for pair in pairwise(words) if pair in MORNING_WORD_PAIRS),
         *_list_replaced_meridiems(candidate),
     ]
-    return MeridiemHints(next(iter(meridiems), None), not EVENING_EVENTS.isdisjoint(words))
+    return MeridiemHints(
+        stated=next(iter(meridiems), None),
+        is_evening_event=not EVENING_EVENTS.isdisjoint(words),
+        is_travel=not TRAVEL_EVENTS.isdisjoint(words),
+    )
 
 
 def is_past_tense(candidate: Candidate) -> bool:

@@ -14,7 +14,7 @@ def normalize_timing(timing: Timing) -> Timing:
     timing = _remove_implied_repeat(_infer_repeat(timing))
     if timing.repeat and len(timing.dates) <= 1:
         return _to_series(timing)
-    return timing._replace(dates=_list_spans(timing), repeat=None)
+    return timing._replace(dates=_list_spans(_apply_month(timing)), repeat=None)
 
 
 def _apply_former_fields(timing: Timing) -> Timing:
@@ -48,6 +48,17 @@ def _move_to_week(spans: tuple[DateSpan, ...], offset: int) -> tuple[DateSpan, .
         else span
         for span in spans
     )
+
+
+def _apply_month(timing: Timing) -> Timing:
+    """Put the day of "in March, on the 20th" in that month."""
+    months = timing.months
+    if months is None or months.first != months.last or not timing.dates:
+        return timing
+    span, *later_spans = timing.dates
+    if span.first.day and not span.first.month:
+        span = replace(span, first=replace(span.first, month=months.first))
+    return timing._replace(dates=(span, *later_spans))
 
 
 def _choose_time(timing: Timing) -> Timing:

@@ -1,7 +1,7 @@
 """Resolves the candidates in reading order, so that each date can follow the one before it."""
 
 from dataclasses import dataclass, replace
-from datetime import UTC, datetime, timedelta
+from datetime import UTC, date, datetime, timedelta
 
 from daycatch.core.schedule import Schedule, Span
 from daycatch.extraction.assembly.candidate import Candidate
@@ -11,6 +11,7 @@ from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.resolution import evidence
 from daycatch.extraction.resolution.date_context import DateContext, ResolvedDate
 from daycatch.extraction.resolution.draft import Draft
+from daycatch.extraction.resolution.midnight import shift_past_midnight
 from daycatch.extraction.resolution.normalization import normalize_timing
 from daycatch.extraction.resolution.readings import (
     DateRange,
@@ -22,7 +23,7 @@ from daycatch.extraction.resolution.readings import (
 from daycatch.extraction.resolution.records import is_record
 from daycatch.extraction.resolution.spans import DAY, DEFAULT_DURATION, Hours
 from daycatch.extraction.resolution.times import resolve_times
-from daycatch.extraction.tokens import has_word
+from daycatch.extraction.tokens import join_words
 
 
 @dataclass(frozen=True)
@@ -62,13 +63,28 @@ def _build_context(
     )
     if previous is None:
         return context
+    has_inherited_dates = candidate.timing.dates is previous.candidate.timing.dates
+    if candidate.timing.dates and has_inherited_dates:
+        return previous.context
     return context._replace(
-        previous_date=previous.ranges[-1].first.value if previous.ranges else None,
+        previous_date=_get_previous_date(candidate, previous),
         heading_years=context.heading_years or previous.context.heading_years,
         is_in_sequence=_is_next_row(candidate, previous)
         or _is_day_of_named_week(candidate, previous),
         follows_range=_follows_range(candidate, previous),
+        follows_date=_follows_date(candidate, previous),
     )
+
+
+def _get_previous_date(candidate: Candidate, previous: Resolution) -> date | None:
+    """Each of several weekdays after a calendar date is compared with that date."""
+    if not previous.ranges:
+        return None
+    start = previous.ranges[-1].first
+    is_guessed = previous.context.follows_date and start.assumption is Assumption.WEEK_GUESSED
+    if is_guessed and candidate.timing.has_only_weekdays:
+        return previous.context.previous_date
+    return start.value
 
 
 def _follows_range(candidate: Candidate, previous: Resolution) -> bool:
@@ -79,10 +95,17 @@ def _follows_range(candidate: Candidate, previous: Resolution) -> bool:
     return is_range or previous.context.follows_range
 
 
+def _follows_date(candidate: Candidate, previous: Resolution) -> bool:
+    is_after_date = previous.timing.has_calendar_date or previous.context.follows_date
+    is_related = is_near(candidate.first, previous.candidate) and not candidate.is_deadline
+    return is_after_date and is_related
+
+
 def _is_day_of_named_week(candidate: Candidate, previous: Resolution) -> bool:
     """Accept "Monday: pajama day" after "Spirit Week is Jan 25-29", and each day after it."""
     is_after_day = previous.context.follows_range and previous.context.is_in_sequence
-    is_after_name = has_word(previous.candidate.first.tokens, {"week"})
+    words = join_words(previous.candidate.first.tokens).split()
+    is_after_name = "week" in words or "weekend" in words
     return (is_after_name or is_after_day) and _follows_range(candidate, previous)
 
 
@@ -100,7 +123,7 @@ def _is_next_row(candidate: Candidate, previous: Resolution) -> bool:
 
 
 def _resolve_candidate(candidate: Candidate, context: DateContext, now: datetime) -> Resolution:
-    timing = normalize_timing(candidate.timing)
+    timing = shift_past_midnight(normalize_timing(candidate.timing), candidate)
     hours = _resolve_hours(candidate, timing, str(now.tzinfo))
     is_sent_today = context.today == now.date()
     has_started = (

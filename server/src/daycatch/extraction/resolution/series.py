@@ -5,13 +5,14 @@ from datetime import date, timedelta
 from heapq import merge
 from itertools import islice
 
-from dateutil.relativedelta import relativedelta, weekday
+from dateutil.relativedelta import relativedelta
 
 from daycatch.core.recurrence import MAX_COUNT, WEEKDAYS, Frequency, Recurrence
 from daycatch.core.schedule import Schedule, build_schedule
-from daycatch.extraction.nodes import MAX_DAY_NUMBER, Duration, Repeat, Unit
+from daycatch.extraction.nodes import Duration, Repeat, Unit
 from daycatch.extraction.resolution.spans import DAY, Hours
 from daycatch.extraction.resolution.upcoming import SUPPORTED_YEARS
+from daycatch.extraction.resolution.weekdays import find_nth_weekday
 
 LAST_SUPPORTED_DATE = date(max(SUPPORTED_YEARS), 12, 31)
 
@@ -53,7 +54,7 @@ def _list_rules(repeat: Repeat, earliest: date) -> list[tuple[date, Recurrence]]
     if repeat.week_ordinals:
         return [
             (
-                _find_nth_weekday(earliest, day, ordinal),
+                _find_next_nth_weekday(earliest, day, ordinal),
                 Recurrence(frequency, interval, week_ordinal=ordinal),
             )
             for ordinal in repeat.week_ordinals
@@ -71,9 +72,9 @@ def _list_rules(repeat: Repeat, earliest: date) -> list[tuple[date, Recurrence]]
     return [(start, Recurrence(frequency, interval)) for start in starts or [earliest]]
 
 
-def _find_nth_weekday(earliest: date, day: int, ordinal: int) -> date:
-    offset = relativedelta(day=1 if ordinal > 0 else MAX_DAY_NUMBER, weekday=weekday(day, ordinal))
-    readings = (earliest + relativedelta(months=months) + offset for months in (0, 1))
+def _find_next_nth_weekday(earliest: date, day: int, ordinal: int) -> date:
+    months = (earliest, earliest + relativedelta(months=1))
+    readings = (find_nth_weekday(in_month, day, ordinal) for in_month in months)
     return next(reading for reading in readings if reading >= earliest)
 
 

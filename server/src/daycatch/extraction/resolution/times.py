@@ -9,6 +9,7 @@ from daycatch.extraction.nodes import ClockTime, Meridiem, TimeSpan, Unit
 MORNING_HOURS = range(7, 12)
 AMBIGUOUS_HOURS = (7, 8)
 EARLIEST_USUAL_HOUR = 5
+LATEST_EVENING_HOUR = 9
 
 
 @dataclass(frozen=True)
@@ -17,6 +18,7 @@ class MeridiemHints:
 
     stated: Meridiem | None = None
     is_evening_event: bool = False
+    is_travel: bool = False
 
 
 @dataclass(frozen=True)
@@ -58,13 +60,20 @@ def _resolve_start(span: TimeSpan, hints: MeridiemHints) -> tuple[time, Assumpti
         return min(_list_readings(start), key=lambda item: count_minutes(item, end_time)), None
     if hints.stated and _fits_hint(start.hour, hints.stated):
         return _to_time(start, hints.stated), None
-    if start.hour not in MORNING_HOURS:
-        return _to_time(start, Meridiem.PM), Assumption.MERIDIEM_BY_HOUR
     is_ambiguous = start.hour in AMBIGUOUS_HOURS and not _crosses_noon(span)
     if is_ambiguous and hints.is_evening_event:
         return _to_time(start, Meridiem.PM), Assumption.MERIDIEM_GUESSED
-    assumption = Assumption.MERIDIEM_GUESSED if is_ambiguous else Assumption.MERIDIEM_BY_HOUR
-    return _to_time(start, Meridiem.AM), assumption
+    meridiem = Meridiem.AM if start.hour in MORNING_HOURS else Meridiem.PM
+    is_guessed = is_ambiguous or _is_other_meridiem_likely(span, hints)
+    assumption = Assumption.MERIDIEM_GUESSED if is_guessed else Assumption.MERIDIEM_BY_HOUR
+    return _to_time(start, meridiem), assumption
+
+
+def _is_other_meridiem_likely(span: TimeSpan, hints: MeridiemHints) -> bool:
+    """Accept "flight at 6" and "concert at 9"."""
+    if hints.is_travel:
+        return EARLIEST_USUAL_HOUR <= span.start.hour < 12
+    return hints.is_evening_event and span.start.hour == LATEST_EVENING_HOUR and not span.end
 
 
 def _fits_hint(hour: int, meridiem: Meridiem) -> bool:

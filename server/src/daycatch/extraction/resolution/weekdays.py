@@ -3,13 +3,14 @@
 from calendar import SATURDAY
 from datetime import date, timedelta
 
-from dateutil.relativedelta import relativedelta
+from dateutil.relativedelta import relativedelta, weekday
 
 from daycatch.extraction.assumptions import Assumption
-from daycatch.extraction.nodes import PartialDate
+from daycatch.extraction.nodes import MAX_DAY_NUMBER, PartialDate
 from daycatch.extraction.resolution.date_context import DateContext, ResolvedDate
 
 WEEK = timedelta(days=7)
+MAX_FOLLOW_UP_GAP = timedelta(days=2)
 
 
 def resolve_weekday(stated: PartialDate, day_index: int, context: DateContext) -> ResolvedDate:
@@ -30,10 +31,23 @@ def resolve_weekday(stated: PartialDate, day_index: int, context: DateContext) -
     if context.is_past_tense:
         return ResolvedDate(in_this_week if in_this_week < today else in_this_week - WEEK)
     upcoming = _resolve_upcoming_weekday(in_this_week, context)
-    if previous and context.follows_range and upcoming.value < previous:
-        in_range = previous + relativedelta(weekday=day_index)
-        return ResolvedDate(upcoming.value, Assumption.WEEK_GUESSED, in_range)
+    if previous is None or upcoming.value >= previous:
+        return upcoming
+    following = previous + relativedelta(weekday=day_index)
+    if context.follows_range:
+        return ResolvedDate(upcoming.value, Assumption.WEEK_GUESSED, following)
+    # "Tournament Friday Feb 5, final Saturday"
+    if context.follows_date and following - previous <= MAX_FOLLOW_UP_GAP:
+        return ResolvedDate(following, Assumption.WEEK_GUESSED, upcoming.value)
+    if context.follows_date and previous - context.today > WEEK:
+        return ResolvedDate(upcoming.value, Assumption.WEEK_GUESSED, following)
     return upcoming
+
+
+def find_nth_weekday(in_month: date, day_index: int, week_ordinal: int) -> date:
+    """Search the month of `in_month`, from its end if `week_ordinal` is negative."""
+    first_day = 1 if week_ordinal > 0 else MAX_DAY_NUMBER
+    return in_month + relativedelta(day=first_day, weekday=weekday(day_index, week_ordinal))
 
 
 def _resolve_upcoming_weekday(in_this_week: date, context: DateContext) -> ResolvedDate:

@@ -54,6 +54,10 @@ def _read_leading_days(
 
 def _read_following_items(tokens: Tokens, index: int, span: DateSpan) -> tuple[int, list[DateSpan]]:
     spans, end = [span], index + 1
+    # "not Friday, Saturday"
+    is_denied = get_word(tokens, index - 1) == "not" and get_word(tokens, end) == ","
+    if is_denied and span.first.day is None:
+        return end, spans
     while True:
         item_index = end
         while (

@@ -60,6 +60,12 @@ def build_date_with_year(date: PartialDate, year: Number) -> PartialDate | None:
     return replace(date, year=year.value)
 
 
+def build_date_with_short_year(date: PartialDate, year: Number) -> PartialDate | None:
+    if len(year.digits) != 2:
+        return None
+    return build_date_with_year(date, Number(parse_year(year.digits)))
+
+
 def _is_written_year(value: int) -> bool:
     """Outside the recent years, four digits are a year only if they are not a time: 1666."""
     hour, minute = divmod(value, 100)
@@ -83,6 +89,9 @@ def is_day_before_month(match: Match) -> bool:
     previous, following = match.get_previous(), match.get_next()
     is_street = following.word in STREET_SUFFIXES and ends_phrase(match.get_next(2))
     if is_street or following.key is Ordinal or following.word in ("be", "have", "not"):
+        return False
+    # "February 15-19 February vacation"
+    if previous.word in RANGE_WORDS and match.get_previous(3).node == match.last.node:
         return False
     if not isinstance(following.node, Number) or following.node.value > MAX_DAY_NUMBER:
         return True
@@ -158,7 +167,10 @@ DATE_RULES = (
 )
 
 
-YEAR_RULES = (Rule((PartialDate, Maybe(","), Number), build_date_with_year, is_year),)
+YEAR_RULES = (
+    Rule((PartialDate, Maybe(","), Number), build_date_with_year, is_year),
+    Rule((PartialDate, Maybe(","), "'", Number), build_date_with_short_year),
+)
 
 COMBINED_DATE_RULES = (
     Rule(

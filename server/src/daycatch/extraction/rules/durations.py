@@ -11,6 +11,7 @@ from daycatch.extraction.nodes import (
     Literal,
     Month,
     Number,
+    PartialDate,
     SessionCount,
     Unit,
 )
@@ -20,8 +21,10 @@ from daycatch.extraction.words import is_topic_word
 
 AMOUNT = match_any(Number, Fraction)
 SESSIONS = match_any("sessions", "classes", "lessons", "practices", "meetings", "visits", "times")
+TIMES = match_any("x", "×")
 MAX_ABBREVIATED_HOURS = 6
 MAX_DURATION_MINUTES = 100 * Unit.YEAR
+MINUTES_BY_FRACTION = {"1/4": 15, "1/2": 30, "3/4": 45}
 
 
 def build_duration(amount: Number | Fraction, unit: Unit) -> Duration | ClockTime | None:
@@ -40,10 +43,20 @@ def build_abbreviated_hours(amount: Number | Fraction) -> Duration | ClockTime |
     return build_duration(amount, Unit.HOUR)
 
 
+def build_fractional_hour(fraction: PartialDate, unit: Unit) -> Duration | None:
+    """The tokenizer reads the "1/2" of "1/2 hour" as a date."""
+    minutes = MINUTES_BY_FRACTION.get(f"{fraction.month}/{fraction.day}")
+    return Duration(minutes, Unit.MINUTE) if minutes and unit is Unit.HOUR else None
+
+
 def build_compound_duration(hours: Duration, minutes: Duration) -> Duration | None:
     if (hours.unit, minutes.unit) != (Unit.HOUR, Unit.MINUTE):
         return None
     return Duration(hours.minutes + minutes.minutes, Unit.MINUTE)
+
+
+def build_session_count(count: Number) -> SessionCount:
+    return SessionCount(count.value)
 
 
 def is_length(match: Match) -> bool:
@@ -73,14 +86,16 @@ DURATION_RULES = (
         lambda match: match.last.word == "nights",
     ),
     Rule((match_any("a", "an"), Unit), lambda unit: Duration(1, unit)),
+    Rule(
+        (PartialDate, Maybe("an"), Unit),
+        build_fractional_hour,
+        lambda match: not match.last.word.endswith("s") and match.get_next().word != "of",
+    ),
     Rule((Number, "m"), partial(build_duration, unit=Unit.MINUTE), is_abbreviated_minutes),
     Rule((AMOUNT, "h"), build_abbreviated_hours, is_suffix_attached),
-    Rule((Number, SESSIONS), lambda count: SessionCount(count.value), is_length),
-    Rule(
-        (match_any("x", "×"), Number),
-        lambda count: SessionCount(count.value),
-        lambda match: match.get_next().key is not Unit,
-    ),
+    Rule((Number, SESSIONS), build_session_count, is_length),
+    Rule((TIMES, Number), build_session_count, lambda match: match.get_next().key is not Unit),
+    Rule((Number, TIMES), build_session_count, lambda match: match.get_next().is_punctuation),
 )
 
 COMPOUND_DURATION_RULES = (

@@ -8,6 +8,7 @@ from daycatch.extraction.rules.date_lists import merge_date_lists
 from daycatch.extraction.rules.days_of_month import DAY_OF_MONTH_RULES, MONTH_ROW_RULES
 from daycatch.extraction.rules.engine import Layer
 from daycatch.extraction.rules.month_ranges import MONTH_RANGE_RULES
+from daycatch.extraction.rules.offsets import OFFSET_RULES
 from daycatch.extraction.rules.ranges import RANGE_RULES
 from daycatch.extraction.rules.recurrences import RECURRENCE_RULES
 from daycatch.extraction.rules.vocabulary import VOCABULARY_RULES
@@ -17,7 +18,7 @@ Layers = tuple[Callable[[Tokens], Tokens], ...]
 
 _VOCABULARY_LAYER = Layer(VOCABULARY_RULES)
 _VALUE_LAYERS: Layers = (
-    Layer(numbers.COMPOUND_NUMBER_RULES),
+    Layer(numbers.COMPOUND_NUMBER_RULES, times.UTC_OFFSET_RULES),
     Layer(numbers.SPELLED_YEAR_RULES, numbers.LITERAL_RULES, times.SPOKEN_TIME_RULES),
     Layer(times.MERIDIEM_RULES, durations.DURATION_RULES, reminders.REMINDER_OFFSET_RULES),
     Layer(
@@ -31,7 +32,7 @@ _VALUE_LAYERS: Layers = (
 _MONTH_ROW_LAYERS: Layers = (Layer(MONTH_ROW_RULES),)
 _PHRASE_LAYERS: Layers = (
     Layer(dates.YEAR_RULES, relative_dates.WEEKDAY_RULES, reminders.REMINDER_RULES),
-    Layer(relative_dates.OFFSET_RULES, dates.COMBINED_DATE_RULES),
+    Layer(OFFSET_RULES, relative_dates.QUALIFIED_DATE_RULES, dates.COMBINED_DATE_RULES),
     # The second pass joins a third description of the day: "tomorrow, Friday, March 5".
     Layer(dates.COMBINED_DATE_RULES),
     Layer(RANGE_RULES),

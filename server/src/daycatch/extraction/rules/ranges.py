@@ -1,5 +1,6 @@
 """Date ranges and time ranges. A lone date or time becomes a span without an end."""
 
+from calendar import SUNDAY
 from dataclasses import replace
 
 from daycatch.extraction.lexicon.dates import DAY_NAMES, MONTHS
@@ -16,13 +17,14 @@ from daycatch.extraction.nodes import (
     is_day_number,
     is_round_minute,
 )
-from daycatch.extraction.rules.dates import DAY, build_date_with_year
+from daycatch.extraction.rules.dates import DAY, build_date_with_year, is_unspaced
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 from daycatch.extraction.rules.times import HOUR, to_clock_time
 
 SERIES_PREFIXES = LIST_WORDS | {"every", "each", "other", "alternate", "on"}
 BETWEEN = match_any("between", "btwn", "btw", "betw", "bet")
 AND = match_any("and", "&", "+")
+MAX_CROSS_MONTH_DAY_COUNT = 10
 
 
 def build_date_range(first: PartialDate, last: PartialDate) -> DateSpan:
@@ -37,6 +39,19 @@ def build_range_to_day(first: PartialDate, day: Number | Ordinal) -> DateSpan | 
     if first.day is None or not first.day < day.value <= MAX_DAY_NUMBER:
         return None
     return DateSpan(first, PartialDate(day=day.value))
+
+
+def build_range_into_next_month(first: PartialDate, day: Number) -> DateSpan | None:
+    """Read "Jan 30-2"."""
+    if first.day is None or not is_day_number(day.value):
+        return None
+    is_short = MAX_DAY_NUMBER - first.day + day.value < MAX_CROSS_MONTH_DAY_COUNT
+    return DateSpan(first, PartialDate(day=day.value)) if is_short else None
+
+
+def build_weekend(date: PartialDate) -> DateSpan | None:
+    """Read "the weekend of Feb 20" as that date to Sunday."""
+    return DateSpan(date, PartialDate(weekday=SUNDAY)) if date.day else None
 
 
 def build_range_to_day_and_year(
@@ -101,9 +116,19 @@ def is_day_first_range(match: Match) -> bool:
 
 RANGE_RULES = (
     Rule((PartialDate,), DateSpan),
+    Rule(
+        (Maybe("the"), "weekend", "of", PartialDate),
+        build_weekend,
+        lambda match: match.get_next().word not in RANGE_WORDS | AND,
+    ),
     Rule((PartialDate, RANGE_WORDS, Maybe("to"), PartialDate), build_date_range, is_date_range),
     Rule((BETWEEN, PartialDate, AND, PartialDate), build_date_range),
     Rule((PartialDate, RANGE_WORDS, Maybe("the"), DAY), build_range_to_day, is_range_to_day),
+    Rule(
+        (PartialDate, "-", Number),
+        build_range_into_next_month,
+        lambda match: is_unspaced(match) and match.get_next().word not in RANGE_WORDS,
+    ),
     Rule((PartialDate, RANGE_WORDS, DAY, Maybe(","), Number), build_range_to_day_and_year),
     Rule((DAY, RANGE_WORDS, PartialDate), build_range_from_day, is_day_first_range),
     Rule((PartialDate, Number, RANGE_WORDS, PartialDate), build_range_from_weekday),

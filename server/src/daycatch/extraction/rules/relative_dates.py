@@ -1,17 +1,17 @@
-"""Dates relative to today: "next Tuesday", "in 3 weeks", "a week from Friday"."""
+"""Dates relative to today: "next Tuesday", "the 5th of next month", "tomorrow evening"."""
 
 from dataclasses import replace
 from functools import partial
 
-from daycatch.extraction.lexicon.times import NON_LENGTH_SUFFIXES
 from daycatch.extraction.nodes import (
+    DAYS_PER_WEEK,
     MAX_DAY_NUMBER,
+    MAX_WEEK_ORDINAL,
     DayName,
     DayPart,
-    Delay,
-    Duration,
     Holiday,
     Meridiem,
+    Ordinal,
     PartialDate,
     Unit,
     Week,
@@ -20,7 +20,6 @@ from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
 
 NEXT = match_any("next", "nxt")
 LAST = match_any("last", "past")
-FROM = match_any("from", "on")
 
 
 def build_weekday(name: DayName) -> PartialDate:
@@ -41,28 +40,25 @@ def build_weekday_in_week(name: DayName, week: Week) -> PartialDate:
     return PartialDate(weekday=name.weekday, week_offset=week.offset)
 
 
-def build_offset_from_now(duration: Duration) -> PartialDate | Delay | None:
-    if duration.unit < Unit.DAY:
-        return Delay(duration.minutes)
-    if duration.unit is Unit.YEAR:
-        return None
-    if duration.unit is Unit.MONTH:
-        return PartialDate(month_offset=round(duration.amount))
-    return PartialDate(day_offset=duration.minutes // Unit.DAY)
-
-
-def build_offset_from_date(duration: Duration, date: PartialDate) -> PartialDate | None:
-    if duration.unit not in (Unit.DAY, Unit.WEEK) or date.day is not None:
-        return None
-    return replace(date, added_days=duration.minutes // Unit.DAY)
-
-
-def build_one_unit_after(unit: Unit, date: PartialDate) -> PartialDate | None:
-    return build_offset_from_date(Duration(1, unit), date)
+def build_weekday_after_next(name: DayName) -> PartialDate:
+    return PartialDate(weekday=name.weekday, added_days=DAYS_PER_WEEK)
 
 
 def build_day_of_next_month(date: PartialDate, unit: Unit) -> PartialDate | None:
-    return replace(date, month_offset=1) if unit is Unit.MONTH and date.day else None
+    is_day_only = date.day and not date.month
+    return replace(date, month_offset=1) if unit is Unit.MONTH and is_day_only else None
+
+
+def build_nth_weekday_of_next_month(
+    ordinal: Ordinal, day: PartialDate, unit: Unit
+) -> PartialDate | None:
+    if unit is Unit.MONTH and day.is_weekday_only and 1 <= ordinal.value <= MAX_WEEK_ORDINAL:
+        return replace(day, month_offset=1, week_ordinal=ordinal.value)
+    return None
+
+
+def build_date_of_next_year(date: PartialDate, unit: Unit) -> PartialDate | None:
+    return replace(date, year_offset=1) if unit is Unit.YEAR and date.month else None
 
 
 def build_end_of_month(unit: Unit) -> PartialDate | None:
@@ -84,28 +80,15 @@ def is_previous_weekday(match: Match) -> bool:
     return not is_monthly and match.get_previous().word not in ("the", "every")
 
 
-def is_offset(match: Match) -> bool:
-    """Tell "2 weeks from Friday" from "for 2 weeks from Friday"."""
-    return match.get_previous().word not in ("for", "every", "x", "twice", "times", "days")
-
-
-def is_week_suffix(match: Match) -> bool:
-    """Accept the British "Tuesday week", but not "Tuesday week 3"."""
-    following = match.get_next()
-    return match.last.word == "week" and following.word != "of" and not following.word.isdigit()
-
-
 def is_contraction(match: Match) -> bool:
     """A leading "Thursdays the book fair" is "Thursday's" without its apostrophe."""
     return match.start == 0 and match.get_next().word == "the"
 
 
-def is_delay(match: Match) -> bool:
-    """Reject "log in 10 minutes early"."""
-    return match.get_next().word not in NON_LENGTH_SUFFIXES
-
-
 def follows_date_preposition(match: Match) -> bool:
+    """Accept "on Halloween" and "the Saturday before Halloween"."""
+    if match.get_previous().word in ("before", "after"):
+        return match.get_previous(2).key is DayName
     return match.get_previous().word in ("on", "until", "by", "through")
 
 
@@ -125,17 +108,26 @@ WEEKDAY_RULES = (
     ),
     Rule(("following", DayName), build_following_weekday),
     Rule((DayName, "after", "next"), partial(build_weekday_in_week, week=Week(2))),
+    Rule(
+        ("not", "this", DayName, Maybe(","), "but", Maybe("the"), "next"),
+        build_weekday_after_next,
+        lambda match: match.get_next().key is not DayName,
+    ),
     Rule((DayName, Maybe("of"), Week), build_weekday_in_week),
     Rule((Holiday,), lambda holiday: holiday.date, follows_date_preposition),
 )
 
-OFFSET_RULES = (
-    Rule(("in", Maybe("about"), Duration, Maybe("time")), build_offset_from_now, is_delay),
-    Rule((Duration, "from", "now"), build_offset_from_now),
-    Rule((Maybe("in"), Duration, FROM, PartialDate), build_offset_from_date, is_offset),
-    Rule((Maybe("the"), Unit, "after", PartialDate), build_one_unit_after),
-    Rule((PartialDate, Unit), lambda date, unit: build_one_unit_after(unit, date), is_week_suffix),
+QUALIFIED_DATE_RULES = (
     Rule((PartialDate, Maybe("of"), NEXT, Unit), build_day_of_next_month),
+    Rule(
+        (NEXT, Unit, Maybe(","), Maybe("on"), PartialDate),
+        lambda unit, date: build_day_of_next_month(date, unit),
+    ),
+    Rule(
+        (Maybe("the"), Ordinal, PartialDate, Maybe("of"), NEXT, Unit),
+        build_nth_weekday_of_next_month,
+    ),
+    Rule((PartialDate, Maybe("of"), NEXT, Unit), build_date_of_next_year),
     Rule(("end", "of", Maybe(match_any("the", "this")), Unit), build_end_of_month),
     Rule((PartialDate, Meridiem), lambda date, meridiem: replace(date, meridiem=meridiem)),
     Rule((PartialDate, DayPart), build_weekly_day_part, is_plural_day_part),

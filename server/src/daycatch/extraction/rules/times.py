@@ -19,6 +19,7 @@ HOUR = match_any(Number, ClockTime)
 PAST = match_any("past", "after")
 TO = match_any("to", "til", "till", "of")
 SPOKEN_MINUTES = (5, 10, 20, 25)
+MAX_UTC_OFFSET_HOURS = 12
 
 
 def to_clock_time(node: Number | ClockTime) -> ClockTime | None:
@@ -83,6 +84,13 @@ def build_zoned_time(node: Number | ClockTime, zone: Zone) -> ClockTime | None:
     return time and replace(time, zone=zone.name)
 
 
+def build_offset_zone(zone: Zone, hours: Number, *, sign: int) -> Zone | None:
+    if zone.name != "UTC" or not 1 <= hours.value <= MAX_UTC_OFFSET_HOURS:
+        return None
+    # IANA's names invert the sign: "Etc/GMT+5" is five hours behind UTC.
+    return Zone(f"Etc/GMT{-sign * hours.value:+d}")
+
+
 def is_suffix_attached(match: Match) -> bool:
     return not match.last.space_count
 
@@ -97,6 +105,16 @@ def is_spaced_time(match: Match) -> bool:
     return has_context and is_not_day_of_month(match) and match.get_next().key is not Unit
 
 
+def is_mistyped_time(match: Match) -> bool:
+    """Accept "3 : 30 pm" and "3,30pm"."""
+    return match.get_next().key is Meridiem and is_not_day_of_month(match)
+
+
+def is_utc_offset(match: Match) -> bool:
+    """Tell "UTC-5" from the range "2pm GMT - 5pm GMT"."""
+    return is_suffix_attached(match) and match.get_next().key is not Meridiem
+
+
 def is_minutes_to_hour(match: Match) -> bool:
     """Tell "at ten to four" (3:50) from "ten to four" (a range)."""
     previous = match.get_previous()
@@ -109,6 +127,7 @@ def is_minutes_to_hour(match: Match) -> bool:
 SPOKEN_TIME_RULES = (
     Rule((Number, Maybe("-"), Number), build_spoken_time, is_not_day_of_month),
     Rule((Number, Number), build_spaced_time, is_spaced_time),
+    Rule((Number, match_any(":", ",", "."), Number), build_spaced_time, is_mistyped_time),
     Rule(
         (Number, match_any("oh", "o"), Number),
         lambda hour, minute: build_time_with_offset(hour, minute.value),
@@ -142,7 +161,13 @@ MERIDIEM_RULES = (
     Rule((HOUR, ClockTime), build_named_twelve, lambda match: match.last.word.isalpha()),
 )
 
+UTC_OFFSET_RULES = (
+    Rule((Zone, "+", Number), partial(build_offset_zone, sign=1), is_utc_offset),
+    Rule((Zone, "-", Number), partial(build_offset_zone, sign=-1), is_utc_offset),
+)
+
 ZONE_RULES = (
+    Rule((ClockTime, "z"), partial(build_zoned_time, zone=Zone("UTC")), is_suffix_attached),
     Rule(
         (HOUR, Zone, Maybe(match_any("standard", "daylight")), Maybe("time")),
         build_zoned_time,

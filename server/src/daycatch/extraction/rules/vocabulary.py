@@ -14,11 +14,17 @@ def is_not_surname(match: Match) -> bool:
     return match.get_previous().word not in SURNAME_PREFIXES
 
 
+def is_remark_on_date(match: Match) -> bool:
+    """Accept "March 9, a Tuesday.", but not "in two weeks on a Tuesday."."""
+    is_remark = match.get_previous().word == "a" and match.get_next().is_punctuation
+    return is_remark and match.get_previous(3).word not in ("week", "weeks", "time")
+
+
 def is_day_name(match: Match) -> bool:
     if not is_not_surname(match):
         return False
     if match.first.word not in dates.AMBIGUOUS_DAY_NAMES:
-        return match.get_previous().word != "a" or not match.get_next().is_punctuation
+        return not is_remark_on_date(match)
     if match.get_previous().word.isdigit() and not match.first.space_count:
         return False
     if match.get_next().word == "on" and is_date_word(match.get_next(2)):

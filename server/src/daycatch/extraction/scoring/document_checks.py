@@ -10,6 +10,7 @@ from daycatch.extraction.lexicon.grammar import FOREIGN_WORDS, FUNCTION_WORDS
 from daycatch.extraction.nodes import Number, Ordinal, TimeSpan
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.resolution.resolver import Resolution
+from daycatch.extraction.scoring.menus import is_menu
 from daycatch.extraction.tokens import has_node
 
 MIN_FOREIGN_WORD_COUNT = 2
@@ -34,6 +35,7 @@ def find_document_assumptions(
         Assumption.NOT_ENGLISH: _is_foreign(assembly.mentions),
         Assumption.UNPARSED_DATE_TEXT: has_invalid_date or has_missed_text,
         Assumption.TIME_POSSIBLY_MISSED: _has_number_after_all_day_event(unused, drafts),
+        Assumption.MENU_ROW: is_menu([draft for item in resolutions for draft in item.drafts]),
         Assumption.UNAPPLIED_CHANGE: bool(changes),
         Assumption.PIECED_FROM_CONVERSATION: _count_dated_messages(used, unused) > 1,
         Assumption.PASSING_MENTION: len(drafts) >= MIN_NEWSLETTER_EVENT_COUNT

@@ -4,16 +4,16 @@ from datetime import date, timedelta
 
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.mentions import Mention
-from daycatch.extraction.assembly.clauses.timing import Timing
 from daycatch.extraction.assembly.details.surroundings import is_roster_heading
 from daycatch.extraction.assumptions import Assumption
 from daycatch.extraction.document import Medium, SourceDocument
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.events import NUMBERED_EVENT_NOUNS
-from daycatch.extraction.nodes import Month, Number, Ordinal, TimeSpan
+from daycatch.extraction.nodes import Literal, Month, Number, Ordinal, TimeSpan
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.result import FALLBACK_TITLE
 from daycatch.extraction.rules.bare_times import build_possible_time
+from daycatch.extraction.scoring.qualifiers import has_unapplied_qualifier
 from daycatch.extraction.tokens import get_token, get_word, has_word
 
 MIN_RECOGNITION_SCORES = {Medium.TEXT: 0.9, Medium.IMAGE: 0.9, Medium.SPEECH: 0.8}
@@ -27,10 +27,10 @@ def find_draft_assumptions(draft: Draft, document: SourceDocument, today: date) 
         Assumption.BARE_NUMBER_AS_TIME: timing.has_bare_time and not timing.has_time_range,
         Assumption.BARE_RANGE_AS_TIME: timing.has_bare_time and timing.has_time_range,
         Assumption.UNUSUAL_TIME: _has_unusual_time(draft),
-        Assumption.TIME_POSSIBLY_MISSED: Cue.SAME_TIME in candidate.cues and not timing.has_time,
-        Assumption.RECURRENCE_UNSUPPORTED: _changes_unstated_series(timing),
-        Assumption.ROSTER_ROW: not candidate.event_nouns
-        and any(map(is_roster_heading, candidate.context)),
+        Assumption.TIME_POSSIBLY_MISSED: _lacks_start_time(candidate),
+        Assumption.RECURRENCE_UNSUPPORTED: candidate.is_ongoing_move,
+        Assumption.ROSTER_ROW: _is_roster_row(candidate),
+        Assumption.UNAPPLIED_QUALIFIER: has_unapplied_qualifier(candidate),
         Assumption.TENTATIVE: not TENTATIVE_CUES.isdisjoint(candidate.cues),
         Assumption.POSSIBLY_PAST: _may_be_past(draft, today),
         Assumption.TITLE_UNCERTAIN: _is_unnamed(candidate),
@@ -46,9 +46,17 @@ def _has_unusual_time(draft: Draft) -> bool:
     return is_unusual and not span.all_day
 
 
-def _changes_unstated_series(timing: Timing) -> bool:
-    """Accept "starting Feb 8, at 6 instead of 5:30", whose draft holds only the first date."""
-    return bool(timing.first_date and timing.former_time and not timing.repeat)
+def _lacks_start_time(candidate: Candidate) -> bool:
+    """Accept "Friday until 5", and a "same time" that refers to no time in the text."""
+    timing = candidate.timing
+    if timing.time or timing.secondary_time or timing.delay:
+        return False
+    has_only_end = timing.end_time is not None and timing.end_time.end is None
+    return has_only_end or Cue.SAME_TIME in candidate.cues
+
+
+def _is_roster_row(candidate: Candidate) -> bool:
+    return not candidate.event_nouns and any(map(is_roster_heading, candidate.context))
 
 
 def _may_be_past(draft: Draft, today: date) -> bool:
@@ -84,6 +92,9 @@ def _has_unparsed_number(mention: Mention) -> bool:
             return True
         if get_token(tokens, index - 1).key in (Ordinal, Month):
             return True
+    # "25:00"
+    if any(token.key is Literal and ":" in token.word for token in tokens):
+        return True
     if any(
         token.key is TimeSpan and index not in mention.anchor_indexes
         for index, token in enumerate(tokens)

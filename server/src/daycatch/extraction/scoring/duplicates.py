@@ -6,6 +6,7 @@ from datetime import date
 
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.lexicon.cues import Cue
+from daycatch.extraction.lexicon.grammar import LIST_WORDS
 from daycatch.extraction.lexicon.labels import Label
 from daycatch.extraction.resolution.draft import Draft
 from daycatch.extraction.result import MAX_EVENT_COUNT
@@ -67,6 +68,10 @@ def _is_same_event(earlier: Candidate, later: Candidate, *, is_timed: bool) -> b
     """Rows must agree on every word, so "Mia swim" and "Theo swim" stay two events."""
     if earlier.is_deadline != later.is_deadline and earlier.topic != later.topic:
         return False
+    # The "and 2pm" of "games at 8am and 2pm" adds a time, and does not restate an all-day event.
+    is_listed_time = later.timing.has_time and later.first.tokens[0].word in LIST_WORDS
+    if is_listed_time and not (is_timed or later.topic):
+        return earlier.title == later.title
     topics = [earlier.topic, later.topic]
     if not (is_timed and any(topics)):
         topics = [_get_topic_with_heading(earlier), _get_topic_with_heading(later)]

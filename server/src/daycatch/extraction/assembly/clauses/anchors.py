@@ -48,6 +48,7 @@ _ROLES_BY_KEY: dict[object, dict[Cue, Role]] = {
     },
     Repeat: {Cue.FORMER: Role.FORMER, Cue.EXCEPT: Role.EXCLUDED, Cue.NOT: Role.EXCLUDED},
     Week: {Cue.EXCEPT: Role.EXCLUDED, Cue.NOT: Role.EXCLUDED},
+    MonthRange: {Cue.EXCEPT: Role.EXCLUDED, Cue.NOT: Role.EXCLUDED},
 }
 
 

@@ -4,7 +4,7 @@ from collections.abc import Iterator
 from itertools import pairwise
 
 from daycatch.extraction.assembly.clauses.conflicts import get_slot, list_anchors_from_conflict
-from daycatch.extraction.assembly.clauses.cues import CueMatch
+from daycatch.extraction.assembly.clauses.cues import CueMatch, introduces_exception
 from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.lexicon.cues import Cue
 from daycatch.extraction.lexicon.grammar import ARRIVAL_WORDS
@@ -57,7 +57,7 @@ def _is_hard_separator(tokens: Tokens, index: int) -> bool:
     if word == "and" and tokens[index - 1].word == ",":
         return is_sentence(tokens[index + 1 : index + 4])
     is_proposal = (word, get_word(tokens, index + 1)) in PROPOSAL_OPENINGS
-    return word in HARD_SEPARATORS or is_proposal
+    return is_proposal or (word in HARD_SEPARATORS and not introduces_exception(tokens, index))
 
 
 def _choose_gap(tokens: Tokens, anchors: list[Anchor], *, is_title_first: bool) -> range:

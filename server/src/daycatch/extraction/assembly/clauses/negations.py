@@ -2,7 +2,14 @@
 
 from daycatch.extraction.lexicon.cues import CLOSED_NOUNS, NON_CANCELLING_WORDS
 from daycatch.extraction.nodes import DateList, Repeat, TimeSpan, Week
-from daycatch.extraction.tokens import Tokens, get_token, get_word, has_word
+from daycatch.extraction.tokens import (
+    Tokens,
+    get_preceding,
+    get_token,
+    get_word,
+    has_node,
+    has_word,
+)
 from daycatch.extraction.words import find_event_nouns, is_topic_word
 
 MAX_NAME_TOKEN_COUNT = 4
@@ -13,6 +20,8 @@ ANNOUNCING_PREFIXES = frozenset({"", "so", "is", "be", "there's", ":", "-"})
 def find_negated_name_end(tokens: Tokens, index: int) -> int | None:
     """Return the end of the event's name after the negating word at `index`, if there is one."""
     if tokens[index].word.startswith("skip") and index > 1:
+        return None
+    if _is_consequence(tokens, index):
         return None
     start = end = index + 1
     while end < start + MAX_NAME_TOKEN_COUNT and _is_name_part(tokens, end):
@@ -26,6 +35,13 @@ def find_negated_name_end(tokens: Tokens, index: int) -> int | None:
     if nouns := find_event_nouns(tokens[start:end]):
         return start + max(nouns) + 1
     return end if _is_dated_announcement(tokens, index, end) else None
+
+
+def _is_consequence(tokens: Tokens, index: int) -> bool:
+    """Accept the second half of a rule such as "no hat, no play" or "no helmet, no skating"."""
+    condition = [token for token in get_preceding(tokens, index, 3) if token.word != ","][-2:]
+    is_undated = not has_node(tokens[index : index + MAX_NAME_TOKEN_COUNT + 2], DateList, Week)
+    return get_word(condition, 0) == "no" and is_undated and not find_event_nouns(condition)
 
 
 def _is_dated_announcement(tokens: Tokens, index: int, name_end: int) -> bool:

@@ -66,9 +66,7 @@ class Timing(NamedTuple):
     @property
     def is_on_previous_date(self) -> bool:
         """Whether the date is "that day"."""
-        return any(
-            date.is_relative_to_previous and date.day_offset == 0 for date in self.list_dates()
-        )
+        return any(date.is_relative_to_previous and date.is_same_day for date in self.list_dates())
 
     @property
     def has_time(self) -> bool:

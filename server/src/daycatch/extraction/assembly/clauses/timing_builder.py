@@ -65,7 +65,7 @@ def _read_fields(anchor: Anchor) -> dict[str, Any]:
             return _read_date_fields(anchor, spans)
         case TimeSpan():
             return {_TIME_FIELDS[anchor.role]: anchor.node}
-        case Repeat(weekdays=weekdays) if anchor.role is Role.EXCLUDED:
+        case Repeat(weekdays=weekdays, week_ordinals=()) if anchor.role is Role.EXCLUDED:
             return {"excluded_dates": tuple(DateSpan(PartialDate(weekday=day)) for day in weekdays)}
         case Repeat() if anchor.role is Role.MAIN:
             return {"repeat": anchor.node}
@@ -73,6 +73,9 @@ def _read_fields(anchor: Anchor) -> dict[str, Any]:
             return {"excluded_dates": (to_week_span(PartialDate(weekday=0, week_offset=offset)),)}
         case Week():
             return {"week": anchor.node}
+        case MonthRange(first, last) if anchor.role is Role.EXCLUDED:
+            span = DateSpan(PartialDate(month=first, day=1), PartialDate(month=last or first))
+            return {"excluded_dates": (span,)}
         case MonthRange():
             return {"months": anchor.node}
         case Duration(unit=unit):

@@ -16,6 +16,7 @@ from daycatch.extraction.lexicon.titles import (
     TASK_VERBS,
 )
 from daycatch.extraction.lexicon.venues import OWN_VENUES
+from daycatch.extraction.nodes import Holiday
 from daycatch.extraction.tokens import Tokens, has_word, list_words
 
 MAX_QUALIFIER_WORD_COUNT = 6
@@ -30,8 +31,10 @@ def qualify_titles(blocks: list[Surroundings], headings: list[Mention]) -> None:
             candidate.title = _format_cancelled(candidate.title)
         elif candidate.is_deadline:
             candidate.title = _format_deadline(candidate.title, previous)
+            subjects.add_sender_to_count(candidate)
         elif Cue.CLOSURE in candidate.cues:
             candidate.title = _format_closure(candidate)
+            _add_holiday(candidate)
         elif previous and previous.is_cancelled and _is_replacement(candidate):
             candidate.title = previous.title
         else:
@@ -43,6 +46,7 @@ def qualify_titles(blocks: list[Surroundings], headings: list[Mention]) -> None:
             subjects.add_birthday_child(block)
             _add_milestone_verb(candidate)
             _add_meeting_noun(candidate)
+            subjects.add_attendee(candidate)
         previous = candidate
 
 
@@ -69,6 +73,8 @@ def _format_closure(candidate: Candidate) -> str:
         return capitalize_first(closure + title[len("closed") :])
     if closure in title.lower() or "clos" in title.lower():
         return title
+    if title.lower() in closure:
+        return capitalize_first(closure)
     is_proper_name = title.istitle() and " " in title
     has_reason = is_proper_name or candidate.event_nouns - {"closed", "noschool", "class"}
     is_short = len(title.split()) <= MAX_QUALIFIER_WORD_COUNT
@@ -83,6 +89,13 @@ def _read_closure(tokens: Tokens) -> str:
         venues = [token.word for token in tokens[: words.index("closed")] if is_venue_noun(token)]
         return " ".join([*venues[-1:], "closed"])
     return "closing early" if "early" in words else "no school"
+
+
+def _add_holiday(candidate: Candidate) -> None:
+    """Keep the reason of "Labor Day, schools closed"."""
+    holiday = next((token.text for token in candidate.first.tokens if token.key is Holiday), None)
+    if holiday and holiday.lower() not in candidate.title.lower() and "(" not in candidate.title:
+        candidate.title = f"{candidate.title} ({holiday})"
 
 
 def _is_replacement(candidate: Candidate) -> bool:

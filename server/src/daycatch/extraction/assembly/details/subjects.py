@@ -13,18 +13,19 @@ from daycatch.extraction.assembly.details.title_format import (
     format_title,
 )
 from daycatch.extraction.assembly.metadata.timestamps import read_prefix
-from daycatch.extraction.assembly.wording.venues import is_venue_name
+from daycatch.extraction.assembly.wording.venues import is_venue_name, is_venue_noun
 from daycatch.extraction.lexicon.events import (
     ACTIVITY_NOUNS,
     GENERIC_EVENT_NOUNS,
     MATCH_NOUNS,
     VERSUS_WORDS,
 )
-from daycatch.extraction.lexicon.grammar import HONORIFICS
+from daycatch.extraction.lexicon.grammar import GREETINGS, HONORIFICS
 from daycatch.extraction.lexicon.labels import Label
+from daycatch.extraction.lexicon.menus import MENU_WORDS
 from daycatch.extraction.lexicon.titles import SCHEDULE_NOUNS
-from daycatch.extraction.lexicon.venues import PRACTICE_NOUNS
-from daycatch.extraction.tokens import Tokens, has_word, join_text, list_words
+from daycatch.extraction.lexicon.venues import NON_VENUES, PRACTICE_NOUNS
+from daycatch.extraction.tokens import Tokens, get_token, has_word, join_text, list_words
 from daycatch.extraction.words import is_topic_word, to_singular
 
 MAX_QUALIFIED_WORD_COUNT = 8
@@ -57,7 +58,7 @@ def add_subject(block: Surroundings, headings: list[Mention], *, is_in_list: boo
         candidate.title = capitalize_first(candidate.title)
     elif nouns <= GENERIC_EVENT_NOUNS:
         senders = [item for item in block.above if item.line.label is Label.SENDER]
-        names = [read_prefix(candidate.first.line.tokens), *_list_names(nearby + senders)]
+        names = [_read_sender(candidate), *_list_names(nearby + senders)]
         if not _prefix_title(candidate, names) and candidate.location:
             candidate.title = f"{candidate.title} at {candidate.location}"
     elif is_row and candidate.names_event and not candidate.event_nouns:
@@ -78,13 +79,30 @@ def add_person(candidate: Candidate) -> None:
             candidate.title = f"{candidate.title} with {name}"
 
 
+def add_attendee(candidate: Candidate) -> None:
+    """Keep the child of "Conference 4:20 room 12 (Leo)"."""
+    tokens = candidate.last.tokens
+    opening, name, closing = (get_token(tokens, len(tokens) - offset) for offset in (3, 2, 1))
+    if (opening.word, closing.word) != ("(", ")") or name.node or not is_topic_word(name):
+        return
+    is_venue = name.word in NON_VENUES or is_venue_noun(name)
+    if name.is_capitalized and not is_venue and name.word not in candidate.title.lower():
+        candidate.title = f"{candidate.title} ({name.text})"
+
+
 def add_practice(candidate: Candidate) -> None:
     """Keep the sender of "Riverside Pediatrics: Ava has an appointment"."""
-    sender = read_prefix(candidate.first.line.tokens)
+    sender = _read_sender(candidate)
     is_practice = len(sender) > 1 and sender[-1].word in PRACTICE_NOUNS
     title = candidate.title.lower()
     if is_practice and title.endswith("appointment") and sender[-1].word not in title:
         candidate.title = f"{candidate.title} at {format_title(sender)}"
+
+
+def add_sender_to_count(candidate: Candidate) -> None:
+    """Keep the sender of "Library: 3 items are due"."""
+    if candidate.title.split()[0].isdigit() and (sender := _read_sender(candidate)):
+        candidate.title = f"{format_title(sender)}: {candidate.title}"
 
 
 def add_birthday_child(block: Surroundings) -> None:
@@ -98,6 +116,12 @@ def add_birthday_child(block: Surroundings) -> None:
         candidate.title = candidate.title if candidate.event_nouns else f"{name}’s birthday party"
     elif name.lower() not in title and len(title.split()) <= MAX_PARTY_TITLE_WORD_COUNT:
         candidate.title = f"{name}’s {title}"
+
+
+def _read_sender(candidate: Candidate) -> Tokens:
+    """Return the words before the line's colon, unless they are a greeting: "Hi! Quick recap:"."""
+    prefix = read_prefix(candidate.first.line.tokens)
+    return () if has_word(prefix, GREETINGS) else prefix
 
 
 def _find_birthday_child(tokens: Tokens) -> str | None:
@@ -117,7 +141,8 @@ def _is_list_heading(mention: Mention) -> bool:
     """Whether `mention` says what every row is: "Snack schedule", "Games:"."""
     words = list_words(mention.tokens)
     has_plural = any(word in SCHEDULE_NOUNS or to_singular(word) != word for word in words)
-    return is_roster_heading(mention) or (has_plural and bool(mention.description.specific_nouns))
+    is_list = is_roster_heading(mention) or has_word(mention.tokens, MENU_WORDS)
+    return is_list or (has_plural and bool(mention.description.specific_nouns))
 
 
 def _list_names(headings: list[Mention]) -> list[Tokens]:

@@ -36,7 +36,7 @@ def is_incidental_text(candidate: Candidate) -> bool:
         return not timing.has_time and not mention.is_prose
     if not timing.list_dates():
         return mention.is_prose or not timing.delay
-    is_today = timing.list_dates()[0].day_offset == 0 and not timing.has_time
+    is_today = timing.list_dates()[0].is_same_day and not timing.has_time
     return (
         is_today and mention.tokens[-1].word in (".", "!") and not candidate.is_deadline_or_closure
     )

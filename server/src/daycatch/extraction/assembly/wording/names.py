@@ -56,6 +56,9 @@ def trim_name(phrase: Phrase) -> Phrase | None:
     if not kept_indexes:
         return None
     end = kept_indexes[-1] + 1
+    # After an article, a filler word is a noun: "write a note".
+    if end == len(tokens) - 2 and tokens[end].word in ("a", "an"):
+        end = len(tokens)
     name = phrase.get_slice(kept_indexes[0], end - _count_final_verb_tokens(tokens[:end]))
     if not nouns and join_words(name.tokens) in NON_VENUES:
         return None
