@@ -6,22 +6,19 @@ import {
   expect,
   fakes,
   formatDate,
+  getButton,
+  getCard,
   getDate,
+  getHeading,
   getNextWeekday,
+  listEventTitles,
   openApp,
+  setPickerValue,
   test,
   type NewFakeEvent,
 } from "./support";
 import { buildScheduleText, waitForOnlyCapture } from "./support/capture-steps";
-import {
-  getButton,
-  getCard,
-  getHeading,
-  listEventTitles,
-  reviewText,
-  setPickerValue,
-  typeCapture,
-} from "./support/review";
+import { reviewText, typeCapture } from "./support/review";
 
 const friday = getNextWeekday("Friday");
 const dentistNote = `Dentist ${formatDate(friday)} at 3:30pm`;

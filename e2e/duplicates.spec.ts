@@ -2,21 +2,18 @@ import {
   addEventsFromText,
   buildGoogleAccount,
   captureText,
+  createCouple,
   createParent,
   expect,
   formatDate,
-  getDate,
-  test,
-} from "./support";
-import {
-  createCouple,
   getButton,
   getCard,
+  getDate,
   getHeading,
   listEventTitles,
-  openReview,
-  reviewText,
-} from "./support/review";
+  test,
+} from "./support";
+import { openReview, reviewText } from "./support/review";
 
 const concertNote = `Spring concert ${formatDate(getDate(8))} at 6pm`;
 const newsletter = [`Book fair ${formatDate(getDate(5))} at 9am`, concertNote].join("\n");

@@ -2,15 +2,18 @@ import type { Page } from "@playwright/test";
 
 import {
   addEventsFromText,
+  createCouple,
   expect,
   fakes,
   formatDate,
+  getButton,
   getDate,
+  listEventTitles,
   openApp,
+  setPickerValue,
   test,
   type Parent,
 } from "./support";
-import { createCouple, getButton, listEventTitles, setPickerValue } from "./support/review";
 import { getDayGroup, getEventRow, refreshCalendars } from "./support/upcoming";
 
 type Couple = Awaited<ReturnType<typeof createCouple>>;

@@ -1,7 +1,16 @@
 import type { Page } from "@playwright/test";
 
-import { captureText, createParent, expect, openApp, test } from "./support";
-import { getButton, getCard, getHeading, reviewText } from "./support/review";
+import {
+  captureText,
+  createParent,
+  expect,
+  getButton,
+  getCard,
+  getHeading,
+  openApp,
+  test,
+} from "./support";
+import { reviewText } from "./support/review";
 
 function tapNotification(page: Page, data: Record<string, string>): Promise<void> {
   return page.evaluate((tapData) => window.daycatchPreview.tapNotification(tapData), data);

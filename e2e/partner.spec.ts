@@ -2,11 +2,16 @@ import {
   addEventsFromText,
   approveConsent,
   buildGoogleAccount,
+  createCouple,
   createParent,
   expect,
   fakes,
+  formatDate,
+  getButton,
+  getHeading,
   getNextWeekday,
   linkPartners,
+  listEventTitles,
   openApp,
   test,
 } from "./support";
@@ -17,13 +22,7 @@ import {
   getPartnerLink,
   readInviteCode,
 } from "./support/partner";
-import {
-  createCouple,
-  getButton,
-  getHeading,
-  listEventTitles,
-  typeCapture,
-} from "./support/review";
+import { typeCapture } from "./support/review";
 
 const path = "/partner";
 
@@ -31,7 +30,7 @@ function createUnlinkedParents() {
   return Promise.all([createParent(), createParent({ name: "Sam Whitlock" })]);
 }
 
-test("an entered code links both phones, and a new event reaches the partner", async ({
+test("acceptance check 6: an entered code links both phones, and a new event reaches the partner", async ({
   page,
   secondPage,
 }) => {
@@ -45,7 +44,7 @@ test("an entered code links both phones, and a new event reaches the partner", a
   await expect(getHeading(page, "Linked with Sam Whitlock")).toBeVisible();
 
   await getButton(page, "Back").click();
-  await typeCapture(page, "Dentist Friday 3pm");
+  await typeCapture(page, `Dentist ${formatDate(getNextWeekday("Friday"))} at 3pm`);
   await getButton(page, "Add 1 event").click();
 
   await expect
@@ -55,7 +54,7 @@ test("an entered code links both phones, and a new event reaches the partner", a
   await expect(getButton(secondPage, /Dentist/)).toContainText("From Dana");
 });
 
-test("an expired code is refused and links nobody", async ({ page }) => {
+test("acceptance check 7: an expired code is refused and links nobody", async ({ page }) => {
   const [dana, sam] = await createUnlinkedParents();
   const inviteCode = await createInviteCode(dana);
   await fakes.expireInvite(inviteCode);

@@ -5,11 +5,14 @@ import {
   expect,
   fakes,
   formatDate,
+  getButton,
+  getCard,
+  getHeading,
   getNextWeekday,
   test,
   type Parent,
 } from "./support";
-import { getButton, getCard, getHeading, openReview, reviewText } from "./support/review";
+import { openReview, reviewText } from "./support/review";
 
 const tuesday = getNextWeekday("Tuesday", 1);
 const followingTuesday = getNextWeekday("Tuesday", 2);

@@ -4,12 +4,15 @@ import {
   buildWorkAccount,
   createParent,
   expect,
+  getButton,
+  getCard,
   getDate,
+  getHeading,
   openApp,
+  setPickerValue,
   test,
 } from "./support";
 import { waitForOnlyCapture } from "./support/capture-steps";
-import { getButton, getCard, getHeading, setPickerValue } from "./support/review";
 import { saveSwimTerm } from "./support/routines";
 
 test("acceptance check 9: after-school pickup becomes a weekly draft on weekdays", async ({

@@ -4,14 +4,17 @@ import {
   addEventsFromText,
   api,
   approveConsent,
+  createCouple,
   createParent,
   expect,
+  getButton,
+  getHeading,
+  listEventTitles,
   openApp,
   test,
   type Parent,
 } from "./support";
 import { getPartnerLink } from "./support/partner";
-import { createCouple, getButton, getHeading, listEventTitles } from "./support/review";
 import { openSettingsWithUnsentCapture } from "./support/settings";
 
 const path = "/settings";

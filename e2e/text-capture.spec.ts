@@ -3,23 +3,20 @@ import {
   expect,
   fakes,
   formatDate,
+  getButton,
+  getCard,
   getDate,
+  getHeading,
   getNextWeekday,
+  listEventTitles,
   openApp,
+  setDeviceTime,
+  setPickerValue,
   test,
 } from "./support";
 import { buildScheduleText } from "./support/capture-steps";
 import { getExampleDate } from "./support/example-agenda";
-import {
-  getButton,
-  getCard,
-  getHeading,
-  listEventTitles,
-  reviewText,
-  setPickerValue,
-  typeCapture,
-} from "./support/review";
-import { setDeviceTime } from "./support/upcoming";
+import { reviewText, typeCapture } from "./support/review";
 
 const friday = getNextWeekday("Friday");
 const dentistNote = `Dentist ${formatDate(friday)} at 3pm`;

@@ -1,21 +1,18 @@
 import {
   addEventsFromText,
   captureText,
+  createCouple,
   createParent,
   expect,
   formatDate,
-  getDate,
-  test,
-} from "./support";
-import {
-  createCouple,
   getButton,
   getCard,
+  getDate,
   getHeading,
   listEventTitles,
-  openReview,
-  reviewText,
-} from "./support/review";
+  test,
+} from "./support";
+import { openReview, reviewText } from "./support/review";
 
 const dentistNote = `Dentist ${formatDate(getDate(4))} at 3pm`;
 

@@ -5,24 +5,21 @@ import {
   addEventsFromText,
   buildGoogleAccount,
   buildWorkAccount,
+  createCouple,
   createParent,
   expect,
   fakes,
   formatDate,
+  getButton,
   getDate,
+  getHeading,
   getStackUrl,
   openApp,
+  setDeviceTime,
   test,
   type NewFakeEvent,
 } from "./support";
-import { createCouple, getButton, getHeading } from "./support/review";
-import {
-  getDayCell,
-  getDayGroup,
-  getEventRow,
-  refreshCalendars,
-  setDeviceTime,
-} from "./support/upcoming";
+import { getDayCell, getDayGroup, getEventRow, refreshCalendars } from "./support/upcoming";
 
 const DAILY_EVENTS = ["08", "12", "18"].map((hour) => ({
   title: "Walk the dog",

@@ -7,14 +7,20 @@ import {
   captureText,
   createParent,
   expect,
+  formatDate,
+  getButton,
+  getCard,
+  getHeading,
   getNextWeekday,
   openApp,
   test,
   type Parent,
 } from "./support";
-import { getButton, getCard, getHeading, openReview, reviewText } from "./support/review";
+import { openReview, reviewText } from "./support/review";
 
 const DETAILS = { location: "Elm Street Clinic", notes: "Bring the insurance card" };
+const friday = getNextWeekday("Friday");
+const dentistNote = `Dentist ${formatDate(friday)} at 3pm`;
 
 function createEmployee(): Promise<Parent> {
   return createParent({
@@ -28,7 +34,7 @@ async function waitForSettings({ client }: Parent, expected: api.UserChanges): P
 }
 
 async function addDetailedEvent(page: Page, parent: Parent): Promise<void> {
-  const capture = await captureText(parent, "Dentist Friday 3pm");
+  const capture = await captureText(parent, dentistNote);
   const path = { draft_id: String(capture.drafts[0]?.id) };
   await api.updateDraft({ client: parent.client, path, body: DETAILS });
   await openReview(page, parent, capture);
@@ -36,10 +42,9 @@ async function addDetailedEvent(page: Page, parent: Parent): Promise<void> {
   await expect.poll(() => parent.listProviderEvents("Family")).toMatchObject([DETAILS]);
 }
 
-test("a generic block has the chosen title, the same time, and no location or notes", async ({
+test("acceptance check 5: a generic block has the chosen title, the same time, and no location or notes", async ({
   page,
 }) => {
-  const friday = getNextWeekday("Friday");
   const dana = await createEmployee();
   await openApp(page, dana, { path: "/settings" });
   await page.getByRole("textbox", { name: "Show as" }).fill("Out");
@@ -88,7 +93,7 @@ test("a full block has the real title, location and notes", async ({ page }) => 
 
 test("an event with Block at work off gets no block", async ({ page }) => {
   const dana = await createEmployee();
-  await reviewText(page, dana, "Dentist Friday 3pm\nHaircut Friday 5pm");
+  await reviewText(page, dana, `${dentistNote}\nHaircut ${formatDate(friday)} at 5pm`);
 
   await getCard(page, "Dentist").getByRole("switch", { name: "Block at work" }).click();
   await getButton(page, "Add 2 events").click();
@@ -96,5 +101,5 @@ test("an event with Block at work off gets no block", async ({ page }) => {
   await expect(getHeading(page, /2 events added/)).toBeVisible();
   await expect
     .poll(() => dana.listProviderEvents("Work"))
-    .toMatchObject([{ start: `${getNextWeekday("Friday")}T17:00` }]);
+    .toMatchObject([{ start: `${friday}T17:00` }]);
 });

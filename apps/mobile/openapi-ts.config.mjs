@@ -1,6 +1,7 @@
 export default {
   input: "../../server/openapi.json",
-  output: "src/api/generated",
+  // Recreating the directory would hide its files from a running Metro.
+  output: { path: "src/api/generated", clean: false },
   plugins: [
     { name: "@hey-api/client-fetch", throwOnError: true },
     "@hey-api/typescript",

@@ -4,6 +4,8 @@ import {
   buildGoogleAccount,
   createParent,
   fakes,
+  getButton,
+  getHeading,
   getStackUrl,
   linkPartners,
   openApp,
@@ -14,7 +16,6 @@ import {
 } from "../support";
 import { buildExampleAccounts } from "../support/example-accounts";
 import { createInviteCode, enterInviteCode, readInviteCode } from "../support/partner";
-import { getButton, getHeading } from "../support/review";
 
 const path = "/partner";
 

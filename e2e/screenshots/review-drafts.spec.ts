@@ -5,11 +5,15 @@ import {
   api,
   captureFile,
   captureText,
+  createCouple,
   createParent,
   expect,
   fakes,
   formatDate,
+  getButton,
+  getCard,
   getDate,
+  getHeading,
   getNextWeekday,
   openApp,
   saveScreenshot,
@@ -17,14 +21,7 @@ import {
   test,
 } from "../support";
 import { VOICE_NOTE_PATH } from "../support/capture-steps";
-import {
-  createCouple,
-  getButton,
-  getCard,
-  getHeading,
-  openReview,
-  reviewText,
-} from "../support/review";
+import { openReview, reviewText } from "../support/review";
 
 const friday = getNextWeekday("Friday");
 const budgetReview = {

@@ -1,14 +1,17 @@
 import {
+  createCouple,
   expect,
   formatDate,
+  getButton,
   getDate,
   getNextWeekday,
   PHONE_VIEWPORT,
   saveScreenshot,
+  setPickerValue,
   SMALL_PHONE_VIEWPORT,
   test,
 } from "../support";
-import { createCouple, getButton, reviewText, setPickerValue } from "../support/review";
+import { reviewText } from "../support/review";
 
 const friday = getNextWeekday("Friday");
 

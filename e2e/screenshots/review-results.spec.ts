@@ -5,16 +5,19 @@ import {
   api,
   captureFile,
   captureText,
+  createCouple,
   createParent,
   expect,
   fakes,
   formatDate,
+  getButton,
   getDate,
+  getHeading,
   saveScreenshot,
   SMALL_PHONE_VIEWPORT,
   test,
 } from "../support";
-import { createCouple, getButton, getHeading, openReview, reviewText } from "../support/review";
+import { openReview, reviewText } from "../support/review";
 
 const dentistNote = `Dentist ${formatDate(getDate(4))} at 3pm`;
 const swimSchedule = [

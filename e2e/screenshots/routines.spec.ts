@@ -2,16 +2,18 @@ import {
   createParent,
   expect,
   formatDate,
+  getButton,
   getDate,
+  getHeading,
   getStackUrl,
   openApp,
   PHONE_VIEWPORT,
   saveScreenshot,
+  setPickerValue,
   SMALL_PHONE_VIEWPORT,
   test,
 } from "../support";
 import { buildAgendaAccounts } from "../support/example-agenda";
-import { getButton, getHeading, setPickerValue } from "../support/review";
 import { saveSwimTerm } from "../support/routines";
 
 test("gallery and own routine", async ({ page }) => {

@@ -2,6 +2,7 @@ import {
   buildGoogleAccount,
   buildWorkAccount,
   createParent,
+  getButton,
   getStackUrl,
   linkPartners,
   openApp,
@@ -10,7 +11,6 @@ import {
   SMALL_PHONE_VIEWPORT,
   test,
 } from "../support";
-import { getButton } from "../support/review";
 import { openSettingsWithUnsentCapture } from "../support/settings";
 
 const path = "/settings";

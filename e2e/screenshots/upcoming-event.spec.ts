@@ -1,32 +1,34 @@
 import {
   addEventsFromText,
   api,
+  createCouple,
   expect,
   fakes,
   formatDate,
+  getButton,
+  saveScreenshot,
   SMALL_PHONE_VIEWPORT,
   test,
 } from "../support";
 import { createExampleParent, getExampleDate, openExampleAgenda } from "../support/example-agenda";
-import { createCouple, getButton } from "../support/review";
-import { getEventRow, saveSheetScreenshot } from "../support/upcoming";
+import { getEventRow } from "../support/upcoming";
 
 test("single event", async ({ page, context }) => {
   await openExampleAgenda(page, await createExampleParent());
   await getEventRow(page, "Mia’s assembly").click();
-  await saveSheetScreenshot(page, "upcoming/detail-read-only");
+  await saveScreenshot(page, "upcoming/detail-read-only");
   await getButton(page, "Close").click();
 
   await getEventRow(page, "Theo").click();
   await expect(getButton(page, /^Text/)).toBeVisible();
-  await saveSheetScreenshot(page, "upcoming/detail");
+  await saveScreenshot(page, "upcoming/detail");
 
   await getButton(page, "Delete").click();
-  await saveSheetScreenshot(page, "upcoming/delete");
+  await saveScreenshot(page, "upcoming/delete");
   await getButton(page, "Keep event").click();
   await context.setOffline(true);
   await expect(getButton(page, "Edit")).toBeDisabled();
-  await saveSheetScreenshot(page, "upcoming/detail-offline");
+  await saveScreenshot(page, "upcoming/detail-offline");
 });
 
 test("series", async ({ page }) => {
@@ -34,19 +36,19 @@ test("series", async ({ page }) => {
   await getEventRow(page, "Swim practice").first().click();
   await getButton(page, "Delete").click();
   await page.getByRole("checkbox", { name: /Sam’s copy/ }).click();
-  await saveSheetScreenshot(page, "upcoming/delete-series");
+  await saveScreenshot(page, "upcoming/delete-series");
 
   await page.route(/removeWorkBlock/, (route) => route.abort());
   await getButton(page, "Delete this one").click();
   await expect(page.getByRole("alert")).toBeVisible();
-  await saveSheetScreenshot(page, "upcoming/delete-failed");
+  await saveScreenshot(page, "upcoming/delete-failed");
   await getButton(page, "Keep event").click();
 
   await getButton(page, "Edit").click();
-  await saveSheetScreenshot(page, "upcoming/edit");
+  await saveScreenshot(page, "upcoming/edit");
   await getButton(page, /^Date and time/).click();
   await expect(page.getByText(/^No conflicts/)).toBeVisible();
-  await saveSheetScreenshot(page, "upcoming/edit-time");
+  await saveScreenshot(page, "upcoming/edit-time");
 });
 
 test("series on a small phone", async ({ page }) => {
@@ -54,9 +56,9 @@ test("series on a small phone", async ({ page }) => {
   await openExampleAgenda(page, await createExampleParent());
   await getEventRow(page, "Swim practice").first().click();
   await expect(getButton(page, /^Text/)).toBeVisible();
-  await saveSheetScreenshot(page, "upcoming/detail-small");
+  await saveScreenshot(page, "upcoming/detail-small");
   await getButton(page, "Delete").click();
-  await saveSheetScreenshot(page, "upcoming/delete-series-small");
+  await saveScreenshot(page, "upcoming/delete-series-small");
 });
 
 test("failed work block and deleted capture", async ({ page }) => {
@@ -72,5 +74,5 @@ test("failed work block and deleted capture", async ({ page }) => {
   await getEventRow(page, "Book fair").click();
   await expect(getButton(page, "Retry")).toBeVisible();
   await expect(page.getByText("The original was deleted")).toBeVisible();
-  await saveSheetScreenshot(page, "upcoming/detail-failed-write");
+  await saveScreenshot(page, "upcoming/detail-failed-write");
 });

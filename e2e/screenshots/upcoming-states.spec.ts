@@ -3,6 +3,8 @@ import {
   createParent,
   expect,
   fakes,
+  getButton,
+  getHeading,
   openApp,
   saveScreenshot,
   SMALL_PHONE_VIEWPORT,
@@ -15,7 +17,6 @@ import {
   getExampleDate,
   openExampleAgenda,
 } from "../support/example-agenda";
-import { getButton, getHeading } from "../support/review";
 import { getEventRow, isEventListUrl, refreshCalendars } from "../support/upcoming";
 
 test("no calendar", async ({ page }) => {

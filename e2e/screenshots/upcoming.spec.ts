@@ -3,6 +3,7 @@ import {
   buildWorkAccount,
   createParent,
   expect,
+  getButton,
   getStackUrl,
   PHONE_VIEWPORT,
   saveScreenshot,
@@ -15,8 +16,7 @@ import {
   getExampleDate,
   openExampleAgenda,
 } from "../support/example-agenda";
-import { getButton } from "../support/review";
-import { getDayCell, getDayGroup, getEventRow, saveSheetScreenshot } from "../support/upcoming";
+import { getDayCell, getDayGroup, getEventRow } from "../support/upcoming";
 
 test("agenda and month picker", async ({ page }) => {
   await page.route(`${getStackUrl("API")}/captures/counts`, (route) =>
@@ -37,7 +37,7 @@ test("agenda and month picker", async ({ page }) => {
 
   await getButton(page, "Go to a date").click();
   await expect(page.getByRole("progressbar", { name: "Loading events" })).toBeHidden();
-  await saveSheetScreenshot(page, "upcoming/month-picker");
+  await saveScreenshot(page, "upcoming/month-picker");
   await getButton(page, "Next month").click();
 
   await page.getByRole("dialog").getByText("15", { exact: true }).click();
@@ -75,8 +75,8 @@ test("crowded day with long titles", async ({ page }) => {
   await getEventRow(page, "Quarterly").scrollIntoViewIfNeeded();
   await saveScreenshot(page, "upcoming/crowded-small");
   await longRow.click();
-  await saveSheetScreenshot(page, "upcoming/detail-long-title-small");
+  await saveScreenshot(page, "upcoming/detail-long-title-small");
   await getButton(page, "Close").click();
   await getButton(page, "Go to a date").click();
-  await saveSheetScreenshot(page, "upcoming/month-picker-small");
+  await saveScreenshot(page, "upcoming/month-picker-small");
 });

@@ -42,3 +42,8 @@ export function shareToApp(page: Page, content: PreviewShare): Promise<void> {
 export function getPushToken(page: Page): Promise<string> {
   return page.evaluate(() => window.daycatchPreview.getPushToken());
 }
+
+/** Sets the phone's clock, which keeps running, to `wallTime` in its own time zone. */
+export async function setDeviceTime(page: Page, wallTime: string): Promise<void> {
+  await page.clock.setSystemTime(await page.evaluate((time) => new Date(time), wallTime));
+}

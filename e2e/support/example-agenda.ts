@@ -3,12 +3,12 @@ import { addDays } from "date-fns/addDays";
 import { lightFormat } from "date-fns/lightFormat";
 import { parseISO } from "date-fns/parseISO";
 
-import { openApp } from "./app";
+import { openApp, setDeviceTime } from "./app";
 import { addEventsFromText } from "./captures";
 import { formatDate, getNextWeekday } from "./dates";
 import type { NewFakeAccount, NewFakeEvent } from "./fake-types";
 import { buildWorkAccount, createParent, linkPartners, type Parent } from "./parents";
-import { refreshCalendars, setDeviceTime } from "./upcoming";
+import { refreshCalendars } from "./upcoming";
 
 /** Counts from next Monday, which `openExampleAgenda` makes the phone's today. */
 export function getExampleDate(dayOffset: number): string {

@@ -5,6 +5,7 @@ export * from "./app";
 export * from "./captures";
 export * from "./chromium";
 export * from "./consent";
+export * from "./controls";
 export * from "./dates";
 export type * from "./fake-types";
 export * from "./fakes";

@@ -103,3 +103,25 @@ async function authorizeAccount(
   if (!code) throw new Error(`redirectUrl=${redirectUrl} has no code`);
   return { code, state: data.state, codeVerifier };
 }
+
+/** Dana blocks time on "Work" and shares with Sam. Each has a Google calendar named "Family". */
+export async function createCouple(
+  workEvents: NewFakeEvent[] = [],
+): Promise<{ dana: Parent; sam: Parent }> {
+  const [dana, sam] = await Promise.all([
+    createParent({
+      accounts: [buildGoogleAccount(), buildWorkAccount(workEvents)],
+      workCalendar: "Work",
+    }),
+    createParent({ name: "Sam Whitlock" }),
+  ]);
+  await linkPartners(dana, sam);
+  return { dana, sam };
+}
+
+export async function listEventTitles(
+  parent: Parent,
+  calendarName: string,
+): Promise<(string | null)[]> {
+  return (await parent.listProviderEvents(calendarName)).map(({ title }) => title);
+}

@@ -1,8 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { api } from "./api";
+import { getButton } from "./controls";
 import type { Parent } from "./parents";
-import { getButton } from "./review";
 
 export async function createInviteCode(inviter: Parent): Promise<string> {
   return (await api.createInvite({ client: inviter.client })).data.inviteCode;

@@ -1,7 +1,8 @@
 import type { Page } from "@playwright/test";
 
 import { getCapturesUrl } from "./capture-steps";
-import { getButton, typeCapture } from "./review";
+import { getButton } from "./controls";
+import { typeCapture } from "./review";
 
 /** Goes from a tab to Settings, leaving one capture in the queue because its upload fails. */
 export async function openSettingsWithUnsentCapture(page: Page, text: string): Promise<void> {

@@ -8,7 +8,7 @@ import { parseApiDate } from "~/utils/event-times";
 const KEY_PREFIX = { name: "eventList", tags: ["events"] };
 const POLL_INTERVAL_MS = 5000;
 
-export interface EventList extends EventListResponse {
+interface EventList extends EventListResponse {
   range: DateRange;
   fetchedAt: number;
 }

@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import { create } from "zustand";
 import { createJSONStorage, persist } from "zustand/middleware";
 
-import { useSessionStore } from "./session-store";
+import { getUserId, useUserId } from "./session-store";
 
 interface TimeZonePromptState {
   isHydrated: boolean;
@@ -25,12 +25,12 @@ function markHydrated(): void {
 
 /** Records that the user chose a time zone while the phone was in `deviceTimeZone`. */
 export function markTimeZoneAnswered(deviceTimeZone: string): void {
-  const userId = useSessionStore.getState().session?.userId;
+  const userId = getUserId();
   useTimeZonePromptStore.setState({ lastAnswer: { userId, deviceTimeZone } });
 }
 
 export function useIsTimeZoneUnanswered(deviceTimeZone: string): boolean {
-  const userId = useSessionStore((state) => state.session?.userId);
+  const userId = useUserId();
   const { isHydrated, lastAnswer } = useTimeZonePromptStore();
   const isAnswered = lastAnswer?.deviceTimeZone === deviceTimeZone && lastAnswer.userId === userId;
   return isHydrated && !isAnswered;

@@ -4,7 +4,7 @@ import type { Frequency, RecurrenceRule } from "~/api/generated";
 import type { DateFormatter } from "./date-formatter";
 import { parseApiDate } from "./event-times";
 import { formatCount, formatList } from "./text";
-import { convertToDayIndexes, convertToWeekdayCodes } from "./weekdays";
+import { convertToDayIndexes, convertToWeekdayCodes, isMondayToFriday } from "./weekdays";
 
 export const FREQUENCY_TEXTS = {
   daily: { label: "Daily", unit: "day" },
@@ -16,7 +16,6 @@ export const FREQUENCY_TEXTS = {
 const LAST_WEEK_ORDINAL = -1;
 const WEEK_ORDINAL_NAMES = ["first", "second", "third", "fourth"];
 const DAYS_PER_WEEK = 7;
-const MONDAY_TO_FRIDAY = "1,2,3,4,5";
 
 /** `Weekly until 1 Jun`, for a chip. Names the days only where the start date does not imply them. */
 export function summarizeRecurrence(rule: RecurrenceRule | null, formatter: DateFormatter): string {
@@ -107,7 +106,7 @@ function describeWeeklyPattern(
   const dayNames = formatList(days.map((day) => formatter.formatWeekday(day, width)));
   if (rule.interval > 1) return `${describeInterval(rule)} on ${dayNames}`;
   if (days.length === DAYS_PER_WEEK) return "Every day";
-  return days.join() === MONDAY_TO_FRIDAY ? "Every weekday" : `Every ${dayNames}`;
+  return isMondayToFriday(days) ? "Every weekday" : `Every ${dayNames}`;
 }
 
 function describeEnd({ until, count }: RecurrenceRule, formatter: DateFormatter): string {

@@ -5,7 +5,7 @@ export const MAX_REMINDER_COUNT = 5;
 export const MAX_REMINDER_MINUTES = 4 * MINUTES_PER_UNIT.week;
 
 /** `At the start`, `90 minutes before`, `1 day 15 hours before` or `1 week before` */
-export function formatReminder(offsetMinutes: number): string {
+export function describeReminderOffset(offsetMinutes: number): string {
   if (offsetMinutes === 0) return "At the start";
   const remainderMinutes = offsetMinutes % MINUTES_PER_UNIT.day;
   const parts = [offsetMinutes - remainderMinutes, remainderMinutes].filter(
@@ -24,6 +24,6 @@ function formatInLargestUnit(minutes: number): string {
 export function summarizeReminders(reminderMinutes: readonly number[]): string {
   const [firstOffset] = reminderMinutes;
   if (firstOffset === undefined) return "Default reminder";
-  if (reminderMinutes.length === 1) return formatReminder(firstOffset);
+  if (reminderMinutes.length === 1) return describeReminderOffset(firstOffset);
   return formatCount(reminderMinutes.length, "reminder");
 }

@@ -3,17 +3,16 @@ import type { DateFormatter } from "./date-formatter";
 import { formatDuration } from "./durations";
 import { parseClockTime } from "./event-times";
 import { formatCount } from "./text";
+import { isMondayToFriday } from "./weekdays";
 
 /** One weekly event of a routine. */
 export type RoutineEvent = RoutineFieldsOutput;
-
-const MONDAY_TO_FRIDAY = "1,2,3,4,5";
 
 /** `Tuesday`, `Tue, Thu`, `Weekdays` or `Every day`. In `days`, Sunday is 0. */
 export function formatRoutineDays(days: number[], formatter: DateFormatter): string {
   const sortedDays = [...new Set(days)].sort((first, second) => (first || 7) - (second || 7));
   if (sortedDays.length === 7) return "Every day";
-  if (sortedDays.join() === MONDAY_TO_FRIDAY) return "Weekdays";
+  if (isMondayToFriday(sortedDays)) return "Weekdays";
   const width = sortedDays.length === 1 ? "long" : "short";
   return sortedDays.map((day) => formatter.formatWeekday(day, width)).join(", ");
 }

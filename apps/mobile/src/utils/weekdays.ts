@@ -10,3 +10,8 @@ export function convertToDayIndexes(codes: readonly Weekday[]): number[] {
 export function convertToWeekdayCodes(dayIndexes: readonly number[]): Weekday[] {
   return WEEKDAY_CODES.filter((_, dayIndex) => dayIndexes.includes(dayIndex));
 }
+
+/** `dayIndexes` must be sorted. */
+export function isMondayToFriday(dayIndexes: readonly number[]): boolean {
+  return dayIndexes.join() === "1,2,3,4,5";
+}

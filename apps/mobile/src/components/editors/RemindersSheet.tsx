@@ -14,7 +14,7 @@ import { CheckRow } from "~/components/ui/SelectionRows";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import type { DateFormatter } from "~/utils/date-formatter";
 import { parseApiDate, type EventTimes } from "~/utils/event-times";
-import { formatReminder, MAX_REMINDER_COUNT } from "~/utils/reminders";
+import { describeReminderOffset, MAX_REMINDER_COUNT } from "~/utils/reminders";
 import { CustomReminderSheet } from "./CustomReminderSheet";
 import type { EditorSheetProps } from "./editor-sheet-props";
 import { EditorFooter } from "./EditorFooter";
@@ -91,7 +91,7 @@ export function RemindersSheet({
             return (
               <CheckRow
                 key={offset}
-                title={formatReminder(offset)}
+                title={describeReminderOffset(offset)}
                 checked={isChecked}
                 disabled={isFull && !isChecked}
                 onChange={() => (isChecked ? removeOffset(offset) : addOffset(offset))}

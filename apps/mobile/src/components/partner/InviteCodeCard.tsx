@@ -1,13 +1,10 @@
-import Check from "lucide-react-native/icons/check";
-import Copy from "lucide-react-native/icons/copy";
 import Share from "lucide-react-native/icons/share";
-import { useState } from "react";
-import { AccessibilityInfo, View } from "react-native";
-import { useDebouncedCallback } from "use-debounce";
+import { View } from "react-native";
 
 import type { InviteResponse } from "~/api/generated";
 import { ActionButton } from "~/components/ui/ActionButton";
 import { AppText, TextSpan } from "~/components/ui/AppText";
+import { CopyButton } from "~/components/ui/CopyButton";
 import { Card } from "~/components/ui/ListGroup";
 import { QueryStatusBanner } from "~/components/ui/QueryStatusBanner";
 import { SkeletonBlock } from "~/components/ui/SkeletonRow";
@@ -15,31 +12,15 @@ import { useDeviceServices } from "~/device/DeviceServicesContext";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { useInvite } from "~/hooks/useInvite";
 import { useIsOnline } from "~/hooks/useIsOnline";
-import { playHaptic } from "~/theme/haptics";
 import { radii } from "~/theme/tokens";
 import { parseApiDate } from "~/utils/event-times";
 import { buildInviteMessage, splitInviteCode } from "~/utils/invites";
 
-const COPIED_LABEL_DURATION_MS = 2000;
-
 export function InviteCodeCard() {
-  const { clipboard, openShareSheet } = useDeviceServices();
+  const { openShareSheet } = useDeviceServices();
   const isOnline = useIsOnline();
   const inviteQuery = useInvite();
   const invite = inviteQuery.data;
-  const [isCopied, setIsCopied] = useState(false);
-  const scheduleLabelReset = useDebouncedCallback(
-    () => setIsCopied(false),
-    COPIED_LABEL_DURATION_MS,
-  );
-
-  async function copyCode(inviteCode: string) {
-    await clipboard.setText(inviteCode);
-    playHaptic("selection");
-    AccessibilityInfo.announceForAccessibility("Code copied");
-    setIsCopied(true);
-    scheduleLabelReset();
-  }
 
   return (
     <Card className="gap-4 p-4">
@@ -55,14 +36,7 @@ export function InviteCodeCard() {
         )}
       </View>
       <View className="flex-row flex-wrap gap-2">
-        <ActionButton
-          label={isCopied ? "Copied" : "Copy"}
-          icon={isCopied ? Check : Copy}
-          variant="secondary"
-          disabled={!invite}
-          onPress={() => invite && void copyCode(invite.inviteCode)}
-          className="min-w-[114px] grow"
-        />
+        <CopyButton text={invite?.inviteCode} className="min-w-[114px] grow" />
         <ActionButton
           label="Share link"
           icon={Share}

@@ -4,6 +4,7 @@ import { Keyboard } from "react-native";
 import { ActionButton } from "~/components/ui/ActionButton";
 import { TextSpan } from "~/components/ui/AppText";
 import { TextField } from "~/components/ui/TextField";
+import { useAnnouncement } from "~/hooks/useAnnouncement";
 import { useIsOnline } from "~/hooks/useIsOnline";
 import { useJoinPartner } from "~/hooks/useJoinPartner";
 import { fontFamilies } from "~/theme/tokens";
@@ -55,6 +56,7 @@ export function JoinForm() {
 
 function JoinErrorMessage({ error }: { error: Error }) {
   const { problem, nextStep } = describeInviteError(error);
+  useAnnouncement(`${problem}. ${nextStep}`);
   return (
     <>
       <TextSpan weight="semibold">{problem}.</TextSpan> {nextStep}

@@ -1,10 +1,7 @@
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Unlink from "lucide-react-native/icons/unlink";
 
 import { ConfirmationSheet } from "~/components/ui/ConfirmationSheet";
-import { IconTile } from "~/components/ui/IconTile";
-import { ListGroup } from "~/components/ui/ListGroup";
-import { ListRow } from "~/components/ui/ListRow";
+import { ConsequenceList } from "~/components/ui/ConsequenceList";
 import { useUnlinkPartner } from "~/hooks/useUnlinkPartner";
 
 export function UnlinkSheet({ firstName, onClose }: { firstName: string; onClose: () => void }) {
@@ -21,18 +18,12 @@ export function UnlinkSheet({ firstName, onClose }: { firstName: string; onClose
       onConfirm={() => mutate()}
       onClose={onClose}
     >
-      <ListGroup>
-        <ListRow
-          title="What stops"
-          subtitle="New events and changes no longer reach each other’s calendars"
-          leading={<IconTile icon={Unlink} tone="danger" />}
-        />
-        <ListRow
-          title="What stays"
-          subtitle="Every event already shared"
-          leading={<IconTile icon={CalendarCheck} tone="brand" />}
-        />
-      </ListGroup>
+      <ConsequenceList
+        icon={Unlink}
+        removedTitle="What stops"
+        removedText="New events and changes no longer reach each other’s calendars"
+        retainedText="Every event already shared"
+      />
     </ConfirmationSheet>
   );
 }

@@ -10,8 +10,8 @@ import { ButtonRow } from "~/components/ui/ButtonRow";
 import { ErrorBanner } from "~/components/ui/ErrorBanner";
 import { IconTile } from "~/components/ui/IconTile";
 import { Card } from "~/components/ui/ListGroup";
+import { useAnswerButtons } from "~/hooks/useAnswerButtons";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
-import { useIsOnline } from "~/hooks/useIsOnline";
 import { useAnswerProposal } from "~/hooks/useReviewActions";
 import type { Tone } from "~/theme/tokens";
 import { hasCheckWarning } from "~/utils/conflicts";
@@ -30,23 +30,12 @@ interface ProposalCardProps {
 }
 
 export function ProposalCard({ captureId, proposal }: ProposalCardProps) {
-  const {
-    mutate,
-    isPending,
-    variables: isAccepted,
-    error,
-  } = useAnswerProposal(captureId, proposal.id);
-  const isOnline = useIsOnline();
+  const answer = useAnswerProposal(captureId, proposal.id);
+  const { acceptProps, declineProps } = useAnswerButtons(answer);
   const { title, isSeries, previousSpan, newSpan, newLocation, sourceQuote, check } = proposal;
   const { formatEventDateTime } = useDateFormatter();
   const { verb, icon, tone, buttonVariant } = KINDS[proposal.kind];
   const heading = `${verb} ${title}?`;
-
-  const getButtonProps = (accept: boolean) => ({
-    loading: isPending && isAccepted === accept,
-    disabled: !isOnline || (isPending && isAccepted !== accept),
-    onPress: () => mutate(accept),
-  });
 
   return (
     <Card role="group" aria-label={heading} className="gap-2 p-2">
@@ -80,19 +69,19 @@ export function ProposalCard({ captureId, proposal }: ProposalCardProps) {
           <CheckWarnings check={check} isSeries={isSeries} />
         </WarningPanel>
       )}
-      <ErrorBanner error={error} />
+      <ErrorBanner error={answer.error} />
       <ButtonRow>
         <ActionButton
           label="Keep as is"
           variant="secondary"
-          size="compact"
-          {...getButtonProps(false)}
+
+          {...declineProps}
         />
         <ActionButton
           label={`${verb} ${isSeries ? "all" : "it"}`}
           variant={buttonVariant}
-          size="compact"
-          {...getButtonProps(true)}
+
+          {...acceptProps}
         />
       </ButtonRow>
     </Card>

@@ -1,10 +1,7 @@
-import CalendarCheck from "lucide-react-native/icons/calendar-check";
 import Trash2 from "lucide-react-native/icons/trash-2";
 
 import { ConfirmationSheet } from "~/components/ui/ConfirmationSheet";
-import { IconTile } from "~/components/ui/IconTile";
-import { ListGroup } from "~/components/ui/ListGroup";
-import { ListRow } from "~/components/ui/ListRow";
+import { ConsequenceList } from "~/components/ui/ConsequenceList";
 import { useDeleteMe } from "~/hooks/useDeleteMe";
 import { useMe } from "~/hooks/useMe";
 import { formatList } from "~/utils/text";
@@ -36,18 +33,12 @@ export function DeleteAccountSheet({ onClose }: { onClose: () => void }) {
       onConfirm={() => mutate()}
       onClose={onClose}
     >
-      <ListGroup>
-        <ListRow
-          title="What goes"
-          subtitle={formatList(deletedItems)}
-          leading={<IconTile icon={Trash2} tone="danger" />}
-        />
-        <ListRow
-          title="What stays"
-          subtitle="Every event already on your calendars"
-          leading={<IconTile icon={CalendarCheck} tone="brand" />}
-        />
-      </ListGroup>
+      <ConsequenceList
+        icon={Trash2}
+        removedTitle="What goes"
+        removedText={formatList(deletedItems)}
+        retainedText="Every event already on your calendars"
+      />
     </ConfirmationSheet>
   );
 }

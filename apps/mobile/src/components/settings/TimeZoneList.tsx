@@ -1,7 +1,6 @@
-import { clsx } from "clsx";
-import { FlatList, View } from "react-native";
+import { FlatList } from "react-native";
 
-import { ListDivider } from "~/components/ui/ListGroup";
+import { ListCell } from "~/components/ui/ListGroup";
 import { RadioRow } from "~/components/ui/SelectionRows";
 import { useBottomPadding } from "~/components/ui/StickyFooter";
 import { useNow } from "~/hooks/useNow";
@@ -39,14 +38,7 @@ export function TimeZoneList({
       indicatorStyle="white"
       contentContainerStyle={{ paddingHorizontal: sizes.gutter, paddingBottom }}
       renderItem={({ item: timeZone, index }) => (
-        <View
-          className={clsx(
-            "overflow-hidden border-x border-subtle bg-panel",
-            index === 0 && "rounded-t-card border-t",
-            index === timeZones.length - 1 && "rounded-b-card border-b",
-          )}
-        >
-          {index > 0 && <ListDivider />}
+        <ListCell isFirst={index === 0} isLast={index === timeZones.length - 1}>
           <RadioRow
             title={getTimeZoneCity(timeZone)}
             subtitle={timeZone === deviceTimeZone ? "This phone" : getTimeZoneRegion(timeZone)}
@@ -55,7 +47,7 @@ export function TimeZoneList({
             disabled={disabled}
             onPress={() => onSelect(timeZone)}
           />
-        </View>
+        </ListCell>
       )}
     />
   );

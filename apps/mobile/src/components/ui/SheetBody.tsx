@@ -2,8 +2,10 @@ import { BottomSheetScrollView, type BottomSheetScrollViewMethods } from "@gorho
 import X from "lucide-react-native/icons/x";
 import { useRef, useState, type ReactNode } from "react";
 import { TextInput, View, type HostInstance } from "react-native";
+import { useDebouncedCallback } from "use-debounce";
 import { useStore, type StoreApi } from "zustand";
 
+import { useReduceMotion } from "~/hooks/useReduceMotion";
 import { AppText } from "./AppText";
 import { CalendarDot } from "./CalendarDot";
 import { IconButton } from "./IconButton";
@@ -11,6 +13,8 @@ import { StickyFooter, useBottomPadding } from "./StickyFooter";
 
 /** Keeps the label of a field visible above its input. */
 const LABEL_CLEARANCE = 32;
+/** The sheet resets its scroll position while it moves. */
+const LAYOUT_DEBOUNCE_MS = 250;
 
 export interface SheetBodyProps {
   /** Called when the user closes the sheet, never when the parent does. */
@@ -27,18 +31,19 @@ export function SheetBody({ store }: { store: StoreApi<SheetBodyProps> }) {
   const { footer, children, ...headerProps } = useStore(store);
   const [footerHeight, setFooterHeight] = useState(0);
   const bottomPadding = useBottomPadding();
+  const animated = !useReduceMotion();
   const scrollViewRef = useRef<BottomSheetScrollViewMethods>(null);
   const contentRef = useRef<View>(null);
 
-  /** A tall sheet shrinks to fit above the keyboard, and its footer then covers the lower inputs. */
-  function scrollToFocusedInput() {
+  // A tall sheet shrinks to fit above the keyboard, and its footer then covers the lower inputs.
+  const scrollToFocusedInput = useDebouncedCallback(() => {
     if (!contentRef.current) return;
     // React Native's type omits the null that it returns while no input has focus.
     const input = TextInput.State.currentlyFocusedInput() as HostInstance | null;
     input?.measureLayout(contentRef.current, (_left, top) =>
-      scrollViewRef.current?.scrollTo({ y: top - LABEL_CLEARANCE, animated: false }),
+      scrollViewRef.current?.scrollTo({ y: top - LABEL_CLEARANCE, animated }),
     );
-  }
+  }, LAYOUT_DEBOUNCE_MS);
 
   return (
     <View
@@ -57,6 +62,7 @@ export function SheetBody({ store }: { store: StoreApi<SheetBodyProps> }) {
       >
         <SheetTitleBar {...headerProps} />
         <View
+          ref={contentRef}
           className="gap-4 px-4 pt-1"
           style={{ paddingBottom: footer ? footerHeight + 4 : bottomPadding }}
         >

@@ -13,7 +13,7 @@ import { useDateFormatter } from "~/hooks/useDateFormatter";
 import { describeEventDays } from "~/utils/agenda-labels";
 import { splitDayPeriod } from "~/utils/date-formatter";
 import { describeRecurrence } from "~/utils/recurrence";
-import { formatReminder } from "~/utils/reminders";
+import { describeReminderOffset } from "~/utils/reminders";
 import { DayPeriod } from "./DayPeriod";
 
 const TIME_SEPARATOR = " – ";
@@ -37,7 +37,7 @@ export function EventSummary({ event, managedEvent }: EventSummaryProps) {
     },
     ...(managedEvent?.reminderMinutes ?? []).map((minutes) => ({
       icon: Bell,
-      label: formatReminder(minutes),
+      label: describeReminderOffset(minutes),
     })),
   ].filter(({ label }) => label !== "");
 

@@ -6,9 +6,9 @@ import { ButtonRow } from "~/components/ui/ButtonRow";
 import { EnterView } from "~/components/ui/EnterView";
 import { ErrorBanner } from "~/components/ui/ErrorBanner";
 import { WarningNotice } from "~/components/ui/WarningNotice";
+import { useAnswerButtons } from "~/hooks/useAnswerButtons";
 import { useAnswerRemovalOffer } from "~/hooks/useAnswerRemovalOffer";
 import { useDateFormatter } from "~/hooks/useDateFormatter";
-import { useIsOnline } from "~/hooks/useIsOnline";
 import { usePartnerName } from "~/hooks/usePartnerName";
 import { listCopyNames } from "~/utils/event-writes";
 import { formatList } from "~/utils/text";
@@ -17,18 +17,12 @@ import { formatList } from "~/utils/text";
 export function RemovalOfferCard({ offer }: { offer: RemovalOfferResponse }) {
   const { formatEventDates } = useDateFormatter();
   const copyNames = listCopyNames(offer, usePartnerName());
-  const isOnline = useIsOnline();
-  const { mutate, isPending, variables: isAccepted, error } = useAnswerRemovalOffer(offer.id);
+  const answer = useAnswerRemovalOffer(offer.id);
+  const { acceptProps, declineProps } = useAnswerButtons(answer);
   const pronoun = copyNames.length > 1 ? "both" : "it";
   const summary = offer.isSeries
     ? "The series is off your calendar."
     : `It was on ${formatEventDates(offer)}.`;
-  const getAnswerProps = (accept: boolean) => ({
-    size: "compact" as const,
-    loading: isPending && isAccepted === accept,
-    disabled: !isOnline || (isPending && isAccepted !== accept),
-    onPress: () => mutate(accept),
-  });
 
   return (
     <EnterView style={{ marginBottom: 8 }}>
@@ -37,10 +31,10 @@ export function RemovalOfferCard({ offer }: { offer: RemovalOfferResponse }) {
         title={`“${offer.title}” was deleted`}
         message={`${summary} Remove ${formatList(copyNames)} too?`}
       >
-        <ErrorBanner error={error} />
+        <ErrorBanner error={answer.error} />
         <ButtonRow>
-          <ActionButton label={`Keep ${pronoun}`} variant="secondary" {...getAnswerProps(false)} />
-          <ActionButton label={`Remove ${pronoun}`} variant="warning" {...getAnswerProps(true)} />
+          <ActionButton label={`Keep ${pronoun}`} variant="secondary" {...declineProps} />
+          <ActionButton label={`Remove ${pronoun}`} variant="warning" {...acceptProps} />
         </ButtonRow>
       </WarningNotice>
     </EnterView>
