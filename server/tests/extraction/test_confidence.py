@@ -13,6 +13,7 @@ from tests.extraction.helpers import build_context, extract_event, extract_text,
         "Dentist 3/4 at 2",
         "Swim every Wed 4-4:45pm until Mar 31, not Mar 17",
         "No school March 15",
+        "Spring soccer every Tuesday from 5pm",
     ],
 )
 def test_clear_text_is_safe_to_add(text):
@@ -144,6 +145,9 @@ def test_low_speech_score_prevents_auto_add():
     [
         "Lunch menu\nTuesday: Goulash\nFriday: Club sandwich",
         "Tue - chicken nuggets\nThu - tacos",
+        "Lunch 11:30\nTue pizza\nWed tacos",
+        "School lunch\nTue: gumbo\nThu: sloppy joes",
+        "Date | Entree | Side\nMar 9 | Corn dog | Peas\nMar 11 | Sloppy joe | Corn",
         "Mon: goulash\nWed: pierogi\nFri: gumbo",
         "March 9 Goulash\nMarch 10 Pierogi\nMarch 11 Gumbo",
         "Hot lunch next week: Mon pizza, Tue tacos, Wed pasta",

@@ -21,6 +21,7 @@ from tests.extraction.helpers import list_schedules
         ("Friday before April 14", "Apr 9"),
         ("the Saturday after April 10", "Apr 17"),
         ("the Friday before Memorial Day", "May 28"),
+        ("the Friday before Presidents Day", "Feb 18 2028"),
     ],
 )
 def test_offset_counts_from_stated_date_or_capture(phrase, expected):
@@ -49,3 +50,16 @@ def test_other_use_of_before_or_after_keeps_date(phrase, expected):
 )
 def test_offset_counts_from_previous_event(phrase, expected):
     assert list_schedules(f"The recital is May 15. Rehearsal is {phrase}.") == ["May 15", expected]
+
+
+def test_offset_after_comma_does_not_move_earlier_event():
+    assert list_schedules("Piano Tuesday 4pm, in 2 weeks haircut") == [
+        "Mar 2 16:00-17:00",
+        "Mar 15",
+    ]
+
+
+def test_promised_message_is_not_event():
+    text = "Dentist April 5 3pm. We will text you the day before at 9am"
+
+    assert list_schedules(text) == ["Apr 5 15:00-16:00"]

@@ -1,6 +1,6 @@
 import pytest
 
-from tests.extraction.helpers import extract_event
+from tests.extraction.helpers import extract_event, list_schedules
 
 
 @pytest.mark.parametrize(
@@ -29,3 +29,9 @@ def test_reminder_phrase_sets_offsets(phrase, expected_minutes):
 )
 def test_other_phrase_sets_no_reminder(phrase):
     assert extract_event(f"Dentist Friday 3pm, {phrase}").reminder_minutes == ()
+
+
+def test_hour_of_reminder_is_not_event():
+    text = "Dentist Friday 3pm, remind me the day before at 5pm"
+
+    assert list_schedules(text) == ["Mar 5 15:00-16:00"]

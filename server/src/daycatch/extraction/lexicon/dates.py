@@ -127,5 +127,9 @@ UNDATED_PERIODS = split_words(
     """break holiday holidays hols vacation term semester season easter christmas xmas thanksgiving
     passover ramadan eid diwali hanukkah spring summer fall autumn winter month year"""
 )
+# Before such a period, these limit a series.
+LIMITING_WORDS = split_words(
+    "until til till through thru except excluding starting from after before during this rest"
+)
 # Before a weekday, these say that some weeks are left out: "most Tuesdays".
 PARTIAL_QUANTIFIERS = split_words("most some select selected certain occasional")

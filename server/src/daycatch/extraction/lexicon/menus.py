@@ -11,5 +11,6 @@ FOOD_WORDS = split_words(
     """pizza taco tacos burrito burritos quesadilla nachos pasta spaghetti lasagna lasagne macaroni
     noodles rice curry chili soup stew salad sandwich sandwiches burger burgers cheeseburger
     hamburger chicken nuggets beef pork turkey ham sausage sausages meatballs roast fish cheese
-    eggs pancakes waffles potato potatoes fries chips beans veggie vegetables fruit yogurt"""
+    eggs pancakes waffles potato potatoes fries chips beans veggie vegetables fruit yogurt corn
+    peas carrots broccoli"""
 )

@@ -3,6 +3,7 @@
 from dataclasses import replace
 from functools import partial
 
+from daycatch.extraction.lexicon.grammar import PRONOUNS
 from daycatch.extraction.lexicon.times import NON_LENGTH_SUFFIXES
 from daycatch.extraction.nodes import (
     DAYS_PER_WEEK,
@@ -21,7 +22,7 @@ BEFORE = match_any("before", "prior")
 PREVIOUS = match_any("previous", "preceding", "prior")
 PREVIOUS_DATE = PartialDate(day_offset=0, is_relative_to_previous=True)
 MAX_WEEKDAY_DISTANCE = 5
-WEEKDAY_GAP_KEYS = match_any("on", "a", "the", "at", "@", ",", "-", Number, ClockTime)
+WEEKDAY_GAP_KEYS = match_any("on", "a", "the", "at", "@", Number, ClockTime)
 
 
 def build_offset_from_now(duration: Duration) -> PartialDate | Delay | None:
@@ -102,7 +103,9 @@ def has_no_object(match: Match) -> bool:
 
 
 def is_timed_previous_day(match: Match) -> bool:
-    """Accept "the day before at 5" and "the night before at 7"."""
+    """Accept "the night before at 7", but not "we will text you the day before at 9"."""
+    if match.get_previous().word in PRONOUNS:
+        return False
     has_time = match.get_next().word in ("at", "@") and match.get_next(2).key in (Number, ClockTime)
     return has_time and match.first.word in ("the day", "the night", "the evening")
 

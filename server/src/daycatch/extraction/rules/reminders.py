@@ -1,8 +1,9 @@
 """Requests for a reminder: "remind me 30 min before", "1 hour alert"."""
 
 from daycatch.core.limits import MAX_REMINDER_MINUTES
-from daycatch.extraction.nodes import DayPart, Duration, Reminder, Unit
+from daycatch.extraction.nodes import ClockTime, DayPart, Duration, Number, Reminder, Unit
 from daycatch.extraction.rules.engine import Match, Maybe, Rule, match_any
+from daycatch.extraction.rules.times import HOUR
 
 REMINDER_NOUN = match_any(
     "reminder", "reminders", "alert", "alerts", "alarm", "notification", "warning"
@@ -17,6 +18,11 @@ AND = match_any("and", "&", "+", ",")
 def build_reminder(*durations: Duration) -> Reminder:
     offsets = [duration.minutes for duration in durations]
     return Reminder(tuple(offset for offset in offsets if offset <= MAX_REMINDER_MINUTES))
+
+
+def build_timed_reminder(duration: Duration, _hour: Number | ClockTime) -> Reminder | None:
+    """The hour of "remind me the day before at 5" is not the time of an event."""
+    return build_reminder(duration) if duration.unit >= Unit.DAY else None
 
 
 def is_request(match: Match) -> bool:
@@ -42,6 +48,7 @@ REMINDER_RULES = (
     Rule((*REQUEST, *OFFSET), build_reminder, is_request),
     Rule((*REQUEST, Duration, "in", "advance"), build_reminder, is_request),
     Rule((*REQUEST, *OFFSET, AND, Maybe("again"), *OFFSET), build_reminder, is_request),
+    Rule((*REQUEST, Duration, BEFORE, "at", HOUR), build_timed_reminder, is_request),
     Rule((Duration, REMINDER_NOUN), build_reminder),
     Rule((Duration, "heads", Maybe("-"), "up"), build_reminder),
 )

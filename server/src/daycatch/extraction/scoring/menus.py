@@ -14,12 +14,10 @@ MIN_WEEKDAY_COUNT = 3
 def is_menu(drafts: list[Draft]) -> bool:
     """`drafts` include the past ones, so that the last day of a menu is still recognized."""
     rows = [draft for draft in drafts if _can_be_dish(draft.candidate)]
-    untimed_rows = [row for row in rows if row.schedule.span.all_day]
     return (
-        any(_has_menu_heading(row.candidate) for row in rows)
-        or sum(_names_food(row.candidate) for row in untimed_rows) >= MIN_DISH_COUNT
-        or sum(row.candidate.timing.has_only_weekdays for row in untimed_rows) >= MIN_WEEKDAY_COUNT
-        or _has_three_consecutive_days(untimed_rows)
+        any(_has_heading_word(row.candidate, MENU_WORDS) for row in rows)
+        or sum(map(_is_dish, rows)) >= MIN_DISH_COUNT
+        or _is_list_by_day([row for row in rows if row.schedule.span.all_day])
     )
 
 
@@ -28,15 +26,19 @@ def _can_be_dish(candidate: Candidate) -> bool:
     return bool(candidate.topic) and not is_event
 
 
-def _has_menu_heading(candidate: Candidate) -> bool:
+def _has_heading_word(candidate: Candidate, words: frozenset[str]) -> bool:
     mentions = [*filter(is_heading, candidate.context), candidate.first]
-    return any(has_word(mention.tokens, MENU_WORDS) for mention in mentions)
+    return any(has_word(mention.tokens, words) for mention in mentions)
 
 
-def _names_food(candidate: Candidate) -> bool:
-    return bool(candidate.topic & FOOD_WORDS or candidate.topic & MEAL_NOUNS)
+def _is_dish(row: Draft) -> bool:
+    """With a time, "dinner" is an event."""
+    is_untimed_meal = row.schedule.span.all_day and _has_heading_word(row.candidate, MEAL_NOUNS)
+    return is_untimed_meal or bool(row.candidate.topic & FOOD_WORDS)
 
 
-def _has_three_consecutive_days(rows: list[Draft]) -> bool:
+def _is_list_by_day(rows: list[Draft]) -> bool:
     dates = {row.schedule.local_start.date() for row in rows}
-    return any({day - DAY, day + DAY} <= dates for day in dates)
+    has_three_consecutive_days = any({day - DAY, day + DAY} <= dates for day in dates)
+    weekday_count = sum(row.candidate.timing.has_only_weekdays for row in rows)
+    return has_three_consecutive_days or weekday_count >= MIN_WEEKDAY_COUNT

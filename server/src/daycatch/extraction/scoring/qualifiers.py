@@ -3,8 +3,7 @@
 from daycatch.extraction.assembly.candidate import Candidate
 from daycatch.extraction.assembly.clauses.roles import Anchor, Role
 from daycatch.extraction.assembly.clauses.timing import Timing
-from daycatch.extraction.lexicon.dates import PARTIAL_QUANTIFIERS, UNDATED_PERIODS
-from daycatch.extraction.lexicon.entries import split_words
+from daycatch.extraction.lexicon.dates import LIMITING_WORDS, PARTIAL_QUANTIFIERS, UNDATED_PERIODS
 from daycatch.extraction.lexicon.times import UNRESOLVED_ZONES
 from daycatch.extraction.nodes import DateList, Duration, Holiday, Month, Repeat, TimeSpan
 from daycatch.extraction.tokens import (
@@ -14,13 +13,11 @@ from daycatch.extraction.tokens import (
     get_word,
     has_node,
     has_word,
+    join_words,
     list_words,
 )
 
 MAX_PERIOD_NAME_LENGTH = 4
-LIMITING_WORDS = split_words(
-    "until til till through thru except excluding starting from after before during this rest only"
-)
 
 
 def has_unapplied_qualifier(candidate: Candidate) -> bool:
@@ -56,7 +53,11 @@ def _has_undated_limit(tokens: Tokens, timing: Timing) -> bool:
     )
     if timing.repeat is None or has_end:
         return False
-    return has_word(tokens, LIMITING_WORDS) and _names_period(tokens)
+    return "term time" in join_words(tokens) or any(
+        _names_period(_get_following(tokens, index))
+        for index, token in enumerate(tokens)
+        if token.word in LIMITING_WORDS
+    )
 
 
 def _has_unused_frequency(tokens: Tokens, timing: Timing) -> bool:
@@ -85,7 +86,7 @@ def _is_qualified(tokens: Tokens, anchor: Anchor) -> bool:
 
 def _is_in_other_week(tokens: Tokens, weekday_index: int) -> bool:
     """Accept "the Tuesday after spring break" and "this Friday and next"."""
-    following = tokens[weekday_index + 1 : weekday_index + 1 + MAX_PERIOD_NAME_LENGTH]
+    following = _get_following(tokens, weekday_index)
     if get_word(following, 0) in ("before", "after", "prior", "following"):
         has_article = get_word(tokens, weekday_index - 1) == "the"
         return has_article or _names_period(following) or has_node(following, DateList)
@@ -94,3 +95,7 @@ def _is_in_other_week(tokens: Tokens, weekday_index: int) -> bool:
 
 def _names_period(tokens: Tokens) -> bool:
     return has_word(tokens, UNDATED_PERIODS) or has_node(tokens, Month, Holiday)
+
+
+def _get_following(tokens: Tokens, index: int) -> Tokens:
+    return tokens[index + 1 : index + 1 + MAX_PERIOD_NAME_LENGTH]
