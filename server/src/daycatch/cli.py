@@ -1,6 +1,7 @@
 """The server's commands. The entry point decides which senders they run with."""
 
 import argparse
+import gc
 import json
 from collections.abc import Callable
 
@@ -68,6 +69,8 @@ def _create_parser() -> argparse.ArgumentParser:
 
 
 def _serve_api(app: FastAPI, host: str, port: int) -> None:
+    # Otherwise each full collection walks every imported module in the middle of a request.
+    gc.freeze()
     uvicorn.run(
         app,
         host=host,

@@ -1,6 +1,6 @@
 """Queries that load managed events and outbox rows together with what callers read from them."""
 
-from sqlalchemy import Select, select
+from sqlalchemy import ColumnElement, Select, select
 from sqlalchemy.orm import joinedload, selectinload
 
 from daycatch.core.database import UnitOfWork
@@ -11,6 +11,23 @@ from daycatch.events.models import LIVE_STATES, CreatedEvent, ManagedEvent
 def select_rows() -> Select[CreatedEvent]:
     event_loader = joinedload(CreatedEvent.managed_event, innerjoin=True)
     return select(CreatedEvent).options(event_loader.selectinload(ManagedEvent.created_events))
+
+
+def list_user_rows(
+    db: UnitOfWork, user_id: str, condition: ColumnElement[bool]
+) -> list[CreatedEvent]:
+    """Return the user's rows of each event for which one of them meets `condition`.
+
+    It reads each row once, where `select_rows` reads it twice, so it suits long lists.
+    """
+    event_ids = select(CreatedEvent.managed_event_id).where(
+        CreatedEvent.user_id == user_id, condition
+    )
+    row_loader = selectinload(ManagedEvent.created_events).immediateload(CreatedEvent.managed_event)
+    events = db.scalars(
+        select(ManagedEvent).where(ManagedEvent.id.in_(event_ids)).options(row_loader)
+    )
+    return [row for event in events for row in event.created_events if row.user_id == user_id]
 
 
 def select_live_events(user_id: str) -> Select[ManagedEvent]:

@@ -17,7 +17,7 @@ from daycatch.core.messages import TaskName, Topic
 from daycatch.core.schedule import Span
 from daycatch.events.external_changes import apply_snapshot, get_check_window, request_checks
 from daycatch.events.models import CreatedEvent, ManagedEvent
-from daycatch.events.queries import select_rows
+from daycatch.events.queries import list_user_rows
 from daycatch.providers.errors import CalendarAccessError, GrantRevokedError, ProviderError
 from daycatch.providers.protocol import ProviderOccurrence
 from daycatch.runtime import Runtime
@@ -103,10 +103,7 @@ def refresh_series(runtime: Runtime, db: UnitOfWork, event: ManagedEvent) -> Non
 
 
 def list_rows_in_windows(db: UnitOfWork, user_id: str, windows: list[Span]) -> list[CreatedEvent]:
-    statement = select_rows().where(
-        CreatedEvent.user_id == user_id, CreatedEvent.may_overlap(windows)
-    )
-    return list(db.scalars(statement))
+    return list_user_rows(db, user_id, CreatedEvent.may_overlap(windows))
 
 
 def store_occurrences(

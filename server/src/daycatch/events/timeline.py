@@ -12,7 +12,7 @@ from daycatch.core.database import UnitOfWork
 from daycatch.core.schedule import Span
 from daycatch.events.content import build_content
 from daycatch.events.models import CreatedEvent, CreatedEventKind
-from daycatch.events.queries import select_rows
+from daycatch.events.queries import list_user_rows
 
 HIDDEN_TITLE = "Busy"
 
@@ -69,11 +69,12 @@ def load_timeline(
     calendar_ids = [calendar.id for calendar in calendars.visible_calendars]
     occurrences = list_cached_occurrences(db, calendar_ids, windows)
     cached_keys = {item.idempotency_key for item in occurrences if item.idempotency_key}
-    statement = select_rows().where(
-        CreatedEvent.user_id == calendars.user.id,
+    rows = list_user_rows(
+        db,
+        calendars.user.id,
         or_(CreatedEvent.may_overlap(windows), CreatedEvent.idempotency_key.in_(cached_keys)),
     )
-    rows_by_key = {row.idempotency_key: row for row in db.scalars(statement)}
+    rows_by_key = {row.idempotency_key: row for row in rows}
     overriding_rows = [row for row in rows_by_key.values() if _overrides_cache(row)]
     overridden_keys = {row.idempotency_key for row in overriding_rows}
 
