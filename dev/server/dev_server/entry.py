@@ -10,6 +10,7 @@ from fastapi.requests import HTTPConnection
 from daycatch.api.app import create_app
 from daycatch.cli import run_command
 from daycatch.dependencies import get_runtime
+from daycatch.providers.registry import ProviderRegistry
 from daycatch.runtime import Runtime, create_runtime
 from dev_server.config import LOOPBACK_HOST, StackConfig, build_settings, read_stack_config
 from mail_fake import FakeMailSender
@@ -33,7 +34,9 @@ def create_development_app(config: StackConfig, runtime: Runtime) -> FastAPI:
 
     @lru_cache
     def build_host_runtime(host: str) -> Runtime:
-        return replace(runtime, settings=build_settings(config, host))
+        settings = build_settings(config, host)
+        providers = ProviderRegistry(settings.google, settings.microsoft)
+        return replace(runtime, settings=settings, providers=providers)
 
     async def get_host_runtime(connection: HTTPConnection) -> Runtime:
         """A phone on the network needs OAuth and invite URLs with the address that it used."""
